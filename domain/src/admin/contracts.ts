@@ -1,0 +1,3 @@
+export interface AdminCallables {}
+
+export type AdminErrorCode = never;

@@ -1,0 +1,3 @@
+export function getMembershipId(companyId: string, userId: string): string {
+  return `${companyId}_${userId}`;
+}

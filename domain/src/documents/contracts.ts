@@ -1,0 +1,5 @@
+export interface DocumentMutations {}
+
+export interface DocumentCallables {}
+
+export type DocumentErrorCode = never;

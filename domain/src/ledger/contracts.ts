@@ -1,0 +1,3 @@
+export interface LedgerCallables {}
+
+export type LedgerErrorCode = never;

@@ -1,0 +1,17 @@
+/** Milliseconds since the Unix epoch. Firestore stores every field named `…At` as a Timestamp. */
+export type EpochMs = number;
+
+/** A calendar day without a time zone, as `YYYY-MM-DD`. */
+export type CalendarDate = string;
+
+export interface CompanyRecord {
+  id: string;
+  companyId: string;
+  /** Always server time. */
+  updatedAt: EpochMs;
+}
+
+/** Replaces a deleted record, so that replicas learn of the deletion. */
+export interface Tombstone extends CompanyRecord {
+  deletedAt: EpochMs;
+}

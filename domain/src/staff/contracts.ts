@@ -1,0 +1,5 @@
+export interface StaffMutations {}
+
+export interface StaffCallables {}
+
+export type StaffErrorCode = never;

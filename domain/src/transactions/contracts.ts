@@ -1,0 +1,5 @@
+export interface TransactionMutations {}
+
+export interface TransactionCallables {}
+
+export type TransactionErrorCode = never;

@@ -1,0 +1,25 @@
+import type { EpochMs } from '../records/types';
+
+export type UserRole = 'client' | 'accountant' | 'admin';
+
+/** The kinds of e-mail that the user receives. */
+export interface NotificationSettings {
+  todos: boolean;
+  transactionQuestions: boolean;
+  unreadMessages: boolean;
+  dueDateReminders: boolean;
+}
+
+export interface User {
+  id: string;
+  email: string;
+  /** Empty until the user enters a name. */
+  displayName: string;
+  role: UserRole;
+  notificationSettings: NotificationSettings;
+  firstSignedInAt: EpochMs | null;
+  createdAt: EpochMs;
+}
+
+/** The fields of `users` that the owner writes directly. */
+export type UserProfile = Pick<User, 'displayName' | 'notificationSettings'>;

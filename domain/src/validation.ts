@@ -1,0 +1,49 @@
+import { string, ValidationError, type Schema, type StringSchema } from 'yup';
+import { isCalendarDate } from './dates';
+import { DomainError } from './errors';
+
+// Each message is a key of the app's `validation` namespace, so one schema serves a form and its callable.
+export type ValidationMessage =
+  'required' | 'tooLong' | 'invalidDate' | 'invalidEmail' | 'invalidAmount' | 'invalidId';
+
+/** An id that the phone chooses. */
+export const uuidSchema = string()
+  .required('required')
+  .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'invalidId');
+
+/** The id of an existing record. The pattern excludes path separators. */
+export const recordIdSchema = string()
+  .required('required')
+  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, 'invalidId');
+
+export const calendarDateSchema = string()
+  .required('required')
+  .test({ name: 'calendarDate', message: 'invalidDate', skipAbsent: true, test: isCalendarDate });
+
+export const emailSchema = string()
+  .trim()
+  .lowercase()
+  .required('required')
+  .max(254, 'tooLong')
+  .email('invalidEmail');
+
+/** Trimmed text that may be empty. */
+export function buildTextSchema(maxLength: number): StringSchema<string> {
+  return string().trim().defined('required').max(maxLength, 'tooLong');
+}
+
+/** Returns `input` cast by `schema`, without unknown fields, or throws an `invalid-request` DomainError. */
+export function parseInput<Output>(schema: Schema<Output>, input: unknown): Output {
+  try {
+    return schema.validateSync(input, { stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    // yup's own messages quote the value, which can be a secret or megabytes long.
+    const field = error.path || 'request';
+    throw new DomainError('invalid-request', `field=${field} failed validation rule=${error.type}`, {
+      field,
+    });
+  }
+}

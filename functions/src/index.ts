@@ -1,0 +1,12 @@
+export * from './account';
+export * from './admin';
+export * from './auth';
+export * from './documents';
+export * from './ledger';
+export * from './messages';
+export * from './notifications';
+export * from './staff';
+export * from './summaries';
+export { getServerTime } from './time/getServerTime';
+export * from './todos';
+export * from './transactions';
