@@ -1,1 +1,1 @@
-export {};
+export { copyProfileToMemberships } from './copyProfileToMemberships';

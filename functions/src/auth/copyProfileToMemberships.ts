@@ -1,0 +1,34 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import type { User } from '@footing/domain/users/types';
+import { getDatabase } from '../core/firebase';
+import { getReference, readDocument } from '../core/records';
+import { readUserMemberships } from './readUserMemberships';
+
+const COPIED_FIELDS = ['displayName', 'email'] as const;
+
+/** Keeps the memberships' copies current, since members cannot read each other's `users` documents. */
+export const copyProfileToMemberships = onDocumentUpdated(
+  { document: 'users/{userId}', retry: true },
+  async ({ data: change, params: { userId } }) => {
+    if (COPIED_FIELDS.every(field => change?.before.get(field) === change?.after.get(field))) {
+      return;
+    }
+    await getDatabase().runTransaction(async transaction => {
+      // Events arrive out of order, so the stored user is copied and not the event's version.
+      const user = await readDocument<User>('users', userId, transaction);
+      if (!user) {
+        return;
+      }
+      for (const membership of await readUserMemberships(userId, transaction)) {
+        if (COPIED_FIELDS.some(field => membership[field] !== user[field])) {
+          transaction.update(getReference('memberships', membership.id), {
+            displayName: user.displayName,
+            email: user.email,
+            updatedAt: FieldValue.serverTimestamp(),
+          });
+        }
+      }
+    });
+  },
+);

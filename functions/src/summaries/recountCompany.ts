@@ -1,0 +1,158 @@
+import type { Query, Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { Company, CompanySummary, LastMessage, Membership } from '@footing/domain/companies/types';
+import type { Message } from '@footing/domain/messages/types';
+import type { Todo, TodoStatus } from '@footing/domain/todos/types';
+import { toTimestamp } from '../core/encodeRecord';
+import { getDatabase } from '../core/firebase';
+import {
+  CompanyRecordReader,
+  decodeQuerySnapshot,
+  decodeSnapshot,
+  getReference,
+  queryCompanyRecords,
+} from '../core/records';
+
+const MAX_PREVIEW_LENGTH = 140;
+const CLIENT_TODO_STATUSES: TodoStatus[] = ['requested', 'in_progress'];
+const STAFF_TODO_STATUSES: TodoStatus[] = ['submitted', 'in_review'];
+
+export type RecountedSummary = Omit<CompanySummary, 'updatedAt'>;
+
+type UnreadCounts = Pick<CompanySummary, 'unreadMessageCount' | 'unreadCommentCount'>;
+
+type SharedFields = Omit<RecountedSummary, 'id' | 'userId' | 'role' | keyof UnreadCounts>;
+
+export interface Recount {
+  /** The summaries reflect every write that was committed up to this time. */
+  readTime: Timestamp;
+  summaries: RecountedSummary[];
+}
+
+async function countRecords(query: Query, transaction: Transaction): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
+}
+
+/** Firestore has no `array-not-contains`, so the read records are subtracted from the total. */
+async function countUnread(query: Query, membership: Membership, transaction: Transaction): Promise<number> {
+  const sinceInvitation = query
+    .where('createdAt', '>=', toTimestamp(membership.invitedAt))
+    .orderBy('createdAt', 'desc');
+  const [totalCount, readCount] = await Promise.all([
+    countRecords(sinceInvitation, transaction),
+    countRecords(sinceInvitation.where('readBy', 'array-contains', membership.userId), transaction),
+  ]);
+  return totalCount - readCount;
+}
+
+async function readUnreadCounts(membership: Membership, transaction: Transaction): Promise<UnreadCounts> {
+  const messages = queryCompanyRecords('messages', membership.companyId);
+  const comments = queryCompanyRecords('comments', membership.companyId).where('kind', '==', 'user');
+  const [unreadMessageCount, unreadCommentCount] = await Promise.all([
+    countUnread(messages, membership, transaction),
+    countUnread(comments, membership, transaction),
+  ]);
+  return { unreadMessageCount, unreadCommentCount };
+}
+
+async function readPreview(message: Message, transaction: Transaction): Promise<string> {
+  if (message.body) {
+    // Slicing by code point cannot split a surrogate pair.
+    return [...message.body].slice(0, MAX_PREVIEW_LENGTH).join('');
+  }
+  const records = new CompanyRecordReader(message.companyId, transaction);
+  const [attachment] = await records.findRecords('documents', message.attachmentIds);
+  return attachment?.fileName ?? '';
+}
+
+async function readLastMessage(
+  companyId: string,
+  memberships: Membership[],
+  transaction: Transaction,
+): Promise<LastMessage | null> {
+  const query = queryCompanyRecords('messages', companyId).orderBy('createdAt', 'desc').limit(1);
+  const [message] = decodeQuerySnapshot<Message>(await transaction.get(query));
+  if (!message) {
+    return null;
+  }
+  const author = memberships.find(membership => membership.userId === message.authorUserId);
+  return {
+    authorUserId: message.authorUserId,
+    authorName: author?.displayName || author?.email || '',
+    preview: await readPreview(message, transaction),
+    createdAt: message.createdAt,
+  };
+}
+
+async function readSharedFields(
+  company: Company,
+  memberships: Membership[],
+  transaction: Transaction,
+): Promise<SharedFields> {
+  const todos = queryCompanyRecords('todos', company.id);
+  const transactions = queryCompanyRecords('transactions', company.id);
+  const documents = queryCompanyRecords('documents', company.id);
+  const [
+    clientTodos,
+    submittedTodoCount,
+    flaggedCount,
+    answeredCount,
+    unprocessedDocumentCount,
+    lastMessage,
+  ] = await Promise.all([
+    transaction.get(todos.where('status', 'in', CLIENT_TODO_STATUSES).select('dueDate')),
+    countRecords(todos.where('status', 'in', STAFF_TODO_STATUSES), transaction),
+    countRecords(transactions.where('flagState', '==', 'flagged'), transaction),
+    countRecords(transactions.where('flagState', '==', 'answered'), transaction),
+    countRecords(documents.where('status', '==', 'uploaded'), transaction),
+    readLastMessage(company.id, memberships, transaction),
+  ]);
+  return {
+    companyId: company.id,
+    companyName: company.name,
+    companyStatus: company.status,
+    currency: company.currency,
+    timeZone: company.timeZone,
+    lastRemindedAt: company.lastRemindedAt,
+    openTodoCount: clientTodos.size + submittedTodoCount,
+    clientTodoCount: clientTodos.size,
+    submittedTodoCount,
+    openDueDates: decodeQuerySnapshot<Pick<Todo, 'id' | 'dueDate'>>(clientTodos)
+      .flatMap(todo => todo.dueDate ?? [])
+      .sort(),
+    flaggedCount,
+    answeredCount,
+    unprocessedDocumentCount,
+    lastMessage,
+  };
+}
+
+/** Computes each current member's summary. A read-only transaction has one read time and takes no locks. */
+export function recountCompany(companyId: string): Promise<Recount> {
+  return getDatabase().runTransaction(
+    async transaction => {
+      const companySnapshot = await transaction.get(getReference('companies', companyId));
+      const { readTime } = companySnapshot;
+      const company = decodeSnapshot<Company>(companySnapshot);
+      if (!company) {
+        return { readTime, summaries: [] };
+      }
+      const memberships = decodeQuerySnapshot<Membership>(
+        await transaction.get(queryCompanyRecords('memberships', companyId)),
+      );
+      const sharedFields = await readSharedFields(company, memberships, transaction);
+      const summaries = await Promise.all(
+        memberships
+          .filter(membership => membership.removedAt === null)
+          .map(async membership => ({
+            id: membership.id,
+            userId: membership.userId,
+            role: membership.role,
+            ...sharedFields,
+            ...(await readUnreadCounts(membership, transaction)),
+          })),
+      );
+      return { readTime, summaries };
+    },
+    { readOnly: true },
+  );
+}
