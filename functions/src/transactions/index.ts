@@ -1,1 +1,1 @@
-export {};
+export { importTransactions } from './importTransactions';
