@@ -1,0 +1,20 @@
+import { parseFileKey } from '@footing/domain/documents/fileKeys';
+import { requireUploader } from '@footing/domain/documents/permissions';
+import type { Document } from '@footing/domain/documents/types';
+import { requireMembership } from '../core/authorization';
+import { CompanyRecordReader } from '../core/records';
+
+/** Every member of the document's company can read its file. Only the uploader can write it. */
+export async function requireDocumentAccess(
+  fileKey: string,
+  userId: string,
+  access: 'read' | 'write',
+): Promise<Document> {
+  const { companyId, documentId } = parseFileKey(fileKey);
+  await requireMembership({ companyId, userId, access });
+  const document = await new CompanyRecordReader(companyId).requireRecord('documents', documentId);
+  if (access === 'write') {
+    requireUploader(document, userId);
+  }
+  return document;
+}
