@@ -1,3 +1,5 @@
+const hermesMissingApis = require('./scripts/native/hermesMissingApis.json');
+
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/tests/**'],
   message: 'Production code must work with dev/ and tests/ deleted.',
@@ -17,6 +19,28 @@ const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
   message: `Import the single module, not the ${name} barrel.`,
 }));
 const TEST_FILES = ['**/*.test.*', 'tests/**'];
+
+const HERMES_MESSAGE = 'Hermes lacks this API on at least one platform.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...hermesMissingApis.globals.map(name => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...hermesMissingApis.staticMembers
+      .map(member => member.split('.'))
+      .map(([object, property]) => ({ object, property, message: HERMES_MESSAGE })),
+    ...hermesMissingApis.methods.map(property => ({ property, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...hermesMissingApis.numberFormatOptions.map(name => ({
+      selector: `Property[key.name='${name}']`,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -54,6 +78,11 @@ module.exports = {
     },
     { files: ['functions/**', 'scripts/**', 'benchmarks/**', 'dev/**', ...TEST_FILES], env: { node: true } },
     { files: TEST_FILES, env: { jest: true } },
+    {
+      files: ['index.js', 'src/**', 'domain/**', 'dev/phone/**'],
+      excludedFiles: TEST_FILES,
+      rules: HERMES_RULES,
+    },
     restrictImports(['index.js', 'src/**', 'functions/**'], [DEV_IMPORTS]),
     restrictImports(['src/screens/**', 'src/components/**'], [DEV_IMPORTS, BACKEND_IMPORTS]),
     restrictImports(['domain/**'], [DEV_IMPORTS, WORKSPACE_IMPORTS]),
