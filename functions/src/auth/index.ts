@@ -1,1 +1,3 @@
 export { copyProfileToMemberships } from './copyProfileToMemberships';
+export { requestCode } from './requestCode';
+export { verifyCode } from './verifyCode';
