@@ -174,17 +174,18 @@ service cloud.firestore {
 
     match /documents/{documentId} {
       function getDetailFields() {
-        return ['vendor', 'amountCents', 'billDate', 'dueDate', 'taxYear', 'note'];
+        return ['kind', 'vendor', 'amountCents', 'billDate', 'dueDate', 'taxYear', 'note'];
       }
 
       // amountCents stays within JavaScript's safe integers.
       function hasValidDetails(document) {
-        return (document.vendor == null || isText(document.vendor, 0, 120))
+        return document.kind in ['bill', 'receipt', 'tax_document', 'other']
+          && (document.vendor == null || isText(document.vendor, 0, 120))
           && (document.amountCents == null
             || isIntegerInRange(document.amountCents, -9007199254740991, 9007199254740991))
           && (document.billDate == null || isCalendarDate(document.billDate))
           && (document.dueDate == null || isCalendarDate(document.dueDate))
-          && (document.taxYear == null || isIntegerInRange(document.taxYear, 1000, 9999))
+          && (document.taxYear == null || isIntegerInRange(document.taxYear, 1900, 2100))
           && (document.note == null || isText(document.note, 0, 1000));
       }
 
@@ -192,13 +193,13 @@ service cloud.firestore {
         return document.status in ['pending', 'uploading', 'failed'];
       }
 
+      // Only the linkDocument callable sets links, because it also maintains the transaction's receiptIds.
       function isNewDocument(document) {
         return hasExactFields(document, getDetailFields().concat([
-            'companyId', 'uploaderId', 'kind', 'fileKey', 'fileName', 'mimeType', 'sizeBytes', 'sha256',
+            'companyId', 'uploaderId', 'fileKey', 'fileName', 'mimeType', 'sizeBytes', 'sha256',
             'status', 'hasThumbnail', 'transactionId', 'todoId', 'uploadedAt', 'createdAt', 'updatedAt'
           ]))
           && isCaller(document.uploaderId)
-          && document.kind in ['bill', 'receipt', 'tax_document', 'other']
           && document.fileKey == 'companies/' + document.companyId + '/documents/' + documentId
           && isText(document.fileName, 1, 255)
           && document.mimeType in [
@@ -210,10 +211,9 @@ service cloud.firestore {
           && isAwaitingUpload(document)
           && document.hasThumbnail == false
           && document.uploadedAt == null
-          && hasValidDetails(document)
-          && (document.todoId == null || isRecordOfCompany('todos', document.todoId, document.companyId))
-          && (document.transactionId == null
-            || isRecordOfCompany('transactions', document.transactionId, document.companyId));
+          && document.todoId == null
+          && document.transactionId == null
+          && hasValidDetails(document);
       }
 
       function isUploaderUpdate(storedDocument, document) {
