@@ -26,6 +26,7 @@ const NATIVE_TEST_DIRECTORIES = [
   '<rootDir>/tests/acceptance/',
   '<rootDir>/tests/screens/',
   '<rootDir>/src/platform/native/',
+  '<rootDir>/src/config/',
 ];
 
 const commonConfig = {

@@ -9,6 +9,8 @@ export interface ServicePorts {
   auth: number;
   firestore: number;
   functions: number;
+  /** The Emulator Hub, whose REST API can suspend the triggers. */
+  hub: number;
   objectStore: number;
   mailInbox: number;
   smtp: number;
@@ -23,7 +25,15 @@ export interface ServiceAddresses {
 export const DEVELOPMENT_ADDRESSES: ServiceAddresses = {
   projectId: PROJECT_ID,
   host: LOOPBACK_HOST,
-  ports: { auth: 9099, firestore: 8080, functions: 5001, objectStore: 9000, mailInbox: 1080, smtp: 1025 },
+  ports: {
+    auth: 9099,
+    firestore: 8080,
+    functions: 5001,
+    hub: 4400,
+    objectStore: 9000,
+    mailInbox: 1080,
+    smtp: 1025,
+  },
 };
 
 export function getServiceUrl(
