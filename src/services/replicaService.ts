@@ -1,0 +1,98 @@
+import {
+  collection,
+  documentId,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+  type Query,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+import { decodeRecord } from '@footing/domain/records/decodeRecord';
+import type { CompanyRecord } from '@footing/domain/records/types';
+import type { BackfillPosition, CollectionScope, ReplicaService } from './Backend';
+import type { ServerConnection } from './callFunction';
+import { throwDomainError, toDomainError } from './firebaseErrors';
+import { withTimeout } from './withTimeout';
+
+const BACKFILL_PAGE_SIZE = 1000;
+const PAGE_TIMEOUT_MS = 120_000;
+
+function decodeDocument(document: QueryDocumentSnapshot): CompanyRecord {
+  return decodeRecord(document.id, document.data());
+}
+
+function getBackfillPosition(document: QueryDocumentSnapshot): BackfillPosition {
+  const { seconds, nanoseconds } = document.get('updatedAt') as Timestamp;
+  return { seconds, nanoseconds, id: document.id };
+}
+
+async function fetchDocuments(recordsQuery: Query): Promise<QueryDocumentSnapshot[]> {
+  const snapshot = await withTimeout(getDocsFromServer(recordsQuery), PAGE_TIMEOUT_MS).catch(
+    throwDomainError,
+  );
+  return snapshot.docs;
+}
+
+export function createReplicaService({ getFirebase }: ServerConnection): ReplicaService {
+  function buildQuery(scope: CollectionScope, ...constraints: QueryConstraint[]): Query {
+    const records = collection(getFirebase().firestore, scope.collection);
+    return query(records, where('companyId', '==', scope.companyId), ...constraints);
+  }
+
+  return {
+    subscribeToChanges: (scope, cursor, { onNext, onError }) =>
+      onSnapshot(
+        // The order matches the backfill's, so that both use one index.
+        buildQuery(
+          scope,
+          where('updatedAt', '>', Timestamp.fromMillis(cursor)),
+          orderBy('updatedAt', 'desc'),
+        ),
+        { includeMetadataChanges: true },
+        snapshot => {
+          // A change can be reported only in a `fromCache` snapshot, so those are delivered too.
+          const records = snapshot
+            .docChanges({ includeMetadataChanges: true })
+            .filter(change => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
+            .map(change => decodeDocument(change.doc));
+          onNext({ records, isFromServer: !snapshot.metadata.fromCache });
+        },
+        error => onError(toDomainError(error)),
+      ),
+
+    async fetchBackfillPage(scope, cursor, position) {
+      const documents = await fetchDocuments(
+        buildQuery(
+          scope,
+          where('updatedAt', '<=', Timestamp.fromMillis(cursor)),
+          orderBy('updatedAt', 'desc'),
+          // The records of one batch share a timestamp.
+          orderBy(documentId(), 'desc'),
+          ...(position
+            ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)]
+            : []),
+          limit(BACKFILL_PAGE_SIZE),
+        ),
+      );
+      const lastDocument = documents[BACKFILL_PAGE_SIZE - 1];
+      return {
+        records: documents.filter(document => !document.metadata.hasPendingWrites).map(decodeDocument),
+        nextPosition: lastDocument ? getBackfillPosition(lastDocument) : null,
+      };
+    },
+
+    async fetchOpenFlags(companyId) {
+      const isOpenFlag = where('flagState', 'in', ['flagged', 'answered']);
+      const documents = await fetchDocuments(
+        buildQuery({ companyId, collection: 'transactions' }, isOpenFlag),
+      );
+      return documents.map(decodeDocument);
+    },
+  };
+}
