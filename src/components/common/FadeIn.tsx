@@ -1,0 +1,29 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Easing, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from '../../theme/useReducedMotion';
+import { useTheme } from '../../theme/useTheme';
+
+interface FadeInProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fades its children in when it mounts. With reduced motion they start fully visible. */
+export function FadeIn({ children, style }: FadeInProps): ReactElement {
+  const duration = useTheme().durationMs.normal;
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+
+  useEffect(() => {
+    const animation = Animated.timing(opacity, {
+      toValue: 1,
+      duration,
+      easing: Easing.out(Easing.quad),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [duration, opacity]);
+
+  return <Animated.View style={[style, { opacity }]}>{children}</Animated.View>;
+}
