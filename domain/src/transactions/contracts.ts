@@ -9,7 +9,7 @@ export interface FlagTarget {
 
 export type StaffFlagState = Exclude<FlagState, 'answered'>;
 
-export interface TransactionPayloads {
+export interface TransactionMutations {
   editTransaction: {
     transactionId: string;
     /** Only the changed fields. */
@@ -26,10 +26,16 @@ export interface TransactionPayloads {
   deleteTransaction: { transactionId: string };
 }
 
-export interface TransactionMutations {}
-
 export interface TransactionCallables {
   importTransactions: { request: { companyId: string; transactions: ImportRow[] }; response: ImportCounts };
 }
 
-export type TransactionErrorCode = never;
+export type TransactionErrorCode =
+  | 'flag-stale'
+  | 'flags-skipped'
+  | 'flag-transition-not-allowed'
+  | 'flag-reply-required'
+  | 'flag-answer-superseded'
+  | 'transaction-edit-superseded'
+  | 'transaction-not-manual'
+  | 'transaction-exists';

@@ -1,4 +1,5 @@
 import type { EpochMs } from '../records/types';
+import { EMPTY_FLAG_FIELDS } from './flags';
 import { getTransactionId } from './transactionId';
 import type { ImportRow, LedgerField, LedgerFields, Transaction } from './types';
 
@@ -51,13 +52,7 @@ export function buildNewTransaction(row: ImportRow, origin: TransactionOrigin): 
     fieldVersions: {},
     flagState: 'none',
     flagVersion: 0,
-    flagQuestion: null,
-    flaggedBy: null,
-    flaggedAt: null,
-    flagAnswer: null,
-    answeredBy: null,
-    answeredAt: null,
-    hasClientEdit: false,
+    ...EMPTY_FLAG_FIELDS,
     receiptIds: [],
     updatedBy: origin.userId,
     updatedAt: origin.now,

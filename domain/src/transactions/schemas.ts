@@ -1,10 +1,14 @@
 import { array, number, object, string } from 'yup';
 import { DomainError } from '../errors';
 import { MAX_AMOUNT_CENTS } from '../money';
-import { buildTextSchema, calendarDateSchema, parseInput, recordIdSchema } from '../validation';
+import { buildTextSchema, calendarDateSchema, parseInput, recordIdSchema, uuidSchema } from '../validation';
+import type { StaffFlagState } from './contracts';
 import {
   MAX_ACCOUNT_LENGTH,
   MAX_EXTERNAL_ID_LENGTH,
+  MAX_FLAG_ANSWER_LENGTH,
+  MAX_FLAG_QUESTION_LENGTH,
+  MAX_FLAG_TARGET_COUNT,
   MAX_IMPORT_ROW_COUNT,
   MAX_PAYEE_LENGTH,
   MAX_TRANSACTION_DESCRIPTION_LENGTH,
@@ -29,6 +33,48 @@ export const editableFieldsSchema = object({
   categoryId: recordIdSchema.nullable(),
   dimensionId: recordIdSchema.nullable(),
 });
+
+export const flagQuestionSchema = buildTextSchema(MAX_FLAG_QUESTION_LENGTH).required('required');
+
+const flagTargetSchema = object({
+  transactionId: recordIdSchema,
+  flagVersion: number().required().integer().min(0),
+});
+
+export const editTransactionSchema = object({
+  transactionId: recordIdSchema,
+  // A request that names a read-only field is refused, so that its sender does not take it for applied.
+  fields: editableFieldsSchema
+    .partial()
+    .required()
+    .test('editableFieldsOnly', (_fields, { originalValue }) =>
+      Object.keys(originalValue ?? {}).every(field => field in editableFieldsSchema.fields),
+    ),
+  editedAt: number().required().min(0),
+});
+
+export const answerFlagSchema = flagTargetSchema.shape({ answer: buildTextSchema(MAX_FLAG_ANSWER_LENGTH) });
+
+export const transitionFlagsSchema = object({
+  targets: array(flagTargetSchema.required()).required().min(1).max(MAX_FLAG_TARGET_COUNT),
+  toState: string<StaffFlagState>().required().oneOf(['none', 'flagged', 'resolved']),
+  question: string()
+    .nullable()
+    .default(null)
+    .when('toState', { is: 'flagged', then: () => flagQuestionSchema }),
+});
+
+export const createTransactionSchema = object({
+  externalId: uuidSchema,
+  fields: ledgerFieldsSchema.concat(editableFieldsSchema).required(),
+});
+
+export const correctTransactionSchema = object({
+  transactionId: recordIdSchema,
+  fields: ledgerFieldsSchema.partial().required(),
+});
+
+export const deleteTransactionSchema = object({ transactionId: recordIdSchema });
 
 const importRowSchema = ledgerFieldsSchema.concat(editableFieldsSchema.partial()).shape({
   externalId: buildTextSchema(MAX_EXTERNAL_ID_LENGTH).required(),
