@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import type { LedgerOptions, LedgerQuestion, RowError } from '@footing/domain/ledger/reading';
+import { formatDecimalAmount } from '@footing/domain/money';
+import { buildExample, buildRowError, toKeywords } from './cells';
+import type { LedgerRow } from './types';
+
+/** The prefix keeps a spreadsheet from reading an id as a number. */
+const DERIVED_ID_PREFIX = 'L-';
+const DIGEST_LENGTH = 24;
+
+export interface IdentifiedRows {
+  rows: LedgerRow[];
+  rowErrors: RowError[];
+  question: LedgerQuestion | null;
+}
+
+// Stored ids depend on this key and on deriveExternalId. A change makes every re-imported row a duplicate.
+function getIdentityKey({ account, bankId, payee, date, amountCents }: LedgerRow): string {
+  const name = bankId ? `id:${bankId}` : `payee:${toKeywords(payee)}`;
+  return JSON.stringify([toKeywords(account), name, date, amountCents]);
+}
+
+function deriveExternalId(identityKey: string, occurrenceIndex: number): string {
+  const digest = createHash('sha256').update(`${identityKey}${occurrenceIndex}`).digest('hex');
+  return DERIVED_ID_PREFIX + digest.slice(0, DIGEST_LENGTH);
+}
+
+function buildRepeatQuestion(row: LedgerRow, option: LedgerOptions['repeatedRows']): LedgerQuestion {
+  const cells = [row.bankId, row.date, row.payee, formatDecimalAmount(row.amountCents)];
+  return {
+    kind: 'repeatedRowWithSameId',
+    isOpen: !option,
+    choices: [{ value: 'keep' }, { value: 'skip' }],
+    selectedValues: [option ?? 'keep'],
+    example: buildExample({ rowNumber: row.rowNumber, cells }),
+  };
+}
+
+/**
+ * Derives an id for each row that has none. The occurrence index keeps identical purchases apart, and is
+ * the same in an overlapping export. Of several rows with one `externalId`, the last is used.
+ */
+export function assignExternalIds(
+  allRows: LedgerRow[],
+  option: LedgerOptions['repeatedRows'],
+): IdentifiedRows {
+  const lastRowsByExternalId = new Map(allRows.map(row => [row.externalId, row]));
+  const occurrenceCounts = new Map<string, number>();
+  const result: IdentifiedRows = { rows: [], rowErrors: [], question: null };
+
+  for (const row of allRows) {
+    const { externalId, bankId } = row;
+    if (externalId) {
+      if (lastRowsByExternalId.get(externalId) === row) {
+        result.rows.push(row);
+      } else {
+        result.rowErrors.push(buildRowError(row, 'repeatedExternalId', externalId));
+      }
+      continue;
+    }
+    const identityKey = getIdentityKey(row);
+    const occurrenceIndex = occurrenceCounts.get(identityKey) ?? 0;
+    occurrenceCounts.set(identityKey, occurrenceIndex + 1);
+    const repeatsBankId = bankId !== '' && occurrenceIndex > 0;
+    if (repeatsBankId) {
+      result.question ??= buildRepeatQuestion(row, option);
+    }
+    if (repeatsBankId && option === 'skip') {
+      result.rowErrors.push(buildRowError(row, 'repeatedRow', bankId));
+    } else {
+      result.rows.push({ ...row, externalId: deriveExternalId(identityKey, occurrenceIndex) });
+    }
+  }
+  return result;
+}

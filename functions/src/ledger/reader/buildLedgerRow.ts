@@ -1,0 +1,52 @@
+import type { ColumnMapping, RowError } from '@footing/domain/ledger/reading';
+import { MAX_EXTERNAL_ID_LENGTH, MAX_PAYEE_LENGTH } from '@footing/domain/transactions/limits';
+import { buildRowError, getCell, getText, truncateText } from './cells';
+import { findCurrency } from './parseAmountCell';
+import { readTextField } from './readTextField';
+import type { LedgerRow, ParsedLine, Row } from './types';
+
+const MISSING_PAYEE = '(no payee)';
+
+export interface RowFormat {
+  mapping: ColumnMapping;
+  reversedAccounts: Set<string>;
+  defaultAccount: string;
+  defaultCurrency: string | null;
+}
+
+/** Returns the currency that the row's amount cells name. Applied to the header, it finds `Amount (EUR)`. */
+export function findAmountCurrency(row: Row, { amount, debit, credit }: ColumnMapping): string | null {
+  return findCurrency([amount, debit, credit].map(columnIndex => getCell(row, columnIndex)).join(' '));
+}
+
+/** The `externalId` is empty unless the file has one. */
+export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow | RowError {
+  const { mapping } = format;
+  const externalId = getText(line, mapping.externalId);
+  if (externalId.length > MAX_EXTERNAL_ID_LENGTH) {
+    return buildRowError(line, 'externalIdTooLong', externalId);
+  }
+  const currencyText = getText(line, mapping.currency);
+  if (!/^([a-z]{3}|\p{Sc})?$/iu.test(currencyText)) {
+    return buildRowError(line, 'invalidCurrency', currencyText);
+  }
+  const columnCurrency = currencyText.length === 3 ? currencyText.toUpperCase() : findCurrency(currencyText);
+  const description = readTextField(line, mapping, 'description');
+  const payee = readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
+  const sign = format.reversedAccounts.has(line.account) ? -1 : 1;
+  return {
+    rowNumber: line.rowNumber,
+    externalId,
+    date: line.date,
+    payee: payee || truncateText(description, MAX_PAYEE_LENGTH) || MISSING_PAYEE,
+    // Firestore would store a negative zero as a floating-point number.
+    amountCents: line.amountCents === 0 ? 0 : sign * line.amountCents,
+    currency: columnCurrency ?? findAmountCurrency(line, mapping) ?? format.defaultCurrency,
+    account: line.account || format.defaultAccount,
+    description: payee ? description : '',
+    category: readTextField(line, mapping, 'category'),
+    categoryCode: readTextField(line, mapping, 'categoryCode'),
+    dimension: readTextField(line, mapping, 'dimension'),
+    bankId: getText(line, mapping.bankId),
+  };
+}

@@ -1,0 +1,135 @@
+import type { ColumnMapping, RowError } from '@footing/domain/ledger/reading';
+import { MAX_ACCOUNT_LENGTH } from '@footing/domain/transactions/limits';
+import {
+  buildRowError,
+  cleanText,
+  getCell,
+  getFilledCells,
+  getText,
+  hasDigit,
+  toKeywords,
+  truncateText,
+} from './cells';
+import { isKnownHeaderRow } from './headerNames';
+import { isAmountCell } from './parseAmountCell';
+import { parseDate } from './parseDate';
+import { readTextField } from './readTextField';
+import type { DateReadings, Line, Row, Table } from './types';
+import { getStatusCause, getTotalSubject, isBalanceLabel } from './vocabulary';
+
+/** A transaction that was saved with another separator than the rest of the file. */
+const UNSPLIT_ROW_PATTERN = /\d[-/.]\d{1,2}[-/.]\d{1,4}"?[,;\t|]/;
+
+type RowKind = 'transaction' | 'header' | 'heading' | 'summary' | 'note';
+
+interface ClassifiedRow {
+  row: Row;
+  kind: RowKind;
+  dateReadings: DateReadings | null;
+}
+
+export interface ExtractedLines {
+  lines: Line[];
+  rowErrors: RowError[];
+  /** Whether the rows are grouped under account headings, as in a general ledger. */
+  hasSections: boolean;
+}
+
+function hasAmount(row: Row, { amount, debit, credit }: ColumnMapping): boolean {
+  return [amount, debit, credit].some(columnIndex => hasDigit(getCell(row, columnIndex)));
+}
+
+function hasSummaryLabel(row: Row, mapping: ColumnMapping): boolean {
+  const labelIndex = row.cells.findIndex(cell => cell !== '');
+  const label = getCell(row, labelIndex);
+  const subject = getTotalSubject(label);
+  // "Total Wine" in the payee column is a transaction that lacks its date.
+  const isPayee = labelIndex === mapping.payee && !/^(|debits?|credits?|amount)$/.test(subject ?? '');
+  return row.cells.some(isBalanceLabel) || (subject !== null && !isPayee);
+}
+
+function classifyUndatedRow(row: Row, mapping: ColumnMapping): RowKind {
+  const filledCells = getFilledCells(row);
+  if (isKnownHeaderRow(row)) {
+    return 'header';
+  }
+  const dateCell = getCell(row, mapping.date);
+  if (hasSummaryLabel(row, mapping) || (dateCell === '' && filledCells.every(isAmountCell))) {
+    return 'summary';
+  }
+  if (filledCells.length === 1) {
+    return UNSPLIT_ROW_PATTERN.test(String(filledCells[0])) ? 'transaction' : 'heading';
+  }
+  return hasDigit(dateCell) || hasAmount(row, mapping) ? 'transaction' : 'note';
+}
+
+function classifyRow(row: Row, mapping: ColumnMapping): ClassifiedRow {
+  const dateReadings = parseDate(getCell(row, mapping.date));
+  if (!dateReadings) {
+    return { row, dateReadings, kind: classifyUndatedRow(row, mapping) };
+  }
+  const isBalance = !hasAmount(row, mapping) && row.cells.some(isBalanceLabel);
+  return { row, dateReadings, kind: isBalance ? 'summary' : 'transaction' };
+}
+
+function getLabel(row: Row): string {
+  return truncateText(cleanText(String(getFilledCells(row)[0])), MAX_ACCOUNT_LENGTH);
+}
+
+/** Headings name accounts when a total repeats one, as `Total for Checking` does. */
+function hasAccountSections(rows: ClassifiedRow[]): boolean {
+  const totalSubjects = new Set(
+    rows.filter(({ kind }) => kind === 'summary').map(({ row }) => getTotalSubject(getLabel(row))),
+  );
+  totalSubjects.delete('');
+  return rows.some(({ row, kind }) => kind === 'heading' && totalSubjects.has(toKeywords(getLabel(row))));
+}
+
+function isContinuation(row: Row, mapping: ColumnMapping): boolean {
+  return getCell(row, mapping.date) === '' && getCell(row, mapping.account) !== '';
+}
+
+/** A journal dates only the first of an entry's two or more lines. */
+function isJournal(rows: ClassifiedRow[], mapping: ColumnMapping): boolean {
+  const transactionRows = rows.filter(({ kind }) => kind === 'transaction');
+  const continuationCount = transactionRows.filter(({ row }) => isContinuation(row, mapping)).length;
+  return continuationCount >= transactionRows.length / 2;
+}
+
+/** Drops titles, headings, balances and totals, and gives each remaining row its date and account. */
+export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLines {
+  const rows = table.rows.map(row => classifyRow(row, mapping));
+  const hasSections = hasAccountSections(rows);
+  const hasEntries = isJournal(rows, mapping);
+  const lines: Line[] = [];
+  const rowErrors: RowError[] = [];
+  let heading = '';
+  let isUnderOtherHeader = false;
+  let entry: ClassifiedRow | undefined;
+
+  for (const classifiedRow of rows) {
+    const { row, kind } = classifiedRow;
+    if (kind === 'heading') {
+      heading = getLabel(row);
+    } else if (kind === 'header') {
+      isUnderOtherHeader = toKeywords(row.cells.join(' ')) !== toKeywords(table.header?.join(' ') ?? '');
+    } else if (isUnderOtherHeader && kind !== 'summary') {
+      rowErrors.push(buildRowError(row, 'differentColumns', ...row.cells));
+    } else if (kind === 'transaction') {
+      entry = entry && hasEntries && isContinuation(row, mapping) ? entry : classifiedRow;
+      const isUnderStatusHeading = !hasSections && getStatusCause(heading) !== null;
+      lines.push({
+        rowNumber: row.rowNumber,
+        cells: row.cells,
+        entryRow: entry.row,
+        dateReadings:
+          getCell(entry.row, mapping.date) === ''
+            ? parseDate(getCell(entry.row, mapping.postedDate))
+            : entry.dateReadings,
+        account: readTextField(row, mapping, 'account') || (hasSections ? heading : ''),
+        status: isUnderStatusHeading ? heading : getText(row, mapping.status),
+      });
+    }
+  }
+  return { lines, rowErrors, hasSections };
+}

@@ -1,0 +1,69 @@
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
+import { DomainError } from '@footing/domain/errors';
+import { requireLedgerFileSize } from '@footing/domain/ledger/limits';
+import { findTable } from './findTable';
+import { readCsvRows } from './readCsvRows';
+import { isOfxText, readOfxTable } from './readOfxTable';
+import { readWorkbookSheets } from './readWorkbookSheets';
+import type { Decision, Sheet, Table } from './types';
+
+const ZIP_SIGNATURE = '504b0304';
+const PDF_SIGNATURE = '25504446';
+/** An .xls file, or an .xlsx file with a password. */
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+function chooseSheet(sheets: Sheet[], sheetName: string | undefined): Decision<Table> | null {
+  const candidates = sheets.flatMap(({ name, rows }) => {
+    const table = findTable(rows);
+    return table ? { name, table } : [];
+  });
+  const selectedSheet = candidates.find(({ name }) => name === sheetName) ?? candidates[0];
+  if (!selectedSheet) {
+    return null;
+  }
+  if (candidates.length === 1) {
+    return { value: selectedSheet.table, question: null };
+  }
+  return {
+    value: selectedSheet.table,
+    question: {
+      kind: 'sheet',
+      isOpen: selectedSheet.name !== sheetName,
+      choices: candidates.map(({ name, table }) => ({ value: name, rowCount: table.rows.length })),
+      selectedValues: [selectedSheet.name],
+      example: null,
+    },
+  };
+}
+
+async function parseFile(bytes: Buffer, sheetName: string | undefined): Promise<Decision<Table> | null> {
+  switch (bytes.toString('hex', 0, 4)) {
+    case ZIP_SIGNATURE:
+      return chooseSheet(await readWorkbookSheets(bytes), sheetName);
+    case COMPOUND_FILE_SIGNATURE:
+      throw new DomainError('ledger-legacy-workbook', 'The file is an .xls or password-protected workbook');
+    case PDF_SIGNATURE:
+      throw new DomainError('ledger-unreadable', 'The file is a PDF; expected CSV, XLSX, OFX, QFX or QBO');
+    default: {
+      const text = iconv.decode(bytes, detect(bytes) as string);
+      const table = isOfxText(text) ? readOfxTable(text) : findTable(readCsvRows(text));
+      return table && { value: table, question: null };
+    }
+  }
+}
+
+/** Returns the file's table of transactions. The content decides the format, since file names are unreliable. */
+export async function loadTable(bytes: Buffer, sheetName?: string): Promise<Decision<Table>> {
+  requireLedgerFileSize(bytes.length);
+  const table = await parseFile(bytes, sheetName).catch((error: unknown) => {
+    // The parsing libraries report a damaged file with plain errors.
+    throw error instanceof DomainError
+      ? error
+      : new DomainError('ledger-unreadable', `The file cannot be parsed: ${String(error)}`);
+  });
+  if (!table) {
+    throw new DomainError('ledger-no-transactions', 'The file has no row with a date and an amount');
+  }
+  return table;
+}
