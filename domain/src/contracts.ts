@@ -42,6 +42,7 @@ export type CommonErrorCode =
   | 'session-expired'
   | 'permission-denied'
   | 'not-a-member'
+  | 'membership-ended'
   | 'role-not-allowed'
   | 'company-inactive'
   | 'record-not-found'

@@ -19,6 +19,13 @@ export interface MutationContext {
   now: EpochMs;
 }
 
+/** Who creates a record, in which company and when. */
+export interface Authorship {
+  companyId: string;
+  userId: string;
+  now: EpochMs;
+}
+
 /** What the callable of a mutation receives. The callable's name is the mutation's type. */
 export type MutationRequest<Payload> = Payload & { mutationId: string; companyId: string };
 

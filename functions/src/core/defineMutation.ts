@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableOptions } from 'firebase-functions/v2/https';
 import { object, type Schema } from 'yup';
+import { getMemberName } from '@footing/domain/companies/membership';
 import type { Company, MembershipRole } from '@footing/domain/companies/types';
 import type { ErrorDetails } from '@footing/domain/errors';
 import type { MutationContext, MutationResponse } from '@footing/domain/mutations';
@@ -33,6 +34,8 @@ interface MutationDefinition<Payload> {
   schema: Schema<Payload>;
   /** Omit to admit both roles. */
   role?: MembershipRole;
+  /** Defaults to `write`. A read marker uses `read`, which an inactive company admits. */
+  access?: 'read' | 'write';
   options?: CallableOptions;
   /** Runs after the commit and after each replay, so it must be idempotent. */
   onCommitted?: (payload: Payload, companyId: string) => Promise<void>;
@@ -67,7 +70,7 @@ async function readCurrentVersions({ recordKeys }: MutationReceipt): Promise<Rec
  * are committed together with a receipt for `mutationId`, so a replay changes nothing.
  */
 export function defineMutation<Payload>(
-  { schema, role, options = {}, onCommitted }: MutationDefinition<Payload>,
+  { schema, role, access = 'write', options = {}, onCommitted }: MutationDefinition<Payload>,
   computeEffect: (payload: Payload, context: ServerMutationContext) => Promise<MutationEffect>,
 ): Callable<MutationResponse> {
   return createCallable(options, async request => {
@@ -79,9 +82,9 @@ export function defineMutation<Payload>(
     const receipt = await getDatabase().runTransaction(async transaction => {
       const storedReceipt = await readDocument<MutationReceipt>(RECEIPTS_COLLECTION, receiptId, transaction);
       // A replay only reads, so it still succeeds after the company became inactive.
-      const access = storedReceipt ? 'read' : 'write';
+      const requiredAccess = storedReceipt ? 'read' : access;
       const { company, membership } = await requireMembership(
-        { companyId, userId, role, access },
+        { companyId, userId, role, access: requiredAccess },
         transaction,
       );
       if (storedReceipt) {
@@ -91,7 +94,7 @@ export function defineMutation<Payload>(
       const { changes, warning = null } = await computeEffect(payload, {
         mutationId,
         companyId,
-        actor: { userId, displayName: membership.displayName, role: membership.role },
+        actor: { userId, displayName: getMemberName(membership), role: membership.role },
         now: Date.now(),
         company,
         records: new CompanyRecordReader(companyId, transaction),

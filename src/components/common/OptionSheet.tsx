@@ -9,7 +9,7 @@ import { OptionRow } from './OptionRow';
 import { SearchableOptionList } from './SearchableOptionList';
 import type { SelectOption, SheetProps } from './types';
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 10;
+export const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
 interface OptionSheetProps<Value> extends SheetProps {
   title: string;

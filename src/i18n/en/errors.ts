@@ -17,6 +17,7 @@ const commonErrors = {
   'session-expired': 'Your session has ended. Sign in again to continue.',
   'permission-denied': "You don't have permission to do that.",
   'not-a-member': 'You no longer have access to this company.',
+  'membership-ended': 'You no longer have access to {{companyName}}.',
   'role-not-allowed': "Your role in this company doesn't allow that.",
   'company-inactive': "This company is inactive, so its records can't be changed.",
   'record-not-found': 'This item no longer exists.',

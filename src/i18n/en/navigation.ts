@@ -1,1 +1,36 @@
-export const navigation = {};
+export const navigation = {
+  tabs: { Home: 'Home', Todos: 'To-dos', Transactions: 'Transactions', Messages: 'Messages' },
+  tabWithBadge: '{{label}}, {{count, number}} waiting',
+
+  clientMenuButton: 'Upload',
+  staffMenuButton: 'New',
+  openMenu: '{{label}} menu',
+  closeMenu: 'Close menu',
+  opensCamera: 'Opens the camera',
+  menu: {
+    newTodo: 'New to-do',
+    addTransaction: 'Add transaction',
+    importLedger: 'Import ledger file',
+    scanReceipt: 'Scan receipt',
+    uploadBill: 'Upload bill',
+    uploadTaxDocument: 'Upload tax document',
+    uploadOther: 'Upload something else',
+    allDocuments: 'All documents',
+  },
+
+  allCompanies: 'All companies',
+  unknownMember: 'Team member',
+  readOnly: { title: 'This company is inactive', text: 'You can read its records, but not change them.' },
+  companyPicker: {
+    title: 'Choose a company',
+    welcome: 'Welcome',
+    search: 'Search companies',
+    waitingItems_zero: 'All caught up',
+    waitingItems_one: '1 thing needs you',
+    waitingItems_other: '{{count, number}} things need you',
+    inactive: 'Inactive',
+    emptyTitle: "You're not in a company",
+    emptyText: 'Ask your accounting team for an invitation. The company will show up here.',
+    openSettings: 'Open Settings',
+  },
+};

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { warningDismissed } from '../store/warningsSlice';
+import { useAppSelector } from './useAppSelector';
+import { useErrorMessage } from './useErrorMessage';
+import { useFeedback } from './useFeedback';
+import { useRuntime } from './useRuntime';
+
+const WARNING_DURATION_MS = 5000;
+
+/** Shows each warning of background synchronization as a toast, one after the other. */
+export function useWarningToasts(): void {
+  const { store } = useRuntime();
+  const warning = useAppSelector(state => state.warnings[0]);
+  const { showInfo } = useFeedback();
+  const getErrorMessage = useErrorMessage();
+
+  useEffect(() => {
+    if (!warning) {
+      return undefined;
+    }
+    showInfo(getErrorMessage(warning));
+    const timer = setTimeout(() => store.dispatch(warningDismissed()), WARNING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [warning, store, showInfo, getErrorMessage]);
+}

@@ -1,0 +1,3 @@
+export function AuthNavigator(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useRuntime } from '../hooks/useRuntime';
+import { useStartup } from '../hooks/useStartup';
+import { UserSessionContext } from '../hooks/useUserSession';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { selectUserId } from '../store/selectors/accountSelectors';
+import { AuthNavigator } from './AuthNavigator';
+import { SessionEffects } from './SessionEffects';
+import { SignedInNavigator } from './SignedInNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+export function RootNavigator(): ReactElement {
+  const isRestored = useStartup();
+  const userId = useAppSelector(selectUserId);
+  const session = useRuntime().sessions.currentSession;
+
+  if (!isRestored) {
+    return <LaunchScreen />;
+  }
+  // The key discards one user's navigation and screen state before the next user's is created.
+  return (
+    <ThemedNavigationContainer key={userId}>
+      {session?.userId === userId ? (
+        <UserSessionContext value={session}>
+          <SignedInNavigator />
+          <SessionEffects />
+        </UserSessionContext>
+      ) : (
+        <AuthNavigator />
+      )}
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import type { RouteTable } from './RouteTable';
+
+export type AccountRouteParams = {
+  Settings: undefined;
+};
+
+export const accountRoutes = {} as RouteTable<AccountRouteParams>;

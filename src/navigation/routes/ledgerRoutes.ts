@@ -1,0 +1,8 @@
+import type { RouteTable } from './RouteTable';
+
+export type LedgerRouteParams = {
+  LedgerImport: undefined;
+  LedgerExport: undefined;
+};
+
+export const ledgerRoutes = {} as RouteTable<LedgerRouteParams>;

@@ -1,0 +1,8 @@
+import type { RouteTable } from './RouteTable';
+
+export type TodoRouteParams = {
+  TodoDetail: { todoId: string };
+  TodoForm: { todoId?: string };
+};
+
+export const todoRoutes = {} as RouteTable<TodoRouteParams>;

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../../components/common/CountBadge';
+import { Icon } from '../../components/common/Icon';
+import { TabBarItem } from './TabBarItem';
+
+interface TabButtonProps {
+  label: string;
+  icon: LucideIcon;
+  badgeCount: number;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ label, icon, badgeCount, isActive, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation('navigation');
+
+  return (
+    <TabBarItem
+      role="tab"
+      label={label}
+      aria-label={badgeCount > 0 ? t('tabWithBadge', { label, count: badgeCount }) : label}
+      aria-selected={isActive}
+      onPress={onPress}
+    >
+      <View>
+        <Icon icon={icon} size={24} color={isActive ? 'primary' : 'textSecondary'} />
+        <View style={styles.badgeAnchor}>
+          <CountBadge count={badgeCount} />
+        </View>
+      </View>
+    </TabBarItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  badgeAnchor: { position: 'absolute', top: -5, left: 16, width: 40, alignItems: 'flex-start' },
+});

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common/Screen';
+import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
+
+export function TodosScreen(): ReactElement {
+  return <Screen hasTabBar header={<CompanyTabHeader title="Todos" />} />;
+}

@@ -1,0 +1,132 @@
+import { getErrorDetails } from '@footing/domain/errors';
+import type { EpochMs } from '@footing/domain/records/types';
+import type { LifecycleState, Unsubscribe } from '../platform/device';
+import { connectionStatusChanged, type ConnectionStatus } from '../store/connectionSlice';
+import { RetryTimer } from './RetryTimer';
+import type { SessionContext } from './SessionContext';
+
+export interface ServerTimeSample {
+  serverTime: EpochMs;
+  /** The server's clock minus the phone's. */
+  offsetMs: number;
+}
+
+export interface ConnectionListener {
+  /** The server answered: for the first time, after an outage, or after `reconnectNow`. */
+  onConnected: (sample: ServerTimeSample) => void;
+  onDisconnected: () => void;
+  /** The listeners were current until now. */
+  onSynced: () => void;
+}
+
+/** Decides whether the app is online. It asks the server, because a captive portal looks connected. */
+export class ConnectionMonitor {
+  private status: ConnectionStatus = 'connecting';
+  private readonly retryTimer = new RetryTimer();
+  private subscriptions: Unsubscribe[] = [];
+  /** Identifies the only probe whose result counts. */
+  private currentProbe: symbol | null = null;
+  private wasInBackground = false;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly listener: ConnectionListener,
+  ) {}
+
+  startMonitoring(): void {
+    const { connectivity, lifecycle } = this.context;
+    this.subscriptions = [
+      connectivity.subscribe(() => this.reconnectNow()),
+      lifecycle.subscribe(state => this.handleLifecycleChange(state)),
+    ];
+    void this.reconnectNow();
+  }
+
+  stopMonitoring(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.subscriptions = [];
+    this.currentProbe = null;
+    this.retryTimer.resetBackoff();
+  }
+
+  async reconnectNow(): Promise<void> {
+    this.retryTimer.resetBackoff();
+    await this.probeServer(true);
+  }
+
+  /** Checks whether a failed request means that the server is unreachable. */
+  reportFailure(): void {
+    if (this.status === 'online' && !this.currentProbe) {
+      void this.probeServer(false);
+    }
+  }
+
+  private handleLifecycleChange(state: LifecycleState): void {
+    if (state === 'background') {
+      this.wasInBackground = true;
+      this.setStatus(this.status);
+    } else if (state === 'active' && this.wasInBackground) {
+      this.wasInBackground = false;
+      void this.reconnectNow();
+    }
+  }
+
+  private async probeServer(shouldReconnect: boolean): Promise<void> {
+    if (this.subscriptions.length === 0) {
+      return;
+    }
+    const probe = Symbol('probe');
+    this.currentProbe = probe;
+    try {
+      const sample = await this.fetchServerTime();
+      if (this.currentProbe === probe && shouldReconnect) {
+        this.handleConnection(sample);
+      }
+    } catch (error) {
+      if (this.currentProbe === probe) {
+        this.handleProbeFailure(error);
+      }
+    }
+    if (this.currentProbe === probe) {
+      this.currentProbe = null;
+    }
+  }
+
+  private async fetchServerTime(): Promise<ServerTimeSample> {
+    const { now } = await this.context.backend.callFunction('getServerTime', {});
+    // A cold start delays the request and not the response, so the arrival time is the closer estimate.
+    return { serverTime: now, offsetMs: now - this.context.clock.getTime() };
+  }
+
+  private handleConnection(sample: ServerTimeSample): void {
+    // Left alone, the SDK waits about 15 s before it opens a broken stream again.
+    if (this.status === 'online') {
+      this.context.backend.setNetworkEnabled(false);
+    }
+    this.context.backend.setNetworkEnabled(true);
+    this.retryTimer.resetBackoff();
+    this.setStatus('online');
+    this.listener.onConnected(sample);
+  }
+
+  private handleProbeFailure(error: unknown): void {
+    if (getErrorDetails(error).code === 'session-expired') {
+      this.context.expireSession();
+      return;
+    }
+    this.context.backend.setNetworkEnabled(false);
+    this.setStatus('offline');
+    this.listener.onDisconnected();
+    if (this.context.connectivity.isConnected()) {
+      this.retryTimer.scheduleRetry(() => this.probeServer(true));
+    }
+  }
+
+  private setStatus(status: ConnectionStatus): void {
+    if (this.status === 'online' || status === 'online') {
+      this.listener.onSynced();
+    }
+    this.status = status;
+    this.context.dispatch(connectionStatusChanged(status));
+  }
+}

@@ -1,0 +1,4 @@
+import type { DocumentMutations } from '@footing/domain/documents/contracts';
+import type { MutationDefinitions } from './MutationDefinition';
+
+export const documentMutations = {} as MutationDefinitions<DocumentMutations>;

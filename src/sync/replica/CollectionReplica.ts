@@ -1,0 +1,154 @@
+import { MINUTE_MS } from '@footing/domain/dates';
+import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import type { Unsubscribe } from '../../platform/device';
+import type { CollectionScope } from '../../services/Backend';
+import { collectionUpdated, type CollectionStatus, type CollectionUpdate } from '../../store/replicaReducer';
+import { RetryTimer } from '../RetryTimer';
+import { SerialQueue } from '../SerialQueue';
+import type { SessionContext } from '../SessionContext';
+import { getReplicaPrefix } from '../storage/storageKeys';
+import { CollectionStorage, type SyncProgress } from './CollectionStorage';
+import { isPriorityRecord } from './isPriorityRecord';
+
+/** Covers writes that commit after the server time was read but carry an earlier timestamp. */
+const CURSOR_OVERLAP_MS = MINUTE_MS;
+
+/** Keeps one collection of one company current, in the store and in storage. */
+export class CollectionReplica {
+  private readonly storage: CollectionStorage;
+  private readonly storageQueue = new SerialQueue();
+  private readonly retryTimer = new RetryTimer();
+  private historyRestoration: Promise<void> | null = null;
+  private unsubscribe: Unsubscribe | null = null;
+  private isBackfilling = false;
+  private isStopped = false;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly scope: CollectionScope,
+  ) {
+    const keyPrefix = `${getReplicaPrefix(context.userId, scope.companyId)}${scope.collection}/`;
+    this.storage = new CollectionStorage(context.storage, keyPrefix, record =>
+      isPriorityRecord(scope.collection, record, context.userId) ? 'priority' : 'history',
+    );
+  }
+
+  restorePriorityRecords(): Promise<CollectionUpdate> {
+    return this.storageQueue.runTask(async () => {
+      await this.storage.restoreManifest();
+      const records = await this.storage.restorePartition('priority');
+      return { collection: this.scope.collection, records, status: this.getStatus(!this.storage.hasHistory) };
+    });
+  }
+
+  restoreHistory(): Promise<void> {
+    this.historyRestoration ??= this.storageQueue.runTask(async () => {
+      if (this.storage.hasHistory) {
+        const records = await this.storage.restorePartition('history');
+        this.dispatchUpdate({ records, status: this.getStatus(true) });
+      }
+    });
+    return this.historyRestoration;
+  }
+
+  /** Replaces the listener. `serverTime` must have been read before this call. */
+  async subscribeToServer(serverTime: EpochMs): Promise<void> {
+    await this.restoreHistory();
+    if (this.isStopped) {
+      return;
+    }
+    const nextCursor = serverTime - CURSOR_OVERLAP_MS;
+    let isCurrent = false;
+    this.unsubscribe?.();
+    this.unsubscribe = this.context.backend.replica.subscribeToChanges(
+      this.scope,
+      this.storage.progress.cursor ?? nextCursor,
+      {
+        onNext: ({ records, isFromServer }) => {
+          if (isFromServer && !isCurrent) {
+            isCurrent = true;
+            void this.applyRecords(records, { cursor: nextCursor }).then(() => this.runBackfill(serverTime));
+          } else if (records.length > 0) {
+            void this.applyRecords(records);
+          }
+        },
+        onError: () => this.scheduleRetry(serverTime),
+      },
+    );
+  }
+
+  /** Shows `records` at once, and resolves when they are saved. */
+  async applyRecords(records: CompanyRecord[], progress?: Partial<SyncProgress>): Promise<void> {
+    if (records.length > 0) {
+      this.dispatchUpdate({ records });
+    }
+    await this.restoreHistory();
+    if (this.isStopped) {
+      return;
+    }
+    await this.storageQueue.runTask(() => this.storage.saveChanges(records, progress));
+    if (progress) {
+      this.dispatchUpdate({ status: this.getStatus(true) });
+    }
+  }
+
+  /** Resolves when no storage write is in progress. */
+  stopSync(): Promise<void> {
+    this.isStopped = true;
+    this.unsubscribe?.();
+    this.retryTimer.resetBackoff();
+    return this.storageQueue.waitUntilIdle();
+  }
+
+  private async runBackfill(serverTime: EpochMs): Promise<void> {
+    if (this.isBackfilling) {
+      return;
+    }
+    this.isBackfilling = true;
+    try {
+      while (!this.isStopped && !this.storage.progress.isBackfillComplete) {
+        await this.fetchNextPage(serverTime - CURSOR_OVERLAP_MS);
+      }
+    } catch {
+      this.scheduleRetry(serverTime);
+    } finally {
+      this.isBackfilling = false;
+    }
+  }
+
+  private async fetchNextPage(cursor: EpochMs): Promise<void> {
+    const { replica } = this.context.backend;
+    const { isPriorityComplete, backfillPosition } = this.storage.progress;
+    if (this.scope.collection === 'transactions' && !isPriorityComplete) {
+      await this.applyRecords(await replica.fetchOpenFlags(this.scope.companyId), {
+        isPriorityComplete: true,
+      });
+      return;
+    }
+    const { records, nextPosition } = await replica.fetchBackfillPage(this.scope, cursor, backfillPosition);
+    await this.applyRecords(
+      records,
+      nextPosition
+        ? { backfillPosition: nextPosition }
+        : { backfillPosition: null, isPriorityComplete: true, isBackfillComplete: true },
+    );
+  }
+
+  private scheduleRetry(serverTime: EpochMs): void {
+    if (!this.isStopped) {
+      this.dispatchUpdate({ status: { hasError: true } });
+      this.retryTimer.scheduleRetry(() => this.subscribeToServer(serverTime));
+    }
+  }
+
+  private getStatus(isRestored: boolean): CollectionStatus {
+    const { isPriorityComplete, isBackfillComplete } = this.storage.progress;
+    return { isRestored, isPriorityComplete, isComplete: isRestored && isBackfillComplete, hasError: false };
+  }
+
+  private dispatchUpdate(update: Omit<CollectionUpdate, 'collection'>): void {
+    if (!this.isStopped) {
+      this.context.dispatch(collectionUpdated({ ...this.scope, ...update }));
+    }
+  }
+}

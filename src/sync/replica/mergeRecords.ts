@@ -1,0 +1,85 @@
+import { isTombstone, type CollectionName } from '@footing/domain/records/collections';
+import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import { getRecordComparator, type Comparator } from './recordOrder';
+
+export interface RecordSet {
+  /** Sorted, without tombstones. */
+  records: CompanyRecord[];
+  /** The `updatedAt` of each tombstone by record id, so that an older version cannot restore the record. */
+  deletionTimes: Record<string, EpochMs>;
+}
+
+function mergeSortedLists<Value>(
+  leftValues: Value[],
+  rightValues: Value[],
+  compareValues: Comparator<Value>,
+): Value[] {
+  const mergedValues: Value[] = [];
+  let rightIndex = 0;
+  for (const leftValue of leftValues) {
+    let rightValue = rightValues[rightIndex];
+    while (rightValue !== undefined && compareValues(rightValue, leftValue) < 0) {
+      mergedValues.push(rightValue);
+      rightIndex += 1;
+      rightValue = rightValues[rightIndex];
+    }
+    mergedValues.push(leftValue);
+  }
+  return mergedValues.concat(rightValues.slice(rightIndex));
+}
+
+/** Puts `newVersions` (distinct ids) into the sorted `records` in linear time. A tombstone removes its record. */
+export function replaceRecords(
+  collection: CollectionName,
+  records: CompanyRecord[],
+  newVersions: CompanyRecord[],
+): CompanyRecord[] {
+  if (newVersions.length === 0) {
+    return records;
+  }
+  const compareRecords = getRecordComparator(collection);
+  const replacedIds = new Set(newVersions.map(record => record.id));
+  return mergeSortedLists(
+    records.filter(record => !replacedIds.has(record.id)),
+    newVersions.filter(record => !isTombstone(record)).sort(compareRecords),
+    compareRecords,
+  );
+}
+
+/** Applies the `incomingRecords` that are newer than the stored ones. Returns `stored` itself if none is. */
+export function mergeRecords(
+  collection: CollectionName,
+  stored: RecordSet,
+  incomingRecords: CompanyRecord[],
+): RecordSet {
+  if (incomingRecords.length === 0) {
+    return stored;
+  }
+  const newVersionsById = new Map<string, CompanyRecord>();
+  for (const record of incomingRecords) {
+    const knownUpdatedAt = newVersionsById.get(record.id)?.updatedAt ?? stored.deletionTimes[record.id];
+    if (knownUpdatedAt === undefined || record.updatedAt > knownUpdatedAt) {
+      newVersionsById.set(record.id, record);
+    }
+  }
+  // A backfill page can arrive after the listener has delivered a newer version of the record.
+  for (const storedRecord of stored.records) {
+    const newVersion = newVersionsById.get(storedRecord.id);
+    if (newVersion && newVersion.updatedAt <= storedRecord.updatedAt) {
+      newVersionsById.delete(storedRecord.id);
+    }
+  }
+  if (newVersionsById.size === 0) {
+    return stored;
+  }
+
+  const newVersions = [...newVersionsById.values()];
+  const newDeletions = newVersions.filter(isTombstone).map(tombstone => [tombstone.id, tombstone.updatedAt]);
+  return {
+    records: replaceRecords(collection, stored.records, newVersions),
+    deletionTimes:
+      newDeletions.length > 0
+        ? { ...stored.deletionTimes, ...Object.fromEntries(newDeletions) }
+        : stored.deletionTimes,
+  };
+}

@@ -1,0 +1,37 @@
+import type { CollectionName, RecordsByCollection } from '@footing/domain/records/collections';
+import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+
+export type Comparator<Value> = (left: Value, right: Value) => number;
+
+/** Compares by code unit, which is right for ids and calendar dates and far cheaper than a collator. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) {
+    return 0;
+  }
+  return left < right ? -1 : 1;
+}
+
+function compareCreationTimes(left: { createdAt: EpochMs }, right: { createdAt: EpochMs }): number {
+  return left.createdAt - right.createdAt;
+}
+
+function compareNames(left: { name: string }, right: { name: string }): number {
+  return left.name.localeCompare(right.name);
+}
+
+const COMPARATORS: { [Name in CollectionName]: Comparator<RecordsByCollection[Name]> } = {
+  memberships: (left, right) => left.invitedAt - right.invitedAt,
+  todos: compareCreationTimes,
+  comments: compareCreationTimes,
+  messages: compareCreationTimes,
+  documents: (left, right) => compareCreationTimes(right, left),
+  transactions: (left, right) => compareStrings(right.date, left.date),
+  categories: compareNames,
+  dimensions: compareNames,
+};
+
+/** Returns the total order in which the replica keeps `collection`. */
+export function getRecordComparator(collection: CollectionName): Comparator<CompanyRecord> {
+  const compareRecords = COMPARATORS[collection] as Comparator<CompanyRecord>;
+  return (left, right) => compareRecords(left, right) || compareStrings(left.id, right.id);
+}
