@@ -75,6 +75,8 @@ function buildNativeProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!(${NATIVE_PACKAGES_TO_TRANSFORM.join('|')})/)`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNative.ts'],
+    testEnvironment: '<rootDir>/tests/support/jest/NativeEnvironment.js',
   };
 }
 
