@@ -37,6 +37,12 @@ export function parseInput<Output>(schema: Schema<Output>, input: unknown): Outp
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
+    // yup's trim() and lowercase() throw on an object or an array, before its type check runs.
+    if (error instanceof TypeError) {
+      throw new DomainError('invalid-request', 'field=request has a value of the wrong type', {
+        field: 'request',
+      });
+    }
     if (!ValidationError.isError(error)) {
       throw error;
     }

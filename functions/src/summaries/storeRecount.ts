@@ -1,58 +1,72 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Timestamp, Transaction } from 'firebase-admin/firestore';
-import type { CompanySummary, Membership } from '@footing/domain/companies/types';
+import type { DocumentSnapshot, Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { CompanySummary } from '@footing/domain/companies/types';
+import { createCompareAndSetBatch, retryOnConflict } from '../core/compareAndSet';
 import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { decodeQuerySnapshot, getReference, queryCompanyRecords } from '../core/records';
 import type { Recount, RecountedSummary } from './recountCompany';
 
-// The latest read time is kept apart from the summaries, so that an unchanged summary fires no listener.
-const RECOUNTS_COLLECTION = 'summaryRecounts';
-
-/** Returns whether the stored summaries reflect every write that was committed up to `time`. */
-export async function hasRecountSince(
-  companyId: string,
-  time: Timestamp,
-  transaction?: Transaction,
-): Promise<boolean> {
-  const reference = getReference(RECOUNTS_COLLECTION, companyId);
-  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
-  const readAt: Timestamp | undefined = snapshot.get('readAt');
-  return readAt !== undefined && readAt >= time;
+/** The latest read time is kept apart from the summaries, so that an unchanged summary fires no listener. */
+function readLatestRecount(companyId: string): Promise<DocumentSnapshot> {
+  return getReference('summaryRecounts', companyId).get();
 }
 
-function isUnchanged(summary: RecountedSummary, storedSummaries: CompanySummary[]): boolean {
-  return storedSummaries.some(stored =>
-    isDeepStrictEqual(stored, { ...summary, updatedAt: stored.updatedAt }),
-  );
+function coversTime(latestRecount: DocumentSnapshot, time: Timestamp): boolean {
+  return latestRecount.exists && latestRecount.get('readAt') >= time;
+}
+
+/** Returns whether the stored summaries reflect every write that was committed up to `time`. */
+export async function hasRecountSince(companyId: string, time: Timestamp): Promise<boolean> {
+  return coversTime(await readLatestRecount(companyId), time);
+}
+
+/** Either write fails the batch if the member is removed before the commit. */
+function addSummaryWrite(
+  batch: WriteBatch,
+  summary: RecountedSummary,
+  storedSummary: CompanySummary | undefined,
+  membership: DocumentSnapshot,
+): void {
+  const reference = getReference('companySummaries', summary.id);
+  if (!storedSummary) {
+    // This update changes no value. It only carries the precondition.
+    batch.update(membership.ref, { removedAt: null }, { lastUpdateTime: membership.updateTime });
+    batch.create(reference, encodeRecord(summary));
+  } else if (!isDeepStrictEqual(storedSummary, { ...summary, updatedAt: storedSummary.updatedAt })) {
+    // A removal deletes the summary, and an update requires that it exists.
+    batch.update(reference, encodeRecord(summary));
+  }
 }
 
 /** Writes the summaries that changed, unless a later recount is already stored. */
 export function storeRecount(companyId: string, { readTime, summaries }: Recount): Promise<void> {
-  return getDatabase().runTransaction(async transaction => {
-    if (await hasRecountSince(companyId, readTime, transaction)) {
+  return retryOnConflict(async () => {
+    // Read first, so that the batch fails if another recount is stored during the reads below.
+    const latestRecount = await readLatestRecount(companyId);
+    if (coversTime(latestRecount, readTime)) {
       return;
     }
-    // The memberships are read again under a lock, because a member can be removed after readTime.
-    const [membershipSnapshot, summarySnapshot] = await Promise.all([
-      transaction.get(queryCompanyRecords('memberships', companyId)),
-      transaction.get(getDatabase().collection('companySummaries').where('companyId', '==', companyId)),
+    // The memberships are read again, because a member can be removed after readTime.
+    const [{ docs: memberships }, summarySnapshot] = await Promise.all([
+      queryCompanyRecords('memberships', companyId).where('removedAt', '==', null).get(),
+      getDatabase().collection('companySummaries').where('companyId', '==', companyId).get(),
     ]);
-    const currentMembershipIds = decodeQuerySnapshot<Membership>(membershipSnapshot)
-      .filter(membership => membership.removedAt === null)
-      .map(membership => membership.id);
     const storedSummaries = decodeQuerySnapshot<CompanySummary>(summarySnapshot);
 
+    const batch = createCompareAndSetBatch(latestRecount, { readAt: readTime });
     for (const summary of summaries) {
-      if (currentMembershipIds.includes(summary.id) && !isUnchanged(summary, storedSummaries)) {
-        transaction.set(getReference('companySummaries', summary.id), encodeRecord(summary));
+      const membership = memberships.find(({ id }) => id === summary.id);
+      const storedSummary = storedSummaries.find(({ id }) => id === summary.id);
+      if (membership) {
+        addSummaryWrite(batch, summary, storedSummary, membership);
       }
     }
-    for (const { id } of storedSummaries) {
-      if (!currentMembershipIds.includes(id)) {
-        transaction.delete(getReference('companySummaries', id));
+    for (const { id, ref } of summarySnapshot.docs) {
+      if (!memberships.some(membership => membership.id === id)) {
+        batch.delete(ref);
       }
     }
-    transaction.set(getReference(RECOUNTS_COLLECTION, companyId), { readAt: readTime });
+    await batch.commit();
   });
 }
