@@ -19,21 +19,32 @@ async function writePng(image: Sharp, outputPath: string): Promise<void> {
 async function generateIosIcons(logoSvg: string): Promise<void> {
   // iOS rounds the corners itself, and App Store Connect rejects an alpha channel.
   const squareSvg = logoSvg.replace(/ rx="\d+"/, '');
-  await writePng(renderSvg(squareSvg, 1024).removeAlpha(), `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`);
+  await writePng(
+    renderSvg(squareSvg, 1024).removeAlpha(),
+    `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`,
+  );
   for (const scale of [2, 3]) {
-    await writePng(renderSvg(logoSvg, LAUNCH_LOGO_POINTS * scale), `${IOS_ASSET_DIRECTORY}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`);
+    await writePng(
+      renderSvg(logoSvg, LAUNCH_LOGO_POINTS * scale),
+      `${IOS_ASSET_DIRECTORY}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`,
+    );
   }
 }
 
 async function generateAndroidIcons(logoSvg: string): Promise<void> {
   // A launcher shows the central 72 dp of an adaptive icon's 108 dp layer.
-  const foregroundSvg = logoSvg.replace(/<rect[^>]*\/>/, '').replace('viewBox="0 0 64 64"', 'viewBox="-16 -16 96 96"');
+  const foregroundSvg = logoSvg
+    .replace(/<rect[^>]*\/>/, '')
+    .replace('viewBox="0 0 64 64"', 'viewBox="-16 -16 96 96"');
   for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     const outputDirectory = `${ANDROID_RESOURCE_DIRECTORY}/mipmap-${density}`;
     await writePng(renderSvg(logoSvg, 48 * scale), `${outputDirectory}/ic_launcher.png`);
     await writePng(renderSvg(foregroundSvg, 108 * scale), `${outputDirectory}/ic_launcher_foreground.png`);
   }
-  await writePng(renderSvg(logoSvg, LAUNCH_LOGO_POINTS * ANDROID_SCALES.xxxhdpi), `${ANDROID_RESOURCE_DIRECTORY}/drawable-xxxhdpi/launch_logo.png`);
+  await writePng(
+    renderSvg(logoSvg, LAUNCH_LOGO_POINTS * ANDROID_SCALES.xxxhdpi),
+    `${ANDROID_RESOURCE_DIRECTORY}/drawable-xxxhdpi/launch_logo.png`,
+  );
 }
 
 async function generateIcons(): Promise<void> {

@@ -1,0 +1,56 @@
+import { buildReleaseBundle, type PhonePlatform } from './native/buildReleaseBundle';
+import { findDevelopmentSources, findMissingApiUses, getPackageSizes } from './native/bundleAnalysis';
+import { compileBytecode } from './native/compileBytecode';
+import { checkAutolinking, runCodegen } from './native/nativeModuleChecks';
+import { readBundleModules } from './native/readBundleModules';
+
+const PLATFORMS: PhonePlatform[] = ['android', 'ios'];
+const PRINTED_PACKAGE_COUNT = 8;
+
+function printSize(label: string, sizeBytes: number): void {
+  console.log(`${label.padEnd(44)}${sizeBytes.toLocaleString('en-US').padStart(11)} bytes`);
+}
+
+async function checkReleaseBundle(platform: PhonePlatform): Promise<void> {
+  const bundle = await buildReleaseBundle(platform);
+  const modules = await readBundleModules(bundle);
+
+  printSize(`${platform} bundle`, bundle.sizeBytes);
+  for (const { packageName, sizeBytes } of getPackageSizes(modules).slice(0, PRINTED_PACKAGE_COUNT)) {
+    printSize(`  ${packageName}`, sizeBytes);
+  }
+
+  const developmentSources = findDevelopmentSources(modules);
+  if (developmentSources.length > 0) {
+    throw new Error(`The ${platform} release bundle contains ${developmentSources.join(', ')}`);
+  }
+  const missingApiUses = findMissingApiUses(modules);
+  if (missingApiUses.length > 0) {
+    throw new Error(
+      `The ${platform} release bundle uses APIs that Hermes lacks:\n${missingApiUses.join('\n')}`,
+    );
+  }
+
+  const bytecodeBytes = await compileBytecode(bundle.bundlePath);
+  if (bytecodeBytes === null) {
+    console.warn(
+      `${platform} bytecode not compiled: hermes-compiler has no ${process.platform}-${process.arch} binary`,
+    );
+  } else {
+    printSize(`${platform} Hermes bytecode`, bytecodeBytes);
+  }
+}
+
+async function checkNative(): Promise<void> {
+  await checkAutolinking(PLATFORMS);
+  await runCodegen();
+  console.log('Autolinking and codegen passed');
+  for (const platform of PLATFORMS) {
+    await checkReleaseBundle(platform);
+  }
+}
+
+checkNative().catch(error => {
+  console.error(error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,34 @@
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import type { AppLifecycle, Connectivity } from '../device';
+
+export function createConnectivity(lifecycle: AppLifecycle): Connectivity {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+
+  // By default NetInfo polls a Google server for `isInternetReachable`, which the app does not read.
+  configure({ reachabilityShouldRun: () => false });
+  addEventListener(state => {
+    // `state.isConnected` is null while the network type is unknown.
+    const isNowConnected = state.isConnected !== false;
+    if (isNowConnected !== isConnected) {
+      isConnected = isNowConnected;
+      listeners.forEach(listener => listener(isNowConnected));
+    }
+  });
+  // iOS delivers no network events to an app in the background.
+  lifecycle.subscribe(state => {
+    if (state === 'active') {
+      void refresh();
+    }
+  });
+
+  return {
+    isConnected: () => isConnected,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

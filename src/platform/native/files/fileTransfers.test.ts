@@ -1,0 +1,124 @@
+import fs from 'node:fs';
+import {
+  fakeBlobUtil,
+  removeContainer,
+  waitForRequest,
+  writePickerFile,
+} from '../../../../tests/support/native/fakeBlobUtil';
+import { STALL_TIMEOUT_MS, downloadToPath, uploadRange } from './fileTransfers';
+
+jest.mock(
+  'react-native-blob-util',
+  () => require('../../../../tests/support/native/fakeBlobUtil').fakeBlobUtil,
+);
+
+const SIGNED_URL = 'https://files.example.com/document';
+
+function uploadDigits(onProgress = () => {}) {
+  const uri = writePickerFile('100% paid.pdf', '0123456789');
+  return uploadRange({ uri, range: { start: 2, end: 6 }, url: SIGNED_URL, onProgress });
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+afterAll(removeContainer);
+
+describe('uploadRange', () => {
+  it('puts only the bytes of the range, from a file', async () => {
+    uploadDigits();
+    const request = await waitForRequest();
+
+    expect(request).toMatchObject({ method: 'PUT', url: SIGNED_URL });
+    expect(fs.readFileSync(request.bodyPath, 'utf8')).toBe('2345');
+  });
+
+  it('resolves the status of a refusal', async () => {
+    const upload = uploadDigits();
+
+    (await waitForRequest()).respond(403);
+
+    expect(await upload).toEqual({ status: 403 });
+  });
+
+  it('reports the sent bytes', async () => {
+    const onProgress = jest.fn();
+    uploadDigits(onProgress);
+
+    (await waitForRequest()).emitUploadProgress(3, 4);
+
+    expect(onProgress).toHaveBeenCalledWith(3);
+  });
+
+  it('removes the slice when the host is unreachable', async () => {
+    const upload = uploadDigits();
+    const request = await waitForRequest();
+
+    request.fail(new Error('Could not connect to the server.'));
+
+    await expect(upload).rejects.toThrow('Could not connect');
+    expect(fs.existsSync(request.bodyPath)).toBe(false);
+  });
+
+  it('cancels a stalled transfer', async () => {
+    const upload = uploadDigits();
+    await waitForRequest();
+
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS);
+
+    await expect(upload).rejects.toThrow('canceled');
+  });
+
+  it('continues a slow transfer that makes progress', async () => {
+    const upload = uploadDigits();
+    const request = await waitForRequest();
+
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+    request.emitUploadProgress(1, 4);
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+    request.respond(200);
+
+    expect(await upload).toEqual({ status: 200 });
+  });
+
+  it('rejects a slice that the library silently truncates', async () => {
+    jest
+      .spyOn(fakeBlobUtil.fs, 'slice')
+      .mockImplementation(async (_sourcePath, slicePath) => fs.writeFileSync(slicePath, '2'));
+
+    await expect(uploadDigits()).rejects.toThrow('sizeBytes=1, expectedBytes=4');
+  });
+});
+
+describe('downloadToPath', () => {
+  const downloadDirectory = `${fakeBlobUtil.fs.dirs.DocumentDir}/downloads`;
+
+  it('stores the body of a successful response', async () => {
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/stored.pdf`);
+
+    (await waitForRequest()).respond(200, '%PDF');
+    await download;
+
+    expect(fs.readFileSync(`${downloadDirectory}/stored.pdf`, 'utf8')).toBe('%PDF');
+  });
+
+  it('stores nothing for an error response', async () => {
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/refused.pdf`);
+
+    (await waitForRequest()).respond(403, '<Error/>');
+
+    expect(await download).toEqual({ status: 403 });
+    expect(fs.existsSync(`${downloadDirectory}/refused.pdf`)).toBe(false);
+  });
+
+  it('continues a slow transfer that makes progress', async () => {
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/slow.pdf`);
+    const request = await waitForRequest();
+
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+    request.emitDownloadProgress(1, 4);
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+    request.respond(200, '%PDF');
+
+    expect(await download).toEqual({ status: 200 });
+  });
+});

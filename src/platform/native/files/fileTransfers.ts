@@ -1,0 +1,56 @@
+import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
+import type { RangeUpload } from '../../files';
+import { moveFile, requireFileSize } from './fileSystem';
+import { toFilePath } from './fileUris';
+import { withTemporaryPath } from './temporaryFiles';
+
+export const STALL_TIMEOUT_MS = 60_000;
+
+/** blob-util's own `timeout` does not cover a stalled download or request body on Android. */
+async function waitForStatus(
+  request: StatefulPromise<FetchBlobResponse>,
+  onUploadProgress?: (sentBytes: number) => void,
+): Promise<number> {
+  let stallTimer = setTimeout(() => request.cancel(), STALL_TIMEOUT_MS);
+
+  function restartStallTimer(): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => request.cancel(), STALL_TIMEOUT_MS);
+  }
+
+  try {
+    const response = await request.progress(restartStallTimer).uploadProgress(sentBytes => {
+      restartStallTimer();
+      onUploadProgress?.(sentBytes);
+    });
+    return response.info().status;
+  } finally {
+    clearTimeout(stallTimer);
+  }
+}
+
+export function uploadRange({ uri, range, url, onProgress }: RangeUpload): Promise<{ status: number }> {
+  // Even a whole file is sliced: on iOS, blob-util parses the body's path as a URL, which fails on a space.
+  return withTemporaryPath(async slicePath => {
+    await BlobUtil.fs.slice(toFilePath(uri), slicePath, range.start, range.end);
+    await requireFileSize(slicePath, range.end - range.start);
+    const headers = { 'Content-Type': 'application/octet-stream' };
+    const request = BlobUtil.fetch('PUT', url, headers, BlobUtil.wrap(slicePath));
+    return { status: await waitForStatus(request, onProgress) };
+  });
+}
+
+export function downloadToPath(url: string, targetPath: string): Promise<{ status: number }> {
+  // blob-util also writes error responses and partial bodies to `path`.
+  return withTemporaryPath(async responsePath => {
+    // Without `no-store`, iOS keeps a copy in its URL cache, which outlives a sign-out.
+    const request = BlobUtil.config({ path: responsePath }).fetch('GET', url, {
+      'Cache-Control': 'no-store',
+    });
+    const status = await waitForStatus(request);
+    if (status >= 200 && status < 300) {
+      await moveFile(responsePath, targetPath);
+    }
+    return { status };
+  });
+}
