@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, PanResponder, type GestureResponderHandlers } from 'react-native';
 
+const RESET_DURATION_MS = 240;
 const CLOSE_DISTANCE = 80;
 /** Points per millisecond. */
 const CLOSE_VELOCITY = 0.8;
@@ -23,11 +24,12 @@ export function useDragToClose(onClose: () => void): DragToClose {
     const dragOffset = new Animated.Value(0);
 
     function resetOffset(): void {
-      Animated.timing(dragOffset, { toValue: 0, duration: 240, useNativeDriver: true }).start();
+      Animated.timing(dragOffset, { toValue: 0, duration: RESET_DURATION_MS, useNativeDriver: true }).start();
     }
 
     const { panHandlers } = PanResponder.create({
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
       onPanResponderTerminate: resetOffset,
       onPanResponderRelease: (_, { dy, vy }) => {

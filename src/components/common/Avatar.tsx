@@ -4,7 +4,7 @@ import { TONE_COLORS, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { getInitials } from '../../utils/names';
 
-const AVATAR_TONES: readonly Tone[] = ['primary', 'success', 'warning', 'accent'];
+const AVATAR_TONES: readonly Tone[] = ['warning', 'success', 'primary', 'accent'];
 const FONT_SIZE_RATIO = 0.35;
 const MIN_FONT_SIZE = 11;
 

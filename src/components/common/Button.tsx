@@ -65,6 +65,7 @@ export function Button({
         styles.button,
         styles[size],
         background ? { backgroundColor: colors[background] } : styles.plain,
+        variant === 'onGradient' && !isSmall && styles.onGradient,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -95,6 +96,7 @@ const useStyles = createStyles(({ layout, radius, spacing }) => ({
   regular: { minHeight: 50, gap: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: radius.control },
   small: { minHeight: 36, gap: 6, paddingHorizontal: spacing.md, borderRadius: radius.small },
   plain: { paddingHorizontal: 0 },
+  onGradient: { minHeight: layout.touchTarget },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type Role } from 'react-native';
+import { PixelRatio, View, type Role } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+
+/** From this text size on, `value` and `trailing` go under the title, which they would otherwise crowd out. */
+const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowProps {
   title: string;
@@ -58,6 +61,18 @@ export function ListRow({
     Boolean(trailingControl) && styles.rowBeforeControl,
     isDisabled && styles.disabled,
   ];
+  const isStacked = PixelRatio.getFontScale() >= STACKED_FONT_SCALE;
+
+  const details = (
+    <>
+      {value ? (
+        <AppText color="textSecondary" style={!isStacked && styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
 
   const content = (
     <>
@@ -72,13 +87,9 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isStacked && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value ? (
-        <AppText color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      {!isStacked && details}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>
   );
@@ -122,6 +133,7 @@ const useStyles = createStyles(({ layout, spacing }) => ({
   rowBeforeControl: { flex: 1, paddingRight: spacing.sm },
   controlContainer: { flexDirection: 'row', alignItems: 'center', paddingRight: layout.cardPadding },
   body: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  stackedDetails: { alignItems: 'flex-start', paddingTop: spacing.xs },
   disabled: { opacity: 0.5 },
 }));

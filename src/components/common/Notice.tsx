@@ -58,7 +58,7 @@ export function Notice({
 
   const message = (
     <>
-      <View style={styles.iconAndText}>
+      <View style={[styles.iconAndText, onPress && styles.centered]}>
         <Icon icon={icon} size={18} color={foreground} />
         <View style={styles.text}>
           {title ? (
@@ -117,6 +117,7 @@ const useStyles = createStyles(({ layout, radius, spacing }) => ({
     paddingVertical: 10,
   },
   iconAndText: { flex: 1, flexDirection: 'row', gap: 10 },
+  centered: { alignItems: 'center' },
   text: { flex: 1 },
   action: {
     maxWidth: '40%',

@@ -15,7 +15,7 @@ interface OptionRowProps {
 
 export function OptionRow({ option, isSelected, hasAvatar, onPress }: OptionRowProps): ReactElement {
   const { label, description, icon, tone } = option;
-  const avatar = hasAvatar && <Avatar name={label} tone={tone} />;
+  const avatar = hasAvatar && <Avatar name={label} tone={tone} size={44} />;
 
   return (
     <ListRow

@@ -1,22 +1,34 @@
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { createStyles } from '../../theme/createStyles';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 /** A screen's scrolling content, with the standard padding and the standard gap between its children. */
 export function ScreenScrollView({
+  ref,
+  onScroll,
   contentContainerStyle,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
+  const localRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? localRef;
+  const trackScrollOffset = useScrollToFocusedInput(scrollViewRef);
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
       {...scrollViewProps}
+      ref={scrollViewRef}
+      onScroll={event => {
+        trackScrollOffset(event);
+        onScroll?.(event);
+      }}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );

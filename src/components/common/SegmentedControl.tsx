@@ -52,12 +52,12 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStyles(({ colors, layout, radius, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, layout, radius, shadows, spacing }) => ({
   track: {
     flexDirection: 'row',
     padding: TRACK_PADDING,
     borderRadius: radius.control,
-    backgroundColor: colors.border,
+    backgroundColor: isDark ? colors.surface : colors.border,
   },
   segment: {
     flex: 1,
@@ -66,6 +66,7 @@ const useStyles = createStyles(({ colors, layout, radius, shadows, spacing }) =>
     padding: spacing.xs,
     borderRadius: radius.control - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.control },
+  // The selected segment is lighter than the track in both appearances.
+  selected: { backgroundColor: isDark ? colors.border : colors.surface, boxShadow: shadows.control },
   label: { fontSize: 14 },
 }));
