@@ -1,0 +1,22 @@
+import { buildPreviewBundle } from '../preview/startPreviewServer';
+import { findFreeAddresses } from '../services/ports';
+import { startServices } from '../services/startServices';
+import { startPreviewBrowser, type PreviewBrowser, type PreviewBrowserOptions } from './startPreviewBrowser';
+
+/** Runs `task` with Chromium, the preview and empty services on free ports, and then stops them all. */
+export async function runWithPreview(
+  { minify, ...browserOptions }: PreviewBrowserOptions & { minify: boolean },
+  task: (preview: PreviewBrowser) => Promise<void>,
+): Promise<void> {
+  const addresses = await findFreeAddresses();
+  const servicesPromise = startServices({ addresses });
+  let preview: PreviewBrowser | undefined;
+  try {
+    const [services, bundleCode] = await Promise.all([servicesPromise, buildPreviewBundle({ minify })]);
+    Object.assign(process.env, services.environment);
+    preview = await startPreviewBrowser(addresses, bundleCode, browserOptions);
+    await task(preview);
+  } finally {
+    await Promise.all([preview?.stop(), servicesPromise.then(services => services.stop())]);
+  }
+}

@@ -1,0 +1,48 @@
+import { getRelativeDate } from '../../seed/relativeDates';
+import type { Scene } from '../Scene';
+
+const LONG_TITLE =
+  'Send the signed and countersigned master services agreement, with every amendment and statement of work since last year';
+
+export const scenes: Scene[] = [
+  {
+    name: 'client',
+    login: 'client',
+    async run({ device, capture }) {
+      await device.waitForText('Latest bank statement');
+      await capture();
+      await device.changeSettings({ isOffline: true });
+      await device.waitForText(/^Offline/);
+      await capture('offline');
+    },
+  },
+  {
+    name: 'empty',
+    login: 'newClient',
+    async run({ device, capture }) {
+      await device.waitForText("You're all caught up.");
+      await capture();
+    },
+  },
+  {
+    name: 'loading',
+    login: 'client',
+    firstLoad: 'held',
+    async run({ device, capture }) {
+      await device.waitForText('Hello, Maya');
+      await capture();
+    },
+  },
+  {
+    name: 'long-text',
+    login: 'client',
+    changeData({ northwind }) {
+      northwind.company.name = 'Northwind Laboratories and Applied Research Partners International';
+      northwind.addTodo({ title: LONG_TITLE, dueDate: getRelativeDate(-30) });
+    },
+    async run({ device, capture }) {
+      await device.waitForText(LONG_TITLE);
+      await capture();
+    },
+  },
+];

@@ -1,0 +1,21 @@
+import { getServiceUrl, type ServiceAddresses } from './ServiceAddresses';
+import { pingFunctions } from './startEmulators';
+
+/** Deletes every document, Auth user and mail. */
+export async function clearServices(addresses: ServiceAddresses): Promise<void> {
+  // Queued triggers would otherwise write after the deletion.
+  await pingFunctions(addresses);
+
+  const projectPath = `emulator/v1/projects/${addresses.projectId}`;
+  const urls = [
+    `${getServiceUrl(addresses, 'firestore')}/${projectPath}/databases/(default)/documents`,
+    `${getServiceUrl(addresses, 'auth')}/${projectPath}/accounts`,
+    `${getServiceUrl(addresses, 'mailInbox')}/api/email/all`,
+  ];
+  for (const url of urls) {
+    const response = await fetch(url, { method: 'DELETE' });
+    if (!response.ok) {
+      throw new Error(`DELETE of url=${url} failed with status=${response.status}`);
+    }
+  }
+}
