@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AuthScrollView } from '../../components/auth/AuthScrollView';
+import { SignInForm } from '../../components/auth/SignInForm';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Logo } from '../../components/common/Logo';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { usePrivacyPolicyLink } from '../../hooks/auth/usePrivacyPolicyLink';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import type { AuthScreenProps } from '../../navigation/routes/authRoutes';
+import { createStyles } from '../../theme/createStyles';
+
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('auth');
+  const openPrivacyPolicy = usePrivacyPolicyLink();
+  const hasSessionExpired = useAppSelector(state => state.session.hasExpired);
+  const isKeyboardVisible = useKeyboardVisible();
+
+  return (
+    <Screen>
+      <AuthScrollView contentStyle={styles.content}>
+        <Logo />
+        <View style={styles.welcome}>
+          <AppText role="heading" variant="amount">
+            {t('welcomeTitle')}
+          </AppText>
+          <AppText variant="section" color="textSecondary" style={styles.welcomeText}>
+            {t('welcomeText')}
+          </AppText>
+        </View>
+        {hasSessionExpired && (
+          <Notice tone="primary" title={t('sessionExpiredTitle')} text={t('sessionExpiredText')} />
+        )}
+        <SignInForm onCodeSent={sentCode => navigation.navigate('CodeEntry', sentCode)} />
+        {!isKeyboardVisible && (
+          <View style={styles.footer}>
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('audienceNote')}
+            </AppText>
+            <Button variant="plain" size="small" label={t('privacyPolicy')} onPress={openPrivacyPolicy} />
+          </View>
+        )}
+      </AuthScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing, typography }) => ({
+  content: { gap: spacing.xxl, paddingTop: 56 },
+  welcome: { gap: spacing.sm },
+  welcomeText: { fontWeight: typography.body.fontWeight, lineHeight: 24 },
+  footer: { marginTop: 'auto', alignItems: 'center' },
+}));
