@@ -9,14 +9,21 @@ interface StatusLineProps {
   icon: LucideIcon;
   text: string;
   color?: ColorName;
+  /** Says what the icon means, where the text alone does not. */
+  accessibilityLabel?: string;
 }
 
 /** A small icon and a caption, such as a clock and "Pending". */
-export function StatusLine({ icon, text, color = 'textSecondary' }: StatusLineProps): ReactElement {
+export function StatusLine({
+  icon,
+  text,
+  color = 'textSecondary',
+  accessibilityLabel,
+}: StatusLineProps): ReactElement {
   return (
     <View style={styles.line}>
       <Icon icon={icon} size={14} color={color} />
-      <AppText variant="caption" color={color} style={styles.text}>
+      <AppText variant="caption" color={color} aria-label={accessibilityLabel} style={styles.text}>
         {text}
       </AppText>
     </View>

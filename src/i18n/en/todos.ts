@@ -36,6 +36,7 @@ export const todos = {
     emptyCompletedText: 'Finished to-dos are kept here, with their files and comments.',
     noMatchesTitle: 'No to-dos with this status',
     noMatchesText: 'The other open to-dos are under All.',
+    createFirst: 'Add a to-do',
     showAll: 'Show all',
     showCompleted: 'See completed to-dos',
     showOpen: 'See open to-dos',

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common/Screen';
-import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
+import { ClientHomeScreen } from './ClientHomeScreen';
 
 export function HomeScreen(): ReactElement {
-  return <Screen hasTabBar header={<CompanyTabHeader title="Home" />} />;
+  return <ClientHomeScreen />;
 }

@@ -7,7 +7,7 @@ import type { TodoMutations } from '@footing/domain/todos/contracts';
 import { applyTodoTransition, createTodo } from '@footing/domain/todos/todoChanges';
 import type { TodoFields } from '@footing/domain/todos/types';
 import { i18n } from '../../i18n/i18n';
-import type { MutationDefinitions, RecordView } from './MutationDefinition';
+import type { MutationDefinitions, RecordView, SendContext } from './MutationDefinition';
 import {
   getChangeOrdering,
   getCreationKey,

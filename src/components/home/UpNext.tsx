@@ -1,0 +1,75 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOverdue } from '@footing/domain/todos/todoStatus';
+import type { Todo } from '@footing/domain/todos/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import {
+  selectUnansweredFlags,
+  selectUpNextReplies,
+  selectUpNextTodos,
+} from '../../store/selectors/homeSelectors';
+import { selectCountsLoadStatus, selectCurrentSummary } from '../../store/selectors/summarySelectors';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListGroup } from '../common/ListGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { SkeletonList } from '../common/SkeletonList';
+import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { QuestionsRow, ReplyRow, UnreadMessagesRow, UpNextTodoRow } from './UpNextRows';
+
+/** What waits on the client, most urgent first. */
+export function UpNext(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const todos = useAppSelector(selectUpNextTodos);
+  const flags = useAppSelector(selectUnansweredFlags);
+  const replies = useAppSelector(selectUpNextReplies);
+  const loadStatus = useAppSelector(selectCountsLoadStatus);
+  const { openTodoCount = 0, unreadMessageCount = 0 } = useAppSelector(selectCurrentSummary) ?? {};
+  const hasTasks = todos.length + flags.length + replies.length > 0;
+
+  function renderTodo(todo: Todo): ReactElement {
+    return <UpNextTodoRow key={todo.id} todo={todo} today={today} />;
+  }
+
+  if (!hasTasks && unreadMessageCount === 0) {
+    return (
+      <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList rowCount={3} />}>
+        <Card>
+          <EmptyState
+            isCompact
+            icon={CheckCheck}
+            tone="success"
+            title={t('caughtUpTitle')}
+            text={
+              openTodoCount > 0 ? t('caughtUpWithAccountant', { count: openTodoCount }) : t('caughtUpText')
+            }
+          />
+        </Card>
+      </LoadPlaceholder>
+    );
+  }
+  const seeAllAction = {
+    label: t('common:seeAll'),
+    onPress: () => navigation.popTo('Main', { screen: 'Todos', params: {} }),
+  };
+
+  return (
+    <>
+      <SectionHeader title={t('upNext')} action={todos.length > 0 ? seeAllAction : undefined} />
+      <ListGroup>
+        {todos.filter(todo => isOverdue(todo, today)).map(renderTodo)}
+        {flags.length > 0 ? <QuestionsRow transactions={flags} /> : null}
+        {todos.filter(todo => !isOverdue(todo, today)).map(renderTodo)}
+        {replies.map(comment => (
+          <ReplyRow key={comment.id} comment={comment} />
+        ))}
+        {hasTasks ? null : <UnreadMessagesRow count={unreadMessageCount} />}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import type { Todo } from '@footing/domain/todos/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useToday } from '../../hooks/useToday';
+import { selectLoadStatus } from '../../store/selectors/recordSelectors';
+import { createStyles } from '../../theme/createStyles';
+import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SectionLabel } from '../common/SectionLabel';
+import { SkeletonList } from '../common/SkeletonList';
+import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { useRefreshControl } from '../sync/useRefreshControl';
+import { TodoRow } from './TodoRow';
+
+export interface TodoSection {
+  label?: string;
+  todos: Todo[];
+}
+
+type ListItem =
+  | { type: 'label'; key: string }
+  | { type: 'todo'; key: string; todo: Todo; isFirst: boolean; isLast: boolean };
+
+function buildSectionItems({ label, todos }: TodoSection): ListItem[] {
+  const rows = todos.map((todo, index): ListItem => ({
+    type: 'todo',
+    key: todo.id,
+    todo,
+    isFirst: index === 0,
+    isLast: index === todos.length - 1,
+  }));
+  return label && rows.length > 0 ? [{ type: 'label', key: label }, ...rows] : rows;
+}
+
+interface TodoListProps {
+  sections: TodoSection[];
+  emptyState: ReactElement;
+}
+
+export function TodoList({ sections, emptyState }: TodoListProps): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const refreshControl = useRefreshControl();
+  const loadStatus = useAppSelector(state => selectLoadStatus(state, 'todos'));
+  const items = useMemo(() => sections.flatMap(buildSectionItems), [sections]);
+
+  if (items.length === 0) {
+    return (
+      <ScreenScrollView refreshControl={refreshControl}>
+        <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList hasLeading={false} />}>
+          {emptyState}
+        </LoadPlaceholder>
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={({ item, index }) =>
+        item.type === 'label' ? (
+          <SectionLabel isInList style={index === 0 && styles.firstLabel}>
+            {item.key}
+          </SectionLabel>
+        ) : (
+          <TodoRow todo={item.todo} today={today} isFirst={item.isFirst} isLast={item.isLast} />
+        )
+      }
+      refreshControl={refreshControl}
+      // Anchoring on a visible row would hide a to-do that is added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyles(({ layout, spacing }) => ({
+  content: { paddingHorizontal: layout.screenPadding, paddingBottom: layout.scrollEndPadding },
+  firstLabel: { paddingTop: spacing.xs },
+}));

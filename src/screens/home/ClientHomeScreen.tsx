@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
+import { AccountantList } from '../../components/home/AccountantList';
+import { CountTiles } from '../../components/home/CountTiles';
+import { MonthProgressCard } from '../../components/home/MonthProgressCard';
+import { UploadCard } from '../../components/home/UploadCard';
+import { UpNext } from '../../components/home/UpNext';
+import { useRefreshControl } from '../../components/sync/useRefreshControl';
+import { useGreeting } from '../../hooks/home/useGreeting';
+
+export function ClientHomeScreen(): ReactElement {
+  const greeting = useGreeting();
+  const refreshControl = useRefreshControl();
+
+  return (
+    <Screen hasTabBar header={<CompanyTabHeader title={greeting} />}>
+      <ScreenScrollView refreshControl={refreshControl}>
+        <CountTiles />
+        <UploadCard />
+        <UpNext />
+        <MonthProgressCard />
+        <AccountantList />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
