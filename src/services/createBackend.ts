@@ -8,6 +8,8 @@ import { createReplicaService } from './replicaService';
 
 /** Does not start Firebase: the first method call does. */
 export function createBackend(connection: ServerConnection): Backend {
+  let isNetworkEnabled = true;
+
   return {
     auth: createAuthService(connection),
     account: createAccountService(connection),
@@ -16,6 +18,11 @@ export function createBackend(connection: ServerConnection): Backend {
     callFunction: (name, request, options) => callFunction(connection, name, request, options),
     callMutation: (name, request) => sendCallableRequest(connection, name, request),
     setNetworkEnabled: isEnabled => {
+      // Enabling an enabled network opens a second listen stream, which fails the SDK for good (assertion ca9).
+      if (isEnabled === isNetworkEnabled) {
+        return;
+      }
+      isNetworkEnabled = isEnabled;
       const { firestore } = connection.getFirebase();
       void (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore));
     },
