@@ -18,6 +18,7 @@ describe('findMissingApiUses', () => {
   it.each([
     ['crypto', 'return crypto.randomUUID()'],
     ['Intl.ListFormat', 'new Intl.ListFormat(e)'],
+    ["i18next's list or relativetime format", "readBy:'Read by {{names, list}}'"],
     ['toSorted', 'e.toSorted(t)'],
   ])('reports %s', (name, code) => {
     expect(findMissingApiUses([{ sourcePath: 'src/App.tsx', code }])).toEqual([`${name} in src/App.tsx`]);

@@ -14,10 +14,19 @@ const MISSING_API_PATTERNS = [
     pattern: new RegExp(`\\b${name.replace('.', '\\.')}\\b`),
   })),
   ...hermesMissingApis.methods.map(name => ({ name, pattern: new RegExp(`\\.${name}\\(`) })),
+  { name: "i18next's list or relativetime format", pattern: /\{\{\w+, *(list|relativetime)\b/ },
 ];
 
 /** Uses that cannot throw on Hermes. Read the library's source before adding one. */
-const SAFE_API_USES: Record<string, string[]> = {};
+const SAFE_API_USES: Record<string, string[]> = {
+  // Guarded by a `typeof` check.
+  '@firebase/app': ['FinalizationRegistry'],
+  // Temporal is guarded by a `typeof` check. Only the persistent cache, which is off, opens indexedDB.
+  '@firebase/firestore': ['Temporal', 'indexedDB'],
+  // Locale is inside a `try`, PluralRules has a polyfill, and no translation uses the other two formats.
+  i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.PluralRules', 'Intl.RelativeTimeFormat'],
+  'intl-pluralrules': ['Intl.PluralRules'],
+};
 
 /** Returns the npm package of `sourcePath`, or its top-level directory for the project's own code. */
 function getPackageName(sourcePath: string): string {

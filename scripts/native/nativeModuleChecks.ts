@@ -22,7 +22,9 @@ export async function checkAutolinking(platforms: PhonePlatform[]): Promise<void
     );
   }
 
-  const expectedNames = Object.keys(projectManifest.dependencies).filter(hasCodegenConfig);
+  const expectedNames = Object.keys(projectManifest.dependencies).filter(
+    name => name !== 'react-native' && hasCodegenConfig(name),
+  );
   for (const platform of platforms) {
     const { dependencies } = await runAutolinking<{ dependencies: object }>([
       'react-native-config',

@@ -1,27 +1,24 @@
 import { readFile } from 'node:fs/promises';
-import { SourceMap, type SourceMapPayload } from 'node:module';
 import type { ReleaseBundle } from './buildReleaseBundle';
 import type { BundleModule } from './bundleAnalysis';
-import { PROJECT_DIRECTORY } from './runCommand';
 
-/** Splits a bundle by source file. Metro never puts two modules on one line. */
+const MODULE_BOUNDARY = /^(?=__d\()/m;
+
+/** Metro emits its polyfills, then one `__d(…)` call for each module, in the order of the map's `sources`. */
 export async function readBundleModules({
   bundlePath,
   sourceMapPath,
 }: ReleaseBundle): Promise<BundleModule[]> {
-  const payload: SourceMapPayload = JSON.parse(await readFile(sourceMapPath, 'utf8'));
-  const sourceMap = new SourceMap(payload);
-  const lines = (await readFile(bundlePath, 'utf8')).split('\n');
-
-  const codeBySource = new Map<string, string>();
-  for (const [lineIndex, line] of lines.entries()) {
-    const mapping = sourceMap.findEntry(lineIndex, line.length);
-    if ('originalSource' in mapping && mapping.generatedLine === lineIndex) {
-      codeBySource.set(mapping.originalSource, `${codeBySource.get(mapping.originalSource) ?? ''}${line}\n`);
-    }
+  const { sources }: { sources: string[] } = JSON.parse(await readFile(sourceMapPath, 'utf8'));
+  const moduleSources = sources.slice(sources.indexOf('/index.js'));
+  const [, ...definitions] = (await readFile(bundlePath, 'utf8')).split(MODULE_BOUNDARY);
+  if (definitions.length !== moduleSources.length) {
+    throw new Error(
+      `${bundlePath} has ${definitions.length} modules, but its source map has ${moduleSources.length}`,
+    );
   }
-  return payload.sources.map(source => ({
-    sourcePath: source.replace(`${PROJECT_DIRECTORY}/`, '').replace(/^\//, ''),
-    code: codeBySource.get(source) ?? '',
+  return moduleSources.map((source, index) => ({
+    sourcePath: source.replace(/^\//, ''),
+    code: definitions[index] ?? '',
   }));
 }
