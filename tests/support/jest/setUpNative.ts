@@ -9,6 +9,14 @@ jest.mock(
 
 configure({ asyncUtilTimeout: DEFAULT_TIMEOUT_MS });
 
+// @react-navigation/stack causes this warning as it loads, so every test file would print it.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};
+
 beforeEach(() => {
   // Responses from the emulators update the app at any time, so no act() call can enclose them.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
