@@ -4,7 +4,7 @@ import { DomainError } from './errors';
 
 // Each message is a key of the app's `validation` namespace, so one schema serves a form and its callable.
 export type ValidationMessage =
-  'required' | 'tooLong' | 'invalidDate' | 'invalidEmail' | 'invalidAmount' | 'invalidId';
+  'required' | 'tooLong' | 'invalidDate' | 'invalidEmail' | 'invalidAmount' | 'invalidYear' | 'invalidId';
 
 /** An id that the phone chooses. */
 export const uuidSchema = string()

@@ -4,6 +4,9 @@ import type { AppDependencies } from '../platform/AppDependencies';
 import type { FileStore, LocalFiles, RangeUpload, UploadProgressListener } from '../platform/files';
 import { callFunction } from './callFunction';
 
+// Completion hashes the whole file and decodes it for the thumbnail.
+const COMPLETION_TIMEOUT_MS = 120_000;
+
 type FileStoreDependencies = Pick<AppDependencies, 'getFirebase' | 'connectivity' | 'localFiles'>;
 
 interface UploadSource {
@@ -47,10 +50,10 @@ export function createFileStore({ localFiles, ...backend }: FileStoreDependencie
       });
     }
     onProgress(sizeBytes, sizeBytes);
-    await callFunction(backend, 'completeUpload', { fileKey });
+    await callFunction(backend, 'completeUpload', { fileKey }, { timeoutMs: COMPLETION_TIMEOUT_MS });
   }
 
-  async function resume(fileKey: string): Promise<void> {
+  async function resumeUpload(fileKey: string): Promise<void> {
     const source = unfinishedUploads.get(fileKey);
     if (!source) {
       throw new DomainError('local-file-missing', `key=${fileKey} has no unfinished upload`);
@@ -71,9 +74,9 @@ export function createFileStore({ localFiles, ...backend }: FileStoreDependencie
   return {
     upload(localUri, fileKey, onProgress) {
       unfinishedUploads.set(fileKey, { localUri, onProgress });
-      return resume(fileKey);
+      return resumeUpload(fileKey);
     },
-    resume,
+    resume: resumeUpload,
     async getUrl(fileKey) {
       return (await callFunction(backend, 'getDownloadUrl', { fileKey })).url;
     },

@@ -5,7 +5,7 @@ export type DocumentFile = Pick<Document, 'fileName' | 'mimeType' | 'sizeBytes' 
 
 export type DocumentLinks = Pick<Document, 'transactionId' | 'todoId'>;
 
-export interface DocumentMutations {}
+export type EditableDocumentFields = DocumentDetails & { kind: DocumentKind };
 
 export interface NewDocument {
   documentId: string;
@@ -13,6 +13,20 @@ export interface NewDocument {
   file: DocumentFile;
   details: DocumentDetails;
   links: DocumentLinks;
+}
+
+export interface DocumentMutations {
+  /** Stores the record ahead of the bytes, so that a comment or message can refer to it. */
+  createDocument: NewDocument;
+  /** `commentTodoId` names the to-do whose comment holds the file. */
+  uploadDocument: NewDocument & { commentTodoId: string | null };
+  /** Removes what the server has of an upload that the user discarded. */
+  discardUpload: { documentId: string };
+  updateDocument: { documentId: string; fields: Partial<EditableDocumentFields> };
+  /** An omitted link stays as it is, and null removes one. */
+  linkDocument: { documentId: string; links: Partial<DocumentLinks> };
+  deleteDocument: { documentId: string; fileName: string };
+  setDocumentsProcessed: { documentIds: string[]; isProcessed: boolean };
 }
 
 /** A presigned URL for one part. `start` is inclusive and `end` is exclusive. */
@@ -46,6 +60,8 @@ export type DocumentErrorCode =
   | 'local-file-missing'
   | 'upload-refused'
   | 'upload-incomplete'
+  | 'picker-failed'
+  | 'link-target-deleted'
   | 'not-the-uploader'
   | 'document-processed'
   | 'document-on-completed-todo';

@@ -3,6 +3,9 @@ import { MAX_FILE_SIZE_BYTES } from '../limits';
 
 export const MAX_FILE_SIZE_MEGABYTES = MAX_FILE_SIZE_BYTES / (1024 * 1024);
 
+/** The most documents that one `setDocumentsProcessed` mutation changes. */
+export const MAX_PROCESSED_BATCH_SIZE = 100;
+
 export function requireAllowedSize(sizeBytes: number): void {
   if (sizeBytes <= 0) {
     throw new DomainError('file-empty', `sizeBytes=${sizeBytes} must be positive`);

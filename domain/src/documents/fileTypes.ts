@@ -55,6 +55,11 @@ export function detectMimeType(leadingBytes: Uint8Array, fileName: string): Allo
   return extension === 'csv' && isText ? 'text/csv' : null;
 }
 
+export function getUsualExtension(mimeType: string): string {
+  const extensionsByMimeType: Record<string, string[]> = EXTENSIONS_BY_MIME_TYPE;
+  return extensionsByMimeType[mimeType]?.[0] ?? 'bin';
+}
+
 export function isImageMimeType(mimeType: string): boolean {
   return mimeType.startsWith('image/');
 }
@@ -68,7 +73,7 @@ export function normalizeFileName(fileName: string, mimeType: AllowedMimeType): 
   const baseName = hasKnownExtension ? name.slice(0, -extension.length - 1) : name;
   const suffix = matchingExtensions.includes(extension)
     ? name.slice(baseName.length)
-    : `.${matchingExtensions[0]}`;
+    : `.${getUsualExtension(mimeType)}`;
   // Truncation can split a surrogate pair, which Firestore cannot store.
   const truncatedBaseName = baseName
     .slice(0, MAX_FILE_NAME_LENGTH - suffix.length)

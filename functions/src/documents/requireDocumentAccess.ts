@@ -1,6 +1,6 @@
 import { parseFileKey } from '@footing/domain/documents/fileKeys';
-import { requireUploader } from '@footing/domain/documents/permissions';
 import type { Document } from '@footing/domain/documents/types';
+import { DomainError } from '@footing/domain/errors';
 import { requireMembership } from '../core/authorization';
 import { CompanyRecordReader } from '../core/records';
 
@@ -13,8 +13,8 @@ export async function requireDocumentAccess(
   const { companyId, documentId } = parseFileKey(fileKey);
   await requireMembership({ companyId, userId, access });
   const document = await new CompanyRecordReader(companyId).requireRecord('documents', documentId);
-  if (access === 'write') {
-    requireUploader(document, userId);
+  if (access === 'write' && document.uploaderId !== userId) {
+    throw new DomainError('not-the-uploader', `userId=${userId} did not upload documentId=${documentId}`);
   }
   return document;
 }

@@ -7,5 +7,6 @@ export const validation = {
   dateInPast: 'Choose today or a later date.',
   invalidEmail: 'Enter an e-mail address like name@company.com.',
   invalidAmount: 'Enter an amount like 129.00.',
+  invalidYear: 'Enter a year like 2026.',
   invalidId: 'Choose one of the options.',
 } satisfies Record<ValidationMessage, string> & Record<string, string>;

@@ -12,6 +12,8 @@ export interface RecordView {
   ): RecordsByCollection[Name] | undefined;
   /** Throws `record-not-found`. */
   requireRecord<Name extends CollectionName>(collection: Name, id: string): RecordsByCollection[Name];
+  /** Tells a deleted record from one that has not reached this phone. */
+  isDeleted(collection: CollectionName, id: string): boolean;
 }
 
 /** Keys from `orderingKeys.ts`. They determine an item's `dependsOn` when it is enqueued. */

@@ -76,6 +76,11 @@ export class OptimisticView implements RecordView {
     return requireFound(this.findRecord(collection, id), collection, id);
   }
 
+  isDeleted(collection: CollectionName, id: string): boolean {
+    const changedRecord = this.changedRecords[collection]?.get(id);
+    return changedRecord ? isTombstone(changedRecord) : id in this.recordSets[collection].deletionTimes;
+  }
+
   /** Includes tombstones. */
   listChangedRecords(collection: CollectionName): CompanyRecord[] {
     return [...(this.changedRecords[collection]?.values() ?? [])];

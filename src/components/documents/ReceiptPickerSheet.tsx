@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toCalendarDate } from '@footing/domain/dates';
+import { searchDocuments } from '@footing/domain/documents/filtering';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectCurrency } from '../../store/selectors/accountSelectors';
+import { selectUnlinkedReceipts } from '../../store/selectors/documentSelectors';
+import { BottomSheet } from '../common/BottomSheet';
+import { ListRow } from '../common/ListRow';
+import type { SheetProps } from '../common/types';
+import { DocumentThumbnail } from './DocumentThumbnail';
+import { RecordSearchList } from './RecordSearchList';
+
+interface ReceiptPickerSheetProps extends SheetProps {
+  onSelect: (documentId: string) => void;
+}
+
+/** Chooses one of the receipts that have no transaction. */
+export function ReceiptPickerSheet({ onSelect, ...sheetProps }: ReceiptPickerSheetProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatAmount, formatDate } = useFormatters();
+  const currency = useAppSelector(selectCurrency);
+  const receipts = useAppSelector(selectUnlinkedReceipts);
+
+  return (
+    <BottomSheet {...sheetProps} title={t('link.chooseReceipt')} isFullHeight>
+      <RecordSearchList
+        records={receipts}
+        searchPlaceholder={t('list.search')}
+        searchRecords={searchDocuments}
+        renderRecord={receipt => (
+          <ListRow
+            title={receipt.vendor ?? receipt.fileName}
+            subtitle={formatDate(receipt.billDate ?? toCalendarDate(receipt.createdAt))}
+            value={receipt.amountCents === null ? undefined : formatAmount(receipt.amountCents, currency)}
+            leading={<DocumentThumbnail document={receipt} />}
+            onPress={() => {
+              sheetProps.onClose();
+              onSelect(receipt.id);
+            }}
+          />
+        )}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isStored } from '@footing/domain/documents/permissions';
+import type { Document } from '@footing/domain/documents/types';
+import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
+import { loadDocumentFile } from '../../sync/uploads/localCopies';
+import { useAppSelector } from '../useAppSelector';
+import { useDependencies } from '../useDependencies';
+import { useExclusiveAction } from '../useExclusiveAction';
+import { useFeedback } from '../useFeedback';
+import { useUserSession } from '../useUserSession';
+
+/** The file is loading while both `uri` and `error` are null. */
+export interface LoadedFile {
+  uri: string | null;
+  error: ErrorDetails | null;
+  retryLoading: () => void;
+  shareFile: () => Promise<void>;
+}
+
+/** Loads the document's file, and tries again when the phone reconnects or the upload finishes. */
+export function useDocumentFile(document: Document): LoadedFile {
+  const { id, companyId, mimeType, fileName } = document;
+  const { t } = useTranslation('documents');
+  const { localFiles, fileStore, sharing } = useDependencies();
+  const { userId } = useUserSession();
+  const { showError } = useFeedback();
+  const connectionStatus = useAppSelector(state => state.connection.status);
+  const isUploaded = isStored(document);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [uri, setUri] = useState<string | null>(null);
+  const [error, setError] = useState<ErrorDetails | null>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    setError(null);
+    loadDocumentFile({ localFiles, fileStore, userId }, { id, companyId, mimeType }).then(
+      loadedUri => isCurrent && setUri(loadedUri),
+      loadError => isCurrent && setError(getErrorDetails(loadError)),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [id, companyId, mimeType, localFiles, fileStore, userId, connectionStatus, isUploaded, attemptCount]);
+
+  const shareFile = useExclusiveAction(async () => {
+    if (uri !== null) {
+      await sharing.shareFile({ uri, fileName, mimeType }).catch(() => showError(t('viewer.shareFailed')));
+    }
+  });
+
+  return { uri, error, retryLoading: () => setAttemptCount(count => count + 1), shareFile };
+}
