@@ -21,7 +21,7 @@ export interface TransactionMutations {
   answerFlag: FlagTarget & { answer: string };
   /** `question` is null unless `toState` is `flagged`. */
   transitionFlags: { targets: FlagTarget[]; toState: StaffFlagState; question: string | null };
-  createTransaction: { externalId: string; fields: LedgerFields & EditableFields };
+  createTransaction: { externalId: string; fields: LedgerFields };
   correctTransaction: { transactionId: string; fields: Partial<LedgerFields> };
   deleteTransaction: { transactionId: string };
 }

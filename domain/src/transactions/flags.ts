@@ -48,6 +48,7 @@ function transitionFlag(
   toState: FlagState,
   text: string | null,
   context: MutationContext,
+  commentIndex = 0,
 ): RecordChange[] {
   const { actor, now } = context;
   if (!canTransitionFlag(transaction.flagState, toState, actor.role)) {
@@ -71,6 +72,7 @@ function transitionFlag(
     },
     [{ type: 'flagChanged', flagState: toState, text }],
     context,
+    commentIndex,
   );
 }
 
@@ -111,14 +113,15 @@ export function applyFlagTransitions(
   { targets, toState, question }: TransactionMutations['transitionFlags'],
   context: MutationContext,
 ): MutationResponse {
-  const seenVersions = new Map(targets.map(target => [target.transactionId, target.flagVersion]));
+  const text = toState === 'flagged' ? question : null;
   const changes: RecordChange[] = [];
   let completedCount = 0;
   for (const transaction of transactions) {
+    const targetIndex = targets.findIndex(target => target.transactionId === transaction.id);
     if (isAlreadyInState(transaction, toState)) {
       completedCount += 1;
-    } else if (transaction.flagVersion === seenVersions.get(transaction.id)) {
-      changes.push(...transitionFlag(transaction, toState, toState === 'flagged' ? question : null, context));
+    } else if (transaction.flagVersion === targets[targetIndex]?.flagVersion) {
+      changes.push(...transitionFlag(transaction, toState, text, context, targetIndex));
       completedCount += 1;
     }
   }
@@ -128,7 +131,7 @@ export function applyFlagTransitions(
       `Each of targets.length=${targets.length} is deleted or has another flagVersion`,
     );
   }
-  const skippedCount = seenVersions.size - completedCount;
+  const skippedCount = targets.length - completedCount;
   return {
     changes,
     warning: skippedCount > 0 ? { code: 'flags-skipped', params: { count: skippedCount } } : null,

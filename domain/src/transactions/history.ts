@@ -1,3 +1,4 @@
+import { createSystemComment } from '../comments/createSystemComment';
 import type { MutationContext } from '../mutations';
 import type { RecordChange } from '../records/collections';
 import type { Transaction, TransactionEvent } from './types';
@@ -16,32 +17,30 @@ function describeEvent(event: TransactionEvent): string {
   }
 }
 
-/** Returns the new version of `transaction`, and one system comment for each of `events`. */
+/**
+ * Returns the new version of `transaction`, and one system comment for each of `events`. A mutation of
+ * several transactions passes a `firstCommentIndex` for each, so that its comment ids are distinct.
+ */
 export function buildTransactionChanges(
   transaction: Transaction,
   events: TransactionEvent[],
-  { mutationId, companyId, actor, now }: MutationContext,
+  context: MutationContext,
+  firstCommentIndex = 0,
 ): RecordChange[] {
-  const commentChanges = events.map((event, index): RecordChange => ({
-    collection: 'comments',
-    record: {
-      // Members can read comment ids. The user id keeps a reused mutationId off another author's comment.
-      id: `${mutationId}_${actor.userId}_${transaction.id}_${index}`,
-      companyId,
-      kind: 'system',
-      todoId: null,
-      transactionId: transaction.id,
-      authorUserId: actor.userId,
-      body: `${describeEvent(event)} by ${actor.displayName}`,
-      event,
-      attachmentIds: [],
-      readBy: [actor.userId],
-      createdAt: now,
-      updatedAt: now,
-    },
-  }));
+  const { userId, displayName } = context.actor;
+  const comments = events.map((event, eventIndex) =>
+    createSystemComment(
+      {
+        index: firstCommentIndex + eventIndex,
+        transactionId: transaction.id,
+        body: `${describeEvent(event)} by ${displayName}`,
+        event,
+      },
+      context,
+    ),
+  );
   return [
-    { collection: 'transactions', record: { ...transaction, updatedBy: actor.userId } },
-    ...commentChanges,
+    { collection: 'transactions', record: { ...transaction, updatedBy: userId } },
+    ...comments.map((record): RecordChange => ({ collection: 'comments', record })),
   ];
 }

@@ -4,7 +4,6 @@ import { DomainError } from '../errors';
 import { formatDecimalAmount } from '../money';
 import type { MutationContext } from '../mutations';
 import { buildDeletion, type RecordChange } from '../records/collections';
-import { requireClassifications, type Classifications } from './classifications';
 import type { TransactionMutations } from './contracts';
 import { buildTransactionChanges } from './history';
 import { buildNewTransaction, LEDGER_FIELDS } from './importRows';
@@ -22,10 +21,8 @@ function getLedgerFieldText(fields: LedgerFields, field: LedgerField): string {
 
 export function applyCreation(
   { externalId, fields }: TransactionMutations['createTransaction'],
-  classifications: Classifications,
   { companyId, actor, now }: MutationContext,
 ): RecordChange[] {
-  requireClassifications(fields, classifications);
   const record = buildNewTransaction(
     { ...fields, externalId },
     { companyId, source: 'manual', importId: null, userId: actor.userId, now },
@@ -33,12 +30,12 @@ export function applyCreation(
   return [{ collection: 'transactions', record }];
 }
 
-export function applyCorrection(
+/** Changes the ledger fields, and records each old and new value in the history. */
+export function applyLedgerFields(
   transaction: Transaction,
   fields: Partial<LedgerFields>,
   context: MutationContext,
 ): RecordChange[] {
-  requireManualSource(transaction);
   const corrected = { ...transaction, ...fields };
   const events = LEDGER_FIELDS.filter(field => corrected[field] !== transaction[field]).map(
     (field): TransactionEvent => ({
@@ -49,6 +46,15 @@ export function applyCorrection(
     }),
   );
   return buildTransactionChanges(corrected, events, context);
+}
+
+export function applyCorrection(
+  transaction: Transaction,
+  fields: Partial<LedgerFields>,
+  context: MutationContext,
+): RecordChange[] {
+  requireManualSource(transaction);
+  return applyLedgerFields(transaction, fields, context);
 }
 
 /** Deletes the transaction and its history. Its documents stay, unlinked. */

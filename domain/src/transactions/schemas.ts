@@ -28,13 +28,17 @@ export const ledgerFieldsSchema = object({
   account: buildTextSchema(MAX_ACCOUNT_LENGTH).required('required'),
 });
 
+export const descriptionSchema = buildTextSchema(MAX_TRANSACTION_DESCRIPTION_LENGTH);
+
 export const editableFieldsSchema = object({
-  description: buildTextSchema(MAX_TRANSACTION_DESCRIPTION_LENGTH),
+  description: descriptionSchema,
   categoryId: recordIdSchema.nullable(),
   dimensionId: recordIdSchema.nullable(),
 });
 
 export const flagQuestionSchema = buildTextSchema(MAX_FLAG_QUESTION_LENGTH).required('required');
+
+export const flagAnswerSchema = buildTextSchema(MAX_FLAG_ANSWER_LENGTH);
 
 const flagTargetSchema = object({
   transactionId: recordIdSchema,
@@ -53,7 +57,7 @@ export const editTransactionSchema = object({
   editedAt: number().required().min(0),
 });
 
-export const answerFlagSchema = flagTargetSchema.shape({ answer: buildTextSchema(MAX_FLAG_ANSWER_LENGTH) });
+export const answerFlagSchema = flagTargetSchema.shape({ answer: flagAnswerSchema });
 
 export const transitionFlagsSchema = object({
   targets: array(flagTargetSchema.required()).required().min(1).max(MAX_FLAG_TARGET_COUNT),
@@ -66,7 +70,7 @@ export const transitionFlagsSchema = object({
 
 export const createTransactionSchema = object({
   externalId: uuidSchema,
-  fields: ledgerFieldsSchema.concat(editableFieldsSchema).required(),
+  fields: ledgerFieldsSchema.required(),
 });
 
 export const correctTransactionSchema = object({

@@ -3,7 +3,6 @@ import { applyCreation } from '@footing/domain/transactions/manualTransactions';
 import { createTransactionSchema } from '@footing/domain/transactions/schemas';
 import { getTransactionId } from '@footing/domain/transactions/transactionId';
 import { defineMutation } from '../core/defineMutation';
-import { readClassifications } from './readClassifications';
 
 export const createTransaction = defineMutation(
   { schema: createTransactionSchema, role: 'accountant' },
@@ -12,7 +11,6 @@ export const createTransaction = defineMutation(
     if (await records.findRecord('transactions', getTransactionId(companyId, payload.externalId))) {
       throw new DomainError('transaction-exists', `externalId=${payload.externalId} is already in use`);
     }
-    const classifications = await readClassifications(records, [payload.fields]);
-    return { changes: applyCreation(payload, classifications, context) };
+    return { changes: applyCreation(payload, context) };
   },
 );

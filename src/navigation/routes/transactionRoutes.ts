@@ -1,3 +1,6 @@
+import { TransactionDetailScreen } from '../../screens/transactions/TransactionDetailScreen';
+import { TransactionFormScreen } from '../../screens/transactions/TransactionFormScreen';
+import { TransactionReviewScreen } from '../../screens/transactions/TransactionReviewScreen';
 import type { RouteTable } from './RouteTable';
 
 export type TransactionRouteParams = {
@@ -6,4 +9,8 @@ export type TransactionRouteParams = {
   TransactionForm: { transactionId?: string };
 };
 
-export const transactionRoutes = {} as RouteTable<TransactionRouteParams>;
+export const transactionRoutes: RouteTable<TransactionRouteParams> = {
+  TransactionDetail: { getComponent: () => TransactionDetailScreen },
+  TransactionReview: { getComponent: () => TransactionReviewScreen },
+  TransactionForm: { getComponent: () => TransactionFormScreen, isForm: true },
+};

@@ -1,7 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
+import { AllPage } from '../../components/transactions/AllPage';
+import { FlaggedPage } from '../../components/transactions/FlaggedPage';
+import { TransactionsMenu } from '../../components/transactions/TransactionsMenu';
+import { useTransactionSelection } from '../../hooks/transactions/useTransactionSelection';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useValueChange } from '../../hooks/useValueChange';
+import type { TabRouteProps } from '../../navigation/types';
+import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
+import { selectActionableFlags } from '../../store/selectors/transactionSelectors';
+import { createStyles } from '../../theme/createStyles';
 
-export function TransactionsScreen(): ReactElement {
-  return <Screen hasTabBar header={<CompanyTabHeader title="Transactions" />} />;
+const PAGE_INDEXES = { flagged: 0, all: 1 };
+
+export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transactions'>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation(['transactions', 'common']);
+  const { Pager } = useDependencies().views;
+  const companyId = useAppSelector(selectActiveCompanyId);
+  const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
+  const selection = useTransactionSelection();
+  const [pageIndex, setPageIndex] = useState(PAGE_INDEXES[params?.page ?? 'flagged']);
+  const [isAllPageMounted, setIsAllPageMounted] = useState(false);
+
+  useValueChange(companyId, () => selection.setSelectedIds(null));
+  useValueChange(params, () => setPageIndex(params?.page ? PAGE_INDEXES[params.page] : pageIndex));
+  if (pageIndex === PAGE_INDEXES.all && !isAllPageMounted) {
+    setIsAllPageMounted(true);
+  }
+
+  function changePage(newPageIndex: number): void {
+    Keyboard.dismiss();
+    setPageIndex(newPageIndex);
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <CompanyTabHeader
+          title={t('title')}
+          actions={<TransactionsMenu onStartSelection={() => selection.setSelectedIds(new Set())} />}
+        />
+      }
+    >
+      <SegmentedControl
+        options={[
+          { value: PAGE_INDEXES.flagged, label: t('flags.page'), count: actionableCount },
+          { value: PAGE_INDEXES.all, label: t('common:all') },
+        ]}
+        value={pageIndex}
+        onChange={changePage}
+        style={styles.segments}
+      />
+      <Pager pageIndex={pageIndex} onPageChange={changePage}>
+        <View key="flagged" aria-hidden={pageIndex !== PAGE_INDEXES.flagged} style={styles.page}>
+          <FlaggedPage key={companyId} selection={selection} onShowAll={() => changePage(PAGE_INDEXES.all)} />
+        </View>
+        <View key="all" aria-hidden={pageIndex !== PAGE_INDEXES.all} style={styles.page}>
+          {isAllPageMounted ? <AllPage key={companyId} selection={selection} /> : null}
+        </View>
+      </Pager>
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(({ layout, spacing }) => ({
+  segments: { marginHorizontal: layout.screenPadding, marginBottom: spacing.md },
+  page: { flex: 1 },
+}));

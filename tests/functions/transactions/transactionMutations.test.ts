@@ -10,9 +10,6 @@ const MANUAL_FIELDS = {
   amountCents: -2000,
   currency: 'USD',
   account: 'Petty cash',
-  description: '',
-  categoryId: null,
-  dimensionId: null,
 };
 
 async function seedTransaction(overrides = {}) {

@@ -1,0 +1,172 @@
+import type { PreviewDevice } from '../../browser/PreviewDevice';
+import { addFlag } from '../../seed/recordHistory';
+import { getPastTime, getRelativeDate } from '../../seed/relativeDates';
+import type { Scene } from '../Scene';
+
+const LONG_PAYEE =
+  'International Laboratory Equipment Leasing and Maintenance Services Corporation of Northern California';
+
+async function openPage(device: PreviewDevice, page: 'Flagged' | 'All'): Promise<void> {
+  await device.pressTab('Transactions');
+  await device.pressTab(page);
+}
+
+async function openNorthwind(device: PreviewDevice): Promise<void> {
+  await device.pressTab('Transactions');
+  await device.pressControl(/switch company$/);
+  await device.pressControl('Northwind Labs');
+  await device.waitForText('Summit Hardware');
+  await device.waitUntilStable();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'client-lists',
+    login: 'client',
+    async run({ device, capture }) {
+      await openPage(device, 'Flagged');
+      await capture('flagged');
+      await device.pressTab('All');
+      await capture('all');
+      await device.pressControl('Uncategorized');
+      await capture('uncategorized');
+      await device.fillField('Search', 'zeppelin');
+      await capture('no-results');
+    },
+  },
+  {
+    name: 'client-review',
+    login: 'client',
+    changeData({ northwind }) {
+      const transaction = northwind.addTransaction({
+        payee: 'Cloud hosting',
+        amountCents: -4900,
+        date: getRelativeDate(-25),
+      });
+      addFlag(northwind, transaction, { question: 'What is this for?', flaggedAt: getPastTime(2) });
+    },
+    async run({ device, capture }) {
+      await openPage(device, 'Flagged');
+      await device.pressControl('Review all');
+      await device.waitForText('1 of 5');
+      await capture('question');
+      await device.pressControl('Reviewed');
+      await capture('no-reply');
+      await device.pressControl('Category');
+      await capture('picker');
+      await device.pressText('Meals');
+      await device.pressControl('Description');
+      await device.fillField('Description', 'January hosting');
+      await capture('description');
+      await device.pressControl('Save');
+      await device.pressControl('Use Software');
+      await device.changeSettings({ isOffline: true });
+      await device.fillField('Your answer', 'Staging servers for the new API');
+      await device.pressControl('Reviewed');
+      await device.waitForText('Same answer for 1 more?');
+      await capture('offer');
+      await device.pressControl('Apply to 1 more');
+      for (const position of [2, 3, 4]) {
+        await device.waitForText(`${position} of 5`);
+        await device.pressControl('Personal expense');
+        await device.pressControl('Reviewed');
+      }
+      await device.waitForText('All done');
+      await capture('result');
+      await device.pressControl('Done');
+      await capture('offline');
+    },
+  },
+  {
+    name: 'staff-flags',
+    login: 'accountant',
+    async run({ device, capture }) {
+      await openNorthwind(device);
+      await capture('flagged');
+      await device.pressText('Summit Hardware');
+      await capture('answered');
+      await device.scrollToText('Question asked');
+      await capture('history');
+      await device.pressControl('Flag again');
+      await capture('question');
+      await device.pressControl('Close');
+      await device.pressControl('Back');
+      await device.pressTab('All');
+      await device.pressControl('More actions');
+      await capture('menu');
+      await device.pressControl('Select transactions');
+      await device.waitForText('0 selected');
+      await device.pressControl('Payroll run');
+      await device.pressControl('Harborview Inc');
+      await capture('selection');
+    },
+  },
+  {
+    name: 'staff-form',
+    login: 'accountant',
+    async run({ device, capture }) {
+      await openNorthwind(device);
+      await device.pressControl('More actions');
+      await device.pressControl('Add transaction');
+      await device.fillField('Amount', '1.234');
+      await device.pressControl('Add transaction');
+      await capture('errors');
+      await device.fillField('Payee', 'Farmers market');
+      await device.fillField('Amount', '42.50');
+      await device.pressControl('Company card');
+      await device.changeSettings({ isOffline: true });
+      await device.pressControl('Add transaction');
+      await device.waitForText('Pending');
+      await capture('pending');
+      await device.pressControl('Edit');
+      await capture('edit');
+    },
+  },
+  {
+    name: 'empty',
+    login: 'newClient',
+    async run({ device, capture }) {
+      await openPage(device, 'Flagged');
+      await device.waitForText('No transactions need your review.');
+      await capture('flagged');
+      await device.pressControl('See all transactions');
+      await capture('all');
+    },
+  },
+  ...(['held', 'offline'] as const).map((firstLoad): Scene => ({
+    name: `first-load-${firstLoad}`,
+    login: 'client',
+    firstLoad,
+    async run({ device, capture }) {
+      await openPage(device, 'All');
+      await capture();
+    },
+  })),
+  {
+    name: 'read-only-long-text',
+    login: 'client',
+    changeData({ northwind }) {
+      northwind.company.status = 'inactive';
+      const transaction = northwind.addTransaction({
+        payee: LONG_PAYEE,
+        amountCents: -1_234_567_890,
+        description: 'Five-year lease of the mass spectrometer, paid in advance',
+        fieldVersions: { description: { editedAt: getPastTime(1), userId: northwind.accountant.id } },
+      });
+      addFlag(northwind, transaction, {
+        question:
+          'Is this a lease or a purchase, and does the contract include maintenance after the first year?',
+        flaggedAt: getPastTime(1),
+      });
+    },
+    async run({ device, capture }) {
+      await openPage(device, 'Flagged');
+      await device.waitForText(LONG_PAYEE);
+      await capture('flagged');
+      await device.pressTab('All');
+      await capture('all');
+      await device.pressControl(LONG_PAYEE);
+      await capture('detail');
+    },
+  },
+];

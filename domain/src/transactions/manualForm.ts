@@ -1,0 +1,44 @@
+import { string } from 'yup';
+import { formatDecimalAmount, parseAmountCents } from '../money';
+import { ledgerFieldsSchema } from './schemas';
+import type { LedgerFields } from './types';
+
+export type Direction = 'outflow' | 'inflow';
+
+/** The amount is unsigned text, because a phone's decimal keypad has no minus key. */
+export interface ManualFormValues extends Omit<LedgerFields, 'amountCents'> {
+  direction: Direction;
+  amount: string;
+}
+
+/** Returns 0 for unreadable text, and for a minus sign that contradicts `direction`. */
+function getSignedCents({ amount, direction }: ManualFormValues): number {
+  const result = parseAmountCents(amount);
+  if (!result.isValid) {
+    return 0;
+  }
+  return direction === 'outflow' ? -Math.abs(result.amountCents) : Math.max(result.amountCents, 0);
+}
+
+export const manualFormSchema = ledgerFieldsSchema.omit(['amountCents']).shape({
+  direction: string<Direction>().required(),
+  amount: string()
+    .required('invalidAmount')
+    .test('amount', 'invalidAmount', (_amount, { parent }) => getSignedCents(parent) !== 0),
+});
+
+export function toLedgerFields(values: ManualFormValues): LedgerFields {
+  const { date, payee, currency, account } = values;
+  return { date, payee, currency, account, amountCents: getSignedCents(values) };
+}
+
+export function toFormValues({
+  date,
+  payee,
+  currency,
+  account,
+  amountCents,
+}: LedgerFields): ManualFormValues {
+  const direction = amountCents > 0 ? 'inflow' : 'outflow';
+  return { date, payee, currency, account, direction, amount: formatDecimalAmount(Math.abs(amountCents)) };
+}

@@ -1,0 +1,61 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { filterTransactions, type TransactionFilter } from '@footing/domain/transactions/search';
+import type { Transaction } from '@footing/domain/transactions/types';
+import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectReceiptPredicate, selectTransactions } from '../../store/selectors/transactionSelectors';
+import { NoTransactionsState } from './NoTransactionsState';
+import { ResultsHeader } from './ResultsHeader';
+import { TransactionList } from './TransactionList';
+import { TransactionRow } from './TransactionRow';
+
+interface FilteredTransactionsProps {
+  filter: TransactionFilter;
+  selection: TransactionSelection;
+  onFilterChange: (change: Partial<TransactionFilter>) => void;
+}
+
+/** The transactions that match `filter`, grouped by day. */
+export const FilteredTransactions = memo(function FilteredTransactionsView({
+  filter,
+  selection,
+  onFilterChange,
+}: FilteredTransactionsProps): ReactElement {
+  const { selectedIds, pressRow } = selection;
+  const transactions = useAppSelector(selectTransactions);
+  const hasReceipt = useAppSelector(selectReceiptPredicate);
+  const results = useMemo(
+    () => filterTransactions(transactions, filter, hasReceipt),
+    [transactions, filter, hasReceipt],
+  );
+
+  const renderItem = useCallback<ListRenderItem<Transaction>>(
+    ({ item, index }) => (
+      <TransactionRow
+        transaction={item}
+        isFirstOfDay={results[index - 1]?.date !== item.date}
+        isLastOfDay={results[index + 1]?.date !== item.date}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={pressRow}
+      />
+    ),
+    [results, selectedIds, pressRow],
+  );
+
+  return (
+    <TransactionList
+      transactions={results}
+      renderItem={renderItem}
+      selection={selection}
+      resetKey={filter}
+      header={
+        transactions.length === 0 ? (
+          <NoTransactionsState />
+        ) : (
+          <ResultsHeader filter={filter} resultCount={results.length} onFilterChange={onFilterChange} />
+        )
+      }
+    />
+  );
+});

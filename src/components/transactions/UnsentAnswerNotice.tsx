@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnswerDraft } from '../../hooks/transactions/useAnswerDraft';
+import { useEnqueue } from '../../hooks/useEnqueue';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+
+/** Holds an answer that was still being typed when its flag closed. */
+export function UnsentAnswerNotice({ transactionId }: { transactionId: string }): ReactElement | null {
+  const { t } = useTranslation(['transactions', 'common']);
+  const enqueueMutations = useEnqueue();
+  const [draft, setDraft] = useAnswerDraft(transactionId);
+
+  const sendAnswer = useExclusiveAction(async () => {
+    if (draft && (await enqueueMutations([{ type: 'answerFlag', payload: { transactionId, ...draft } }]))) {
+      setDraft(undefined);
+    }
+  });
+
+  return draft ? (
+    <Notice tone="warning" title={t('answer.unsentTitle')} text={draft.answer}>
+      <Button label={t('answer.sendAnyway')} variant="plain" size="small" onPress={sendAnswer} />
+      <Button
+        label={t('common:discard')}
+        variant="dangerPlain"
+        size="small"
+        onPress={() => setDraft(undefined)}
+      />
+    </Notice>
+  ) : null;
+}

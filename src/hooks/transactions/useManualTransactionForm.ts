@@ -1,0 +1,109 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Mutation } from '@footing/domain/mutations';
+import { pickChangedFields } from '@footing/domain/transactions/fieldEdits';
+import {
+  manualFormSchema,
+  toFormValues,
+  toLedgerFields,
+  type ManualFormValues,
+} from '@footing/domain/transactions/manualForm';
+import { getTransactionId } from '@footing/domain/transactions/transactionId';
+import type { LedgerFields, Transaction } from '@footing/domain/transactions/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectActiveCompanyId, selectCurrency } from '../../store/selectors/accountSelectors';
+import { createId } from '../../sync/createId';
+import { useAppSelector } from '../useAppSelector';
+import { useDraft } from '../useDraft';
+import { useEnqueue } from '../useEnqueue';
+import { useExclusiveAction } from '../useExclusiveAction';
+import { useFeedback } from '../useFeedback';
+import { useToday } from '../useToday';
+
+interface ManualTransactionForm {
+  form: UseFormReturn<ManualFormValues>;
+  submitForm: () => Promise<void>;
+  deleteTransaction: (transactionId: string) => Promise<void>;
+}
+
+/** Adds a transaction, or corrects `transaction` if one is given. */
+export function useManualTransactionForm(transaction: Transaction | undefined): ManualTransactionForm {
+  const { t } = useTranslation('transactions');
+  const navigation = useAppNavigation();
+  const enqueueMutations = useEnqueue();
+  const { showSuccess } = useFeedback();
+  const today = useToday();
+  const companyId = useAppSelector(selectActiveCompanyId) ?? '';
+  const currency = useAppSelector(selectCurrency);
+  const [draft, setDraft] = useDraft<Partial<ManualFormValues>>(
+    `companies/${companyId}/transactionForm/${transaction?.id ?? 'new'}`,
+  );
+  const [initialValues] = useState<ManualFormValues>(
+    transaction
+      ? toFormValues(transaction)
+      : { date: today, payee: '', currency, account: '', direction: 'outflow', amount: '' },
+  );
+  const form = useForm<ManualFormValues>({
+    resolver: yupResolver(manualFormSchema),
+    defaultValues: { ...initialValues, ...draft },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => setDraft(pickChangedFields(initialValues, values)),
+      }),
+    [form, initialValues, setDraft],
+  );
+
+  async function saveMutation(mutation: Mutation, toastText: string): Promise<boolean> {
+    // The form stays pressable while it animates out.
+    const isSaved = navigation.isFocused() && (await enqueueMutations([mutation]));
+    if (isSaved) {
+      setDraft(undefined);
+      showSuccess(toastText);
+    }
+    return isSaved;
+  }
+
+  async function createTransaction(fields: LedgerFields): Promise<void> {
+    const externalId = createId();
+    if (
+      await saveMutation({ type: 'createTransaction', payload: { externalId, fields } }, t('toast.created'))
+    ) {
+      navigation.replace('TransactionDetail', { transactionId: getTransactionId(companyId, externalId) });
+    }
+  }
+
+  async function correctTransaction(transactionId: string, newFields: LedgerFields): Promise<void> {
+    const fields = pickChangedFields(toLedgerFields(initialValues), newFields);
+    if (
+      await saveMutation(
+        { type: 'correctTransaction', payload: { transactionId, fields } },
+        t('toast.corrected'),
+      )
+    ) {
+      navigation.goBack();
+    }
+  }
+
+  async function deleteTransaction(transactionId: string): Promise<void> {
+    if (await saveMutation({ type: 'deleteTransaction', payload: { transactionId } }, t('toast.deleted'))) {
+      // Also closes the transaction's detail screen, which opened this form.
+      navigation.pop(2);
+    }
+  }
+
+  const submitForm = useExclusiveAction(
+    form.handleSubmit(values =>
+      transaction
+        ? correctTransaction(transaction.id, toLedgerFields(values))
+        : createTransaction(toLedgerFields(values)),
+    ),
+  );
+
+  return { form, submitForm, deleteTransaction };
+}

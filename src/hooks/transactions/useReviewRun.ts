@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { selectActionableFlags } from '../../store/selectors/transactionSelectors';
+import { useAppSelector } from '../useAppSelector';
+
+interface ReviewRun {
+  /** Undefined after the last step. */
+  transactionId: string | undefined;
+  stepIndex: number;
+  stepCount: number;
+  /** The flags of this run that no longer wait on the user. */
+  completedCount: number;
+  /** The flags that wait on the user, including those that arrived during the run. */
+  remainingCount: number;
+  advanceStep: () => void;
+  restartRun: () => void;
+}
+
+/** Steps through the flags that wait on the user. They are fixed at the start, so that "3 of 25" does not shift. */
+export function useReviewRun(): ReviewRun {
+  const waitingIds = new Set(useAppSelector(selectActionableFlags).map(transaction => transaction.id));
+  const [run, setRun] = useState({ transactionIds: [...waitingIds], stepIndex: 0 });
+  const { transactionIds, stepIndex } = run;
+
+  function restartRun(): void {
+    setRun({ transactionIds: [...waitingIds], stepIndex: 0 });
+  }
+
+  /** Passes over the flags that someone else has handled since the start. */
+  function advanceStep(): void {
+    const nextIndex = transactionIds.findIndex((id, index) => index > stepIndex && waitingIds.has(id));
+    setRun({ transactionIds, stepIndex: nextIndex === -1 ? transactionIds.length : nextIndex });
+  }
+
+  // A link can open the screen before the flags are loaded.
+  if (transactionIds.length === 0 && waitingIds.size > 0) {
+    restartRun();
+  }
+
+  return {
+    transactionId: transactionIds[stepIndex],
+    stepIndex,
+    stepCount: transactionIds.length,
+    completedCount: transactionIds.filter(id => !waitingIds.has(id)).length,
+    remainingCount: waitingIds.size,
+    advanceStep,
+    restartRun,
+  };
+}

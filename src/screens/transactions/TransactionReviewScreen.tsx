@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
+import { MissingTransaction } from '../../components/transactions/MissingTransaction';
+import { ReviewResult } from '../../components/transactions/ReviewResult';
+import { TransactionDetail } from '../../components/transactions/TransactionDetail';
+import { useReviewRun } from '../../hooks/transactions/useReviewRun';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectRecord } from '../../store/selectors/recordSelectors';
+
+export function TransactionReviewScreen(): ReactElement {
+  const { t } = useTranslation('transactions');
+  const { transactionId, stepIndex, stepCount, completedCount, remainingCount, advanceStep, restartRun } =
+    useReviewRun();
+  const transaction = useAppSelector(state => selectRecord(state, 'transactions', transactionId));
+
+  if (transactionId === undefined) {
+    return (
+      <ReviewResult completedCount={completedCount} remainingCount={remainingCount} onRestart={restartRun} />
+    );
+  }
+
+  const header = (
+    <CompanyStackHeader
+      title={t('review.position', { position: stepIndex + 1, total: stepCount })}
+      action={{ label: t('review.skip'), onPress: advanceStep }}
+    />
+  );
+
+  return transaction ? (
+    <TransactionDetail
+      key={transactionId}
+      transaction={transaction}
+      header={header}
+      onFlagHandled={advanceStep}
+    />
+  ) : (
+    <MissingTransaction header={header} />
+  );
+}
