@@ -23,9 +23,16 @@ const SAFE_API_USES: Record<string, string[]> = {
   '@firebase/app': ['FinalizationRegistry'],
   // Temporal is guarded by a `typeof` check. Only the persistent cache, which is off, opens indexedDB.
   '@firebase/firestore': ['Temporal', 'indexedDB'],
+  // Only in generateSHA256Hash, which Auth, Firestore and Functions never call.
+  '@firebase/util': ['crypto'],
   // Locale is inside a `try`, PluralRules has a polyfill, and no translation uses the other two formats.
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.PluralRules', 'Intl.RelativeTimeFormat'],
+  // Firebase calls it only after isIndexedDBAvailable().
+  idb: ['indexedDB'],
+  // The polyfill itself.
   'intl-pluralrules': ['Intl.PluralRules'],
+  // Guarded by a `typeof` check.
+  'react-hook-form': ['crypto'],
 };
 
 /** Returns the npm package of `sourcePath`, or its top-level directory for the project's own code. */

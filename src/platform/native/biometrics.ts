@@ -31,12 +31,14 @@ async function getUnlockMethod(): Promise<UnlockMethod | null> {
   return supportedTypes.includes(AuthenticationType.FACIAL_RECOGNITION) ? 'faceId' : 'touchId';
 }
 
-function applySnapshotProtection(isHidden: boolean): Promise<void> {
-  if (Platform.OS === 'android') {
-    // These set FLAG_SECURE, which blanks the Recents snapshot and also blocks screenshots.
-    return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-  }
-  return isHidden
+/** FLAG_SECURE blanks the Recents snapshot, and also blocks screenshots. */
+async function setSecureFlag(isSecure: boolean): Promise<void> {
+  // The library ignores a repeated request until it is cleared, but a recreated activity needs one.
+  await Promise.all([allowScreenCaptureAsync(), isSecure && preventScreenCaptureAsync()]);
+}
+
+function setAppSwitcherBlur(isBlurred: boolean): Promise<void> {
+  return isBlurred
     ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
     : disableAppSwitcherProtectionAsync();
 }
@@ -48,7 +50,8 @@ export const biometrics: Biometrics = {
     return result.success;
   },
   setSnapshotHidden(isHidden) {
-    applySnapshotProtection(isHidden).catch(error => {
+    const update = Platform.OS === 'android' ? setSecureFlag(isHidden) : setAppSwitcherBlur(isHidden);
+    update.catch(error => {
       console.warn(`setSnapshotHidden failed for isHidden=${isHidden}`, error);
     });
   },
