@@ -1,6 +1,7 @@
 import { array, number, object, string } from 'yup';
 import { MAX_READ_MARKER_COUNT } from '../comments/readMarkers';
 import { MAX_NEXT_STEP_LENGTH, MAX_TODO_DESCRIPTION_LENGTH, MAX_TODO_TITLE_LENGTH } from '../limits';
+import type { CalendarDate } from '../records/types';
 import { buildTextSchema, calendarDateSchema, recordIdSchema } from '../validation';
 import { OPEN_TODO_STATUSES } from './todoStatus';
 
@@ -11,6 +12,15 @@ export const todoFieldsSchema = object({
   dueDate: calendarDateSchema.nullable(),
   assigneeUserId: recordIdSchema.nullable(),
 });
+
+/** Only the form checks the date against `today`, so a to-do that was queued offline is accepted days later. */
+export function buildNewTodoSchema(today: CalendarDate): typeof todoFieldsSchema {
+  return todoFieldsSchema.shape({
+    dueDate: calendarDateSchema
+      .nullable()
+      .test('notInPast', 'dateInPast', dueDate => dueDate === null || dueDate >= today),
+  });
+}
 
 export const updateTodoSchema = object({ todoId: recordIdSchema, fields: todoFieldsSchema.partial() });
 

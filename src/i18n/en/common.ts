@@ -33,6 +33,12 @@ export const common = {
   labelWithCount: '{{label}} · {{count, number}}',
   labelWithValue: '{{label}}, {{value}}',
   characterCount: '{{length, number}} / {{maxLength, number}}',
+  overLimit_one: 'This is 1 character over the limit of {{maxLength, number}}.',
+  overLimit_other: 'This is {{count, number}} characters over the limit of {{maxLength, number}}.',
+
+  draftTitle: 'Keep this draft?',
+  keepDraft: 'Keep draft',
+  discardDraft: 'Discard draft',
 
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',

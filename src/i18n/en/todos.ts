@@ -49,6 +49,7 @@ export const todos = {
     progress: 'Progress',
     statusChanged: 'Status changed to {{status}} by {{name}}',
     commentPlaceholder: 'Add a comment',
+    unsentComment: 'Your unsent comment',
     sendComment: 'Send comment',
   },
 
@@ -89,9 +90,6 @@ export const todos = {
     wholeCompany: 'Whole company',
     create: 'Create to-do',
     save: 'Save changes',
-    discardTitle: 'Keep this draft?',
-    keepDraft: 'Keep draft',
-    discardDraft: 'Discard draft',
   },
 
   outbox: {

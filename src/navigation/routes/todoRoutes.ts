@@ -1,3 +1,5 @@
+import { TodoDetailScreen } from '../../screens/todos/TodoDetailScreen';
+import { TodoFormScreen } from '../../screens/todos/TodoFormScreen';
 import type { RouteTable } from './RouteTable';
 
 export type TodoRouteParams = {
@@ -5,4 +7,7 @@ export type TodoRouteParams = {
   TodoForm: { todoId?: string };
 };
 
-export const todoRoutes = {} as RouteTable<TodoRouteParams>;
+export const todoRoutes: RouteTable<TodoRouteParams> = {
+  TodoDetail: { getComponent: () => TodoDetailScreen },
+  TodoForm: { getComponent: () => TodoFormScreen, isForm: true },
+};

@@ -96,7 +96,9 @@ export function selectLoadStatus(
   scope: 'priority' | 'all' = 'all',
 ): LoadStatus {
   const status = state.replica.statuses[collection];
-  if (scope === 'priority' ? status.isPriorityComplete : status.isComplete) {
+  const isComplete = scope === 'priority' ? status.isPriorityComplete : status.isComplete;
+  // Without an active company, as after a lost membership, no record will arrive.
+  if (isComplete || selectActiveCompanyId(state) === null) {
     return 'complete';
   }
   if (status.isRestored && selectIsOffline(state)) {

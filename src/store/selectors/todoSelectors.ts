@@ -1,5 +1,6 @@
 import { isUnreadBy } from '@footing/domain/comments/readMarkers';
 import type { Comment } from '@footing/domain/comments/types';
+import { hasClientActivity } from '@footing/domain/todos/hasClientActivity';
 import type { Todo } from '@footing/domain/todos/types';
 import { compareStrings } from '../../sync/replica/recordOrder';
 import type { RootState } from '../createAppStore';
@@ -55,4 +56,19 @@ export const selectUnreadComments = createAppSelector(
 
 export function selectHasUnreadComments(state: RootState, todoId: string): boolean {
   return selectUnreadComments(state).some(comment => comment.todoId === todoId);
+}
+
+export function selectUnreadCommentIds(state: RootState, todoId: string): string[] {
+  return selectUnreadComments(state)
+    .filter(comment => comment.todoId === todoId)
+    .map(comment => comment.id);
+}
+
+export function selectCanDeleteTodo(state: RootState, todoId: string): boolean {
+  const documents = selectRecords(state, 'documents').filter(document => document.todoId === todoId);
+  return !hasClientActivity(
+    selectTodoComments(state, todoId),
+    documents,
+    selectRecords(state, 'memberships'),
+  );
 }

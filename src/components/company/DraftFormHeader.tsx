@@ -1,0 +1,44 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ActionSheet } from '../common/ActionSheet';
+import { CompanyStackHeader } from './CompanyStackHeader';
+
+interface DraftFormHeaderProps {
+  title: string;
+  hasDraft: () => boolean;
+  clearDraft: () => void;
+}
+
+/** The header of a `useDraftForm` form. Cancel asks whether to keep what was typed; Android's Back keeps it. */
+export function DraftFormHeader({ title, hasDraft, clearDraft }: DraftFormHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function discardDraft(): void {
+    clearDraft();
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <CompanyStackHeader
+        title={title}
+        backVariant="cancel"
+        onBack={() => (hasDraft() ? setIsAsking(true) : navigation.goBack())}
+      />
+      <ActionSheet
+        isVisible={isAsking}
+        title={t('draftTitle')}
+        actions={[
+          { label: t('keepDraft'), icon: FilePen, onPress: () => navigation.goBack() },
+          { label: t('discardDraft'), icon: Trash, isDestructive: true, onPress: discardDraft },
+        ]}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getNextStatuses, isWaitingOnClient } from '@footing/domain/todos/todoStatus';
+import type { Todo } from '@footing/domain/todos/types';
+import { useTodoActions } from '../../hooks/todos/useTodoActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectCanDeleteTodo } from '../../store/selectors/todoSelectors';
+import { ActionSheet, type SheetAction } from '../common/ActionSheet';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import type { SheetProps } from '../common/types';
+import { NextStepSheet } from './NextStepSheet';
+import { TODO_STATUS_TONES } from './TodoStatusChips';
+
+type SheetName = 'sendBack' | 'editNextStep' | 'delete';
+
+/** The staff actions other than the screen's primary button. */
+export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo }): ReactElement {
+  const { t } = useTranslation('todos');
+  const navigation = useAppNavigation();
+  const { changeStatus, deleteTodo } = useTodoActions(todo);
+  const canDelete = useAppSelector(state => selectCanDeleteTodo(state, todo.id));
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const isOpen = todo.status !== 'completed';
+
+  function getSheetProps(name: SheetName): SheetProps {
+    return { isVisible: openSheet === name, onClose: () => setOpenSheet(null) };
+  }
+
+  async function deleteAndLeave(): Promise<void> {
+    if (await deleteTodo()) {
+      navigation.goBack();
+    }
+  }
+
+  const actions: SheetAction[] = getNextStatuses(todo.status, 'accountant')
+    .filter(status => status === 'in_progress' || status === 'in_review')
+    .map(status => ({
+      label: t('actions.moveTo', { status: t(`status.${status}`) }),
+      icon: ArrowRight,
+      tone: TODO_STATUS_TONES[status],
+      onPress: () => changeStatus(status),
+    }));
+  if (isOpen && !isWaitingOnClient(todo)) {
+    actions.push({
+      label: t('actions.sendBack'),
+      icon: Undo,
+      tone: 'warning',
+      onPress: () => setOpenSheet('sendBack'),
+    });
+  }
+  if (isOpen) {
+    actions.push({
+      label: t('actions.editNextStep'),
+      icon: CircleArrowRight,
+      onPress: () => setOpenSheet('editNextStep'),
+    });
+  }
+  actions.push({
+    label: t('actions.edit'),
+    icon: Pencil,
+    onPress: () => navigation.navigate('TodoForm', { todoId: todo.id }),
+  });
+  if (canDelete) {
+    actions.push({
+      label: t('actions.delete'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => setOpenSheet('delete'),
+    });
+  }
+
+  return (
+    <>
+      <ActionSheet {...menuProps} actions={actions} />
+      <NextStepSheet {...getSheetProps('sendBack')} todo={todo} mode="sendBack" />
+      <NextStepSheet {...getSheetProps('editNextStep')} todo={todo} mode="edit" />
+      <ConfirmSheet
+        {...getSheetProps('delete')}
+        title={t('actions.deleteTitle')}
+        text={t('actions.deleteText')}
+        confirmLabel={t('actions.delete')}
+        isDestructive
+        onConfirm={deleteAndLeave}
+      />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function getCommentDraftKey(todoId: string): string {
+  return `comment/${todoId}`;
+}
