@@ -61,6 +61,11 @@ const COLLECTIONS = [
   { name: 'signInCodes', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'summaryRecounts', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'mutationReceipts', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'ledgerImports', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'ledgerImportBatches', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'ledgerMappings', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'ledgerExports', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'documentArchives', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'unlistedCollection', record: SERVER_RECORD, readers: [], scanners: [] },
 ];
 
