@@ -48,7 +48,9 @@ export class PreviewDevice {
 
   /** A string matches the whole text of an element. */
   getText(text: Text): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    // An inactive tab is transparent and aria-hidden, which Playwright counts as visible.
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(text, { exact: true }).and(exposedElements).filter({ visible: true });
   }
 
   /** A string matches the start of the accessible name of a button, tab, link, switch or option. */
