@@ -1,0 +1,35 @@
+import { COLLECTION_NAMES } from '@footing/domain/records/collections';
+
+/**
+ * Every query of each source file that sorts, filters by a range, or filters on a field that is exempt from
+ * single-field indexes. `clauseCount` is the file's number of `where` and `orderBy` calls.
+ */
+export const QUERY_CATALOG = {
+  'functions/src/documents/clearAbandonedUploads.ts': {
+    clauseCount: 1,
+    queries: [['uploadSessions', 'updatedAt <']],
+  },
+  'functions/src/summaries/recountCompany.ts': {
+    clauseCount: 10,
+    queries: [
+      ['comments', 'companyId ==', 'kind ==', 'createdAt >=', 'createdAt desc'],
+      ['comments', 'companyId ==', 'kind ==', 'readBy array-contains', 'createdAt >=', 'createdAt desc'],
+      ['documents', 'companyId ==', 'status =='],
+      ['messages', 'companyId ==', 'createdAt desc'],
+      ['messages', 'companyId ==', 'createdAt >=', 'createdAt desc'],
+      ['messages', 'companyId ==', 'readBy array-contains', 'createdAt >=', 'createdAt desc'],
+      ['todos', 'companyId ==', 'status in'],
+      ['transactions', 'companyId ==', 'flagState =='],
+    ],
+  },
+  'src/services/replicaService.ts': {
+    clauseCount: 7,
+    queries: [
+      ...COLLECTION_NAMES.flatMap(name => [
+        [name, 'companyId ==', 'updatedAt >', 'updatedAt desc'],
+        [name, 'companyId ==', 'updatedAt <=', 'updatedAt desc', 'documentId() desc'],
+      ]),
+      ['transactions', 'companyId ==', 'flagState in'],
+    ],
+  },
+};
