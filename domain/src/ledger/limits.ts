@@ -5,6 +5,9 @@ export const MAX_LEDGER_FILE_MEGABYTES = 10;
 export const MAX_LEDGER_ROW_COUNT = 100_000;
 /** Later columns are ignored. */
 export const MAX_LEDGER_COLUMN_COUNT = 200;
+/** How many accounts and missing rows a preview lists. */
+export const MAX_LEDGER_ACCOUNT_COUNT = 1000;
+export const MAX_MISSING_ROW_COUNT = 200;
 export const MAX_WORKBOOK_UNPACKED_MEGABYTES = 64;
 export const MAX_ARCHIVE_MEGABYTES = 2000;
 

@@ -2,14 +2,13 @@ import { array, lazy, number, object, string, type ObjectSchema } from 'yup';
 import { MAX_FILE_NAME_LENGTH } from '../limits';
 import { MAX_ACCOUNT_LENGTH, MAX_EXTERNAL_ID_LENGTH } from '../transactions/limits';
 import { buildTextSchema, calendarDateSchema, recordIdSchema, uuidSchema } from '../validation';
-import { MAX_LEDGER_COLUMN_COUNT } from './limits';
+import { MAX_LEDGER_ACCOUNT_COUNT, MAX_LEDGER_COLUMN_COUNT, MAX_MISSING_ROW_COUNT } from './limits';
 import { COLUMN_FIELDS, DATE_ORDERS, SIGN_CONVENTIONS, type LedgerOptions } from './reading';
 
-const MAX_SELECTED_ACCOUNT_COUNT = 1000;
-const MAX_REPLACEMENT_COUNT = 200;
-
 const columnIndexSchema = number().integer().min(0).lessThan(MAX_LEDGER_COLUMN_COUNT).nullable();
-const accountsSchema = array(buildTextSchema(MAX_ACCOUNT_LENGTH)).max(MAX_SELECTED_ACCOUNT_COUNT);
+const accountsSchema = array(buildTextSchema(MAX_ACCOUNT_LENGTH)).max(MAX_LEDGER_ACCOUNT_COUNT);
+
+export const accountNameSchema = buildTextSchema(MAX_ACCOUNT_LENGTH).min(1, 'required');
 
 export const ledgerOptionsSchema: ObjectSchema<LedgerOptions> = object({
   sheet: string().max(MAX_FILE_NAME_LENGTH),
@@ -24,7 +23,7 @@ export const ledgerOptionsSchema: ObjectSchema<LedgerOptions> = object({
   signConvention: string().oneOf(SIGN_CONVENTIONS),
   cardAccounts: accountsSchema,
   repeatedRows: string().oneOf(['keep', 'skip'] as const),
-  accountName: string().trim().min(1).max(MAX_ACCOUNT_LENGTH),
+  accountName: accountNameSchema.optional(),
   currency: string()
     .uppercase()
     .matches(/^[A-Z]{3}$/),
@@ -46,7 +45,7 @@ export const startLedgerImportSchema = ledgerFileRequestSchema.shape({
     object({ transactionId: recordIdSchema, externalId: string().required().max(MAX_EXTERNAL_ID_LENGTH) }),
   )
     .required()
-    .max(MAX_REPLACEMENT_COUNT),
+    .max(MAX_MISSING_ROW_COUNT),
 });
 
 const monthPeriodSchema = object({
@@ -75,7 +74,7 @@ export const exportTransactionsSchema = companyRequestSchema.shape({
   scope: lazy(scope => (scope?.type === 'month' ? monthPeriodSchema : unboundedScopeSchema)),
   cursor: object({
     id: recordIdSchema,
-    date: calendarDateSchema,
+    date: calendarDateSchema.nullable(),
     updatedAt: number().required().min(0),
     startedAt: number().required().min(0),
   })

@@ -1,4 +1,4 @@
-import type { CompanyRecord, EpochMs } from '../records/types';
+import type { CalendarDate, CompanyRecord, EpochMs } from '../records/types';
 import type { ImportOutcome } from '../transactions/importRows';
 import type { ImportCounts, LedgerFields } from '../transactions/types';
 import type {
@@ -88,7 +88,7 @@ export type DocumentExportPeriod = MonthPeriod | { type: 'taxYear'; taxYear: num
 /** The sort keys of the last transaction of a page. */
 export interface ExportCursor {
   id: string;
-  date: string;
+  date: CalendarDate | null;
   updatedAt: EpochMs;
   /** When the first page was read. */
   startedAt: EpochMs;

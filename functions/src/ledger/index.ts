@@ -1,1 +1,9 @@
-export {};
+export { clearDocumentArchives } from './export/clearDocumentArchives';
+export { confirmLedgerExport } from './export/confirmLedgerExport';
+export { exportDocuments } from './export/exportDocuments';
+export { exportTransactions } from './export/exportTransactions';
+export { getLedgerHistory } from './getLedgerHistory';
+export { importLedgerBatch } from './import/importLedgerBatch';
+export { previewLedgerImport } from './import/previewLedgerImport';
+export { startLedgerImport } from './import/startLedgerImport';
+export { undoLedgerImport } from './import/undoLedgerImport';

@@ -54,7 +54,7 @@ function scoreWords(lines: ParsedLine[], mapping: ColumnMapping): number {
 /** A bank calls an outflow a debit. The company's own ledger calls an inflow a debit. */
 function inferDebitConvention(lines: ParsedLine[], { mapping, source }: SignContext): Inference {
   const doDebitsRaiseBalance = scoreBalances(lines, mapping) < 0;
-  if (source === 'statement') {
+  if (source === 'statement' || source === 'signed') {
     // Debits also raise the amount owed on a card, so the balance alone does not prove a ledger.
     return { convention: 'standard', isCertain: !doDebitsRaiseBalance };
   }
@@ -79,7 +79,10 @@ function inferStatementConvention(lines: ParsedLine[], mapping: ColumnMapping): 
   if (hasNegativeCardPayment || scoreBalances(lines, mapping) < 0 || (wordScore < 0 && signTotal >= 0)) {
     return { convention: 'reversed', isCertain: false };
   }
-  return { convention: 'standard', isCertain: wordScore > 0 || signTotal <= 0 };
+  // Without any negative amount the file may be unsigned, and a few words prove nothing.
+  const minWordScore = lines.some(line => line.amountCents < 0) ? 0 : lines.length / 2;
+  const isFromProcessor = isMapped(mapping.fee);
+  return { convention: 'standard', isCertain: signTotal <= 0 || wordScore > minWordScore || isFromProcessor };
 }
 
 function inferConvention(lines: ParsedLine[], accounts: string[], context: SignContext): Inference {
@@ -87,7 +90,7 @@ function inferConvention(lines: ParsedLine[], accounts: string[], context: SignC
     return inferDebitConvention(lines, context);
   }
   switch (context.source) {
-    case 'ofx':
+    case 'signed':
     case 'doubleEntry':
       return { convention: 'standard', isCertain: true };
     case 'ledgerReport':

@@ -19,27 +19,33 @@ function hasOnlyLabels(row: Row): boolean {
 }
 
 /** In an unknown language, the header is the widest row of labels above the first transaction. */
-function findUnknownHeader(leadingRows: Row[], firstDataRow: Row): Row | undefined {
-  const minLabelCount = Math.min(getFilledCells(firstDataRow).length, 3);
-  return leadingRows
-    .filter(row => row.rowNumber < firstDataRow.rowNumber && hasOnlyLabels(row))
-    .filter(row => getFilledCells(row).length >= minLabelCount)
+function findUnknownHeader(rowsAboveData: Row[]): Row | undefined {
+  return rowsAboveData
+    .filter(hasOnlyLabels)
     .sort((first, second) => getFilledCells(first).length - getFilledCells(second).length)
     .at(-1);
 }
 
-/** Separates the header from the titles above it. Returns null when `rows` hold no table of transactions. */
-export function findTable(rows: Row[]): Table | null {
-  const leadingRows = rows.slice(0, MAX_LEADING_ROW_COUNT);
-  const firstDataRow = leadingRows.find(hasDateAndAmount);
-  const headerRow =
-    leadingRows.find(row => isKnownHeaderRow(row) && !hasDateAndAmount(row)) ??
-    (firstDataRow && findUnknownHeader(leadingRows, firstDataRow));
+function buildTable(rows: Row[], headerRow: Row | undefined): Table | null {
   const dataRows = headerRow ? rows.slice(rows.indexOf(headerRow) + 1) : rows;
-  if ((!headerRow && !firstDataRow) || dataRows.length === 0) {
-    return null;
-  }
   requireLedgerRowCount(dataRows.length);
   const header = headerRow?.cells.map(cell => formatCells([cell])) ?? null;
-  return { format: 'spreadsheet', header, rows: dataRows };
+  return dataRows.length > 0 ? { format: 'spreadsheet', header, rows: dataRows } : null;
+}
+
+/** Separates the table from the titles above it. Returns null when `rows` hold no table of transactions. */
+export function findTable(rows: Row[]): Table | null {
+  const leadingRows = rows.slice(0, MAX_LEADING_ROW_COUNT);
+  const knownHeaderRow = leadingRows.find(row => isKnownHeaderRow(row) && !hasDateAndAmount(row));
+  if (knownHeaderRow) {
+    return buildTable(rows, knownHeaderRow);
+  }
+  const firstDataRow = leadingRows.find(hasDateAndAmount);
+  if (!firstDataRow) {
+    return null;
+  }
+  // A title has one cell, or a label and a value.
+  const minCellCount = Math.min(getFilledCells(firstDataRow).length, 3);
+  const tableRows = rows.slice(rows.findIndex(row => getFilledCells(row).length >= minCellCount));
+  return buildTable(tableRows, findUnknownHeader(tableRows.slice(0, tableRows.indexOf(firstDataRow))));
 }

@@ -1,3 +1,4 @@
+import { assignColumn } from '@footing/domain/ledger/assignColumn';
 import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@footing/domain/ledger/reading';
 import { buildExample, hasDigit, isMajority, isMapped, sampleColumn, toKeywords } from './cells';
 import { hasDateAndAmount } from './findTable';
@@ -5,7 +6,7 @@ import { getHeaderRank } from './headerNames';
 import { isAmountCell } from './parseAmountCell';
 import { isDateCell } from './parseDate';
 import type { Cell, Decision, Table } from './types';
-import { getTypeDirection } from './vocabulary';
+import { getTypeDirection, isDebitOrCredit } from './vocabulary';
 
 export interface SampledColumn {
   index: number;
@@ -46,7 +47,7 @@ function isDirectionColumn({ cells }: SampledColumn): boolean {
 function canHoldField(column: SampledColumn, field: ColumnField): boolean {
   switch (field) {
     case 'direction':
-      return isDirectionColumn(column);
+      return isDirectionColumn(column) || column.cells.some(isDebitOrCredit);
     case 'bankId':
       // A row counter starts again in every export, so it identifies nothing.
       return column.cells.length > 0 && !column.cells.every((cell, index) => Number(cell) === index + 1);
@@ -128,19 +129,13 @@ function applyOverrides(
   overrides: ColumnMapping,
   columnCount: number,
 ): ColumnMapping {
-  const result = { ...mapping };
-  if (isMapped(overrides.amount)) {
-    result.debit = result.credit = null;
-  } else if (hasAmountColumn(overrides)) {
-    result.amount = null;
-  }
-  for (const field of COLUMN_FIELDS) {
+  return COLUMN_FIELDS.reduce((result, field) => {
     const index = overrides[field];
-    if (index !== undefined) {
-      result[field] = index !== null && index < columnCount ? index : null;
+    if (index === undefined) {
+      return result;
     }
-  }
-  return result;
+    return assignColumn(result, field, index !== null && index < columnCount ? index : null);
+  }, mapping);
 }
 
 /** Maps columns by their headers. A date, payee or amount that only the content suggests needs confirming. */

@@ -53,7 +53,8 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
   };
   const [parsedLines, lineErrors] = separateErrors(lines.map(line => parseLine(line, lineFormat)));
 
-  const source = table.format === 'ofx' ? 'ofx' : detectSource(parsedLines, hasSections);
+  const isSigned = table.format === 'ofx' || isMapped(mapping.externalId);
+  const source = isSigned ? 'signed' : detectSource(parsedLines, hasSections);
   const accounts = selectAccounts(parsedLines, source, options.accounts);
   const excludedRowNumbers = new Set(
     lines.filter(line => accounts.excludedAccounts.has(line.account)).map(line => line.rowNumber),

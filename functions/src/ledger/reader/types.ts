@@ -41,8 +41,11 @@ export interface ParsedLine extends Line {
   amountCents: number;
 }
 
-/** `doubleEntry` lists both sides of each transaction; `ledgerReport` is any other report of a ledger. */
-export type FileSource = 'ofx' | 'statement' | 'doubleEntry' | 'ledgerReport';
+/**
+ * `signed` has a format that defines its signs: OFX, or records with an `externalId`. `statement` is any other
+ * file of a bank. `doubleEntry` lists both sides of each transaction; `ledgerReport` is any other ledger file.
+ */
+export type FileSource = 'signed' | 'statement' | 'doubleEntry' | 'ledgerReport';
 
 export interface LedgerRow {
   rowNumber: number;

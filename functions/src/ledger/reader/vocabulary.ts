@@ -3,9 +3,9 @@ import type { Cell } from './types';
 
 // Every pattern applies to the output of toKeywords.
 const OUTFLOW_TYPE_PATTERN =
-  /^(d|dr|db|dbit|s|soll|af|out|check|cheque)$|\b(debit|debito|withdrawal|outflow|outgoing|expense|purchase|fee|cargo|addebito|ausgang|ausgabe)\b/;
+  /^(d|dr|db|dbit|s|soll|af|out|check|cheque)$|\b(debit|debito|withdrawal|outflow|outgoing|expense|purchase|fee|cargo|addebito|ausgang|ausgabe|debet|uscita|gasto|saida|depense)\b/;
 const INFLOW_TYPE_PATTERN =
-  /^(c|cr|crdt|h|haben|bij|in)$|\b(credit(?! card)|credito|deposit|inflow|incoming|income|refund|abono|accredito|eingang|einnahme)\b/;
+  /^(c|cr|crdt|h|haben|bij|in)$|\b(credit(?! card)|credito|deposit|inflow|incoming|income|refund|abono|accredito|eingang|einnahme|kredit|entrata|ingreso|entrada|recette)\b/;
 const OUTFLOW_PAYEE_PATTERN = /\b(fee|purchase|withdrawal|subscription|(transfer|payment) to)\b/;
 const INFLOW_PAYEE_PATTERN =
   /\b(deposit|payout|refund|salary|invoice|dividend|cashback|(transfer|payment) from|gutschrift|gehalt)\b/;

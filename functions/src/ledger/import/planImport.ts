@@ -1,0 +1,49 @@
+import type { Company } from '@footing/domain/companies/types';
+import type { LedgerFileRequest } from '@footing/domain/ledger/contracts';
+import type { PreviewRow } from '@footing/domain/ledger/types';
+import { getImportOutcome } from '@footing/domain/transactions/importRows';
+import type { EditableFields, ImportCounts } from '@footing/domain/transactions/types';
+import { readCompanyRecords } from '../readCompanyRecords';
+import { isMapped } from '../reader/cells';
+import { createClassificationMatcher } from './matchClassifications';
+import { readCompanyFile, type CompanyFile } from './readCompanyFile';
+import { readStoredRows, type StoredRow } from './readStoredRows';
+
+export type PlannedRow = PreviewRow & EditableFields;
+
+export interface ImportPlan extends CompanyFile {
+  rows: PlannedRow[];
+  counts: ImportCounts;
+  /** By `externalId`. */
+  storedRows: Map<string, StoredRow>;
+  unmatchedNames: Set<string>;
+}
+
+/** Works out what importing the file would do, without writing anything. */
+export async function planImport(request: LedgerFileRequest, company: Company): Promise<ImportPlan> {
+  const file = await readCompanyFile(request);
+  const [categories, dimensions, storedRows] = await Promise.all([
+    readCompanyRecords('categories', company.id),
+    readCompanyRecords('dimensions', company.id),
+    readStoredRows(company.id, file.reading.rows, isMapped(file.reading.mapping.externalId)),
+  ]);
+  const matchClassifications = createClassificationMatcher(categories, dimensions);
+  const counts: ImportCounts = { createdCount: 0, updatedCount: 0, unchangedCount: 0 };
+  const unmatchedNames = new Set<string>();
+  const rows: PlannedRow[] = [];
+
+  for (const row of file.reading.rows) {
+    const { rowNumber, externalId, date, payee, amountCents, account, description } = row;
+    const fields = { date, payee, amountCents, account, currency: row.currency ?? company.currency };
+    const outcome = getImportOutcome(fields, storedRows.get(externalId));
+    const { categoryId, dimensionId } = matchClassifications(row);
+    rows.push({ rowNumber, externalId, outcome, description, categoryId, dimensionId, ...fields });
+    counts[`${outcome}Count`] += 1;
+    if (outcome === 'created') {
+      unmatchedNames.add(categoryId ? '' : row.category || row.categoryCode);
+      unmatchedNames.add(dimensionId ? '' : row.dimension);
+    }
+  }
+  unmatchedNames.delete('');
+  return { ...file, rows, counts, storedRows, unmatchedNames };
+}

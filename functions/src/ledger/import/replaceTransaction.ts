@@ -1,0 +1,51 @@
+import type { MutationContext } from '@footing/domain/mutations';
+import { buildDeletion, type RecordChange } from '@footing/domain/records/collections';
+import { pickLedgerFields } from '@footing/domain/transactions/importRows';
+import { applyLedgerFields } from '@footing/domain/transactions/manualTransactions';
+import { getTransactionId } from '@footing/domain/transactions/transactionId';
+import type { ImportRow, Transaction } from '@footing/domain/transactions/types';
+import { encodeRecord } from '../../core/encodeRecord';
+import { getDatabase } from '../../core/firebase';
+import { CompanyRecordReader, getReference } from '../../core/records';
+
+/**
+ * Moves a stored transaction, with its history and documents, to the id of `row`. It keeps its `importId`,
+ * so undoing this import does not remove it. Does nothing if the old id is gone or the new one exists.
+ */
+export async function replaceTransaction(
+  storedId: string,
+  row: ImportRow,
+  context: MutationContext,
+): Promise<void> {
+  const transactionId = getTransactionId(context.companyId, row.externalId);
+  await getDatabase().runTransaction(async databaseTransaction => {
+    const records = new CompanyRecordReader(context.companyId, databaseTransaction);
+    const [storedRecord, recordWithNewId, comments, documents] = await Promise.all([
+      records.findRecord('transactions', storedId),
+      records.findRecord('transactions', transactionId),
+      records.queryRecords('comments', 'transactionId', storedId),
+      records.queryRecords('documents', 'transactionId', storedId),
+    ]);
+    if (!storedRecord || recordWithNewId) {
+      return;
+    }
+    const movedRecord: Transaction = {
+      ...storedRecord,
+      id: transactionId,
+      externalId: row.externalId,
+      source: 'import',
+    };
+    const changes: RecordChange[] = [
+      buildDeletion('transactions', storedRecord, context.now),
+      ...applyLedgerFields(movedRecord, pickLedgerFields(row), context),
+      ...comments.map(record => ({ collection: 'comments' as const, record: { ...record, transactionId } })),
+      ...documents.map(record => ({
+        collection: 'documents' as const,
+        record: { ...record, transactionId },
+      })),
+    ];
+    for (const { collection, record } of changes) {
+      databaseTransaction.set(getReference(collection, record.id), encodeRecord(record));
+    }
+  });
+}
