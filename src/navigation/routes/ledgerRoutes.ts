@@ -1,8 +1,13 @@
+import { LedgerExportScreen } from '../../screens/ledger/LedgerExportScreen';
+import { LedgerImportScreen } from '../../screens/ledger/LedgerImportScreen';
 import type { RouteTable } from './RouteTable';
 
 export type LedgerRouteParams = {
   LedgerImport: undefined;
-  LedgerExport: undefined;
+  LedgerExport: { content: 'transactions' | 'documents' } | undefined;
 };
 
-export const ledgerRoutes = {} as RouteTable<LedgerRouteParams>;
+export const ledgerRoutes: RouteTable<LedgerRouteParams> = {
+  LedgerImport: { getComponent: () => LedgerImportScreen },
+  LedgerExport: { getComponent: () => LedgerExportScreen },
+};

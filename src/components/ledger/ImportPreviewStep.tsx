@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isTransientErrorCode } from '@footing/domain/errors';
+import type { LedgerOptions } from '@footing/domain/ledger/reading';
+import type { LedgerImport } from '@footing/domain/ledger/types';
+import type { ImportDraft, ImportDraftControls } from '../../hooks/ledger/useImportDraft';
+import { useImportPreview } from '../../hooks/ledger/useImportPreview';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ErrorState } from '../common/ErrorState';
+import { Notice } from '../common/Notice';
+import { SkeletonList } from '../common/SkeletonList';
+import { BusyArea } from './BusyArea';
+import { ErrorNotice } from './ErrorNotice';
+import { FileSummaryCard } from './FileSummaryCard';
+import { ImportFrame } from './ImportFrame';
+import { MappingSection } from './MappingSection';
+import { MissingRowsNotice } from './MissingRowsNotice';
+import { OnlineButton } from './OnlineButton';
+import { QuestionCard } from './QuestionCard';
+import { RowErrorsNotice } from './RowErrorsNotice';
+import { TotalsSection } from './TotalsSection';
+
+const SHOWN_NAME_COUNT = 6;
+
+interface ImportPreviewStepProps {
+  draft: ImportDraft;
+  controls: ImportDraftControls;
+  onStarted: (record: LedgerImport) => void;
+}
+
+function formatNames(names: string[]): string {
+  return names.slice(0, SHOWN_NAME_COUNT).join(', ') + (names.length > SHOWN_NAME_COUNT ? '…' : '');
+}
+
+export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewStepProps): ReactElement {
+  const { t } = useTranslation(['ledger', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { query, replacements, isStarting, startError, startImport } = useImportPreview(draft, onStarted);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const preview = query.data;
+  const openQuestions = preview?.questions.filter(question => question.isOpen) ?? [];
+  const changeCount = preview ? preview.createdCount + preview.updatedCount : 0;
+  const hasAnswers = Object.keys(draft.options).length > 0 || replacements.length > 0;
+  const isBusy = query.isLoading || isStarting;
+
+  function changeOptions(options: LedgerOptions): void {
+    controls.editDraft({ options: { ...draft.options, ...options } });
+  }
+
+  const footer = preview ? (
+    <>
+      <ErrorNotice error={query.error} onRetry={query.reloadData} />
+      <ErrorNotice error={startError} />
+      <OnlineButton
+        label={
+          openQuestions.length > 0
+            ? t('preview.answerFirst', { count: openQuestions.length })
+            : t('preview.import', { count: changeCount })
+        }
+        offlineText={t('start.offline')}
+        isLoading={isBusy}
+        isDisabled={openQuestions.length > 0 || changeCount === 0 || query.error !== null}
+        onPress={startImport}
+      />
+    </>
+  ) : (
+    query.error && (
+      <>
+        <ErrorNotice error={controls.pickError} />
+        <Button label={t('preview.chooseAnother')} onPress={controls.pickFile} />
+      </>
+    )
+  );
+
+  return (
+    <ImportFrame
+      backVariant="cancel"
+      onBack={hasAnswers ? () => setIsConfirmingDiscard(true) : controls.discardDraft}
+      footer={footer}
+    >
+      {!preview && query.error && (
+        <ErrorState
+          title={t('preview.errorTitle', { fileName: draft.fileName })}
+          text={getErrorMessage(query.error)}
+          onRetry={isTransientErrorCode(query.error.code) ? query.reloadData : undefined}
+        />
+      )}
+      {!preview && query.isLoading && (
+        <>
+          <FileSummaryCard fileName={draft.fileName} />
+          <SkeletonList rowCount={4} hasLeading={false} />
+        </>
+      )}
+      {preview && (
+        <BusyArea isBusy={isBusy}>
+          <FileSummaryCard fileName={draft.fileName} preview={preview} />
+          <QuestionCard questions={openQuestions} preview={preview} onAnswer={changeOptions} />
+          <RowErrorsNotice preview={preview} />
+          {openQuestions.length === 0 && (
+            <MissingRowsNotice
+              preview={preview}
+              replacements={replacements}
+              onChange={changedReplacements => controls.editDraft({ replacements: changedReplacements })}
+            />
+          )}
+          <MappingSection preview={preview} onChange={changeOptions} />
+          <TotalsSection preview={preview} />
+          {preview.unmatchedNames.length > 0 && (
+            <Notice
+              tone="neutral"
+              title={t('preview.unmatchedTitle')}
+              text={t('preview.unmatchedText', { names: formatNames(preview.unmatchedNames) })}
+            />
+          )}
+        </BusyArea>
+      )}
+      <ConfirmSheet
+        isVisible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        title={t('preview.discardTitle')}
+        text={t('preview.discardText')}
+        confirmLabel={t('common:discard')}
+        cancelLabel={t('preview.keepEditing')}
+        isDestructive
+        onConfirm={controls.discardDraft}
+      />
+    </ImportFrame>
+  );
+}
