@@ -3,6 +3,7 @@ const { availableParallelism } = require('node:os');
 // Packages that publish ES modules or Flow, which Jest must transform.
 const NODE_PACKAGES_TO_TRANSFORM = [
   'htmlparser2',
+  'iconv-lite',
   'domhandler',
   'domutils',
   'domelementtype',
