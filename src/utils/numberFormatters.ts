@@ -1,3 +1,4 @@
+import type { DecimalSeparator } from '@footing/domain/money';
 import { i18n } from '../i18n/i18n';
 import { memoizeByKey } from './memoizeByKey';
 
@@ -14,6 +15,8 @@ export interface NumberFormatters {
   formatPercent(fraction: number): string;
   /** "184 KB" or "1.2 MB". Rounds up, so that a file over a limit never shows as equal to it. */
   formatFileSize(sizeBytes: number): string;
+  /** The separator that the phone's decimal keypad has. */
+  getDecimalSeparator(): DecimalSeparator;
 }
 
 export function createNumberFormatters(locale: string): NumberFormatters {
@@ -41,6 +44,7 @@ export function createNumberFormatters(locale: string): NumberFormatters {
     },
     formatCount: count => getNumberFormat('decimal').format(count),
     formatPercent: fraction => getNumberFormat('percent').format(fraction),
+    getDecimalSeparator: () => (getNumberFormat('decimal').format(0.5).includes(',') ? ',' : '.'),
     formatFileSize(sizeBytes) {
       const kilobytes = Math.ceil(sizeBytes / KILOBYTE);
       if (kilobytes < 1000) {

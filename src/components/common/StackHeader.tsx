@@ -14,6 +14,8 @@ export interface StackHeaderProps {
   /** A form shows "Cancel" instead of the arrow. */
   backVariant?: 'arrow' | 'cancel';
   action?: HeaderAction;
+  /** Shown before `action`. Both need an icon to fit. */
+  secondaryAction?: HeaderAction;
 }
 
 export function StackHeader({
@@ -22,6 +24,7 @@ export function StackHeader({
   onBack,
   backVariant = 'arrow',
   action,
+  secondaryAction,
 }: StackHeaderProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -57,7 +60,10 @@ export function StackHeader({
           </AppText>
         ) : null}
       </View>
-      <View style={[styles.side, styles.rightSide]}>{action && <HeaderButton {...action} />}</View>
+      <View style={[styles.side, styles.rightSide]}>
+        {secondaryAction && <HeaderButton {...secondaryAction} />}
+        {action && <HeaderButton {...action} />}
+      </View>
     </View>
   );
 }

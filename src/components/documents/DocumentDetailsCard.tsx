@@ -1,0 +1,44 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Document } from '@footing/domain/documents/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectCurrency } from '../../store/selectors/accountSelectors';
+import { ActionRow } from '../common/ActionRow';
+import { ListGroup } from '../common/ListGroup';
+import { ValueRow } from '../common/ValueRow';
+
+interface DocumentDetailsCardProps {
+  document: Document;
+  /** Omit when this user cannot edit the document. */
+  onEdit?: () => void;
+}
+
+/** The type and every optional field that has a value. */
+export function DocumentDetailsCard({ document, onEdit }: DocumentDetailsCardProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatAmount, formatFullDate } = useFormatters();
+  const currency = useAppSelector(selectCurrency);
+  const { kind, vendor, amountCents, billDate, dueDate, taxYear, note } = document;
+
+  return (
+    <ListGroup>
+      <ValueRow label={t('field.kind')} value={t(`kind.${kind}`)} />
+      {vendor !== null && <ValueRow label={t('field.vendor')} value={vendor} />}
+      {amountCents !== null && (
+        <ValueRow label={t('field.amountCents')} value={formatAmount(amountCents, currency)} isTabular />
+      )}
+      {billDate !== null && (
+        <ValueRow
+          label={t(kind === 'receipt' ? 'field.receiptDate' : 'field.billDate')}
+          value={formatFullDate(billDate)}
+        />
+      )}
+      {dueDate !== null && <ValueRow label={t('field.dueDate')} value={formatFullDate(dueDate)} />}
+      {taxYear !== null && <ValueRow label={t('field.taxYear')} value={String(taxYear)} />}
+      {note !== null && <ValueRow label={t('field.note')} value={note} />}
+      {onEdit && <ActionRow icon={Pencil} label={t('detail.edit')} onPress={onEdit} />}
+    </ListGroup>
+  );
+}

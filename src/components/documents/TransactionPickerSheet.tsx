@@ -1,0 +1,84 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EMPTY_FILTER, filterTransactions } from '@footing/domain/transactions/search';
+import type { Transaction } from '@footing/domain/transactions/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectLoadStatus, selectRecords } from '../../store/selectors/recordSelectors';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import type { SheetProps } from '../common/types';
+import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { RecordSearchList } from './RecordSearchList';
+
+interface TransactionPickerSheetProps extends SheetProps {
+  onSelect: (transactionId: string) => void;
+}
+
+function hasReceipt(transaction: Transaction): boolean {
+  return transaction.receiptIds.length > 0;
+}
+
+function searchTransactions(transactions: Transaction[], query: string): readonly Transaction[] {
+  return filterTransactions(transactions, { ...EMPTY_FILTER, query }, hasReceipt);
+}
+
+export function TransactionPickerSheet({
+  onSelect,
+  ...sheetProps
+}: TransactionPickerSheetProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatAmount, formatDate } = useFormatters();
+  const transactions = useAppSelector(state => selectRecords(state, 'transactions'));
+  const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions'));
+
+  function renderTransaction(transaction: Transaction): ReactElement {
+    const { id, payee, date, amountCents, currency } = transaction;
+    return (
+      <ListRow
+        title={payee}
+        subtitle={
+          hasReceipt(transaction) ? `${formatDate(date)} · ${t('link.hasReceipt')}` : formatDate(date)
+        }
+        trailing={
+          <AppText variant="label" color={amountCents > 0 ? 'success' : 'text'} isTabular>
+            {formatAmount(amountCents, currency, { showPlus: true })}
+          </AppText>
+        }
+        onPress={() => {
+          sheetProps.onClose();
+          onSelect(id);
+        }}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet {...sheetProps} title={t('link.transactionSheetTitle')} isFullHeight>
+      {transactions.length > 0 && loadStatus !== 'complete' && (
+        <Notice tone="neutral" text={t('link.historyLoading')} />
+      )}
+      {transactions.length > 0 ? (
+        <RecordSearchList
+          records={transactions}
+          searchPlaceholder={t('link.searchTransactions')}
+          searchRecords={searchTransactions}
+          renderRecord={renderTransaction}
+        />
+      ) : (
+        <LoadPlaceholder status={loadStatus}>
+          <EmptyState
+            icon={ArrowLeftRight}
+            tone="neutral"
+            title={t('link.noTransactionsTitle')}
+            text={t('link.noTransactionsText')}
+          />
+        </LoadPlaceholder>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,89 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { isStored } from '@footing/domain/documents/permissions';
+import type { Document } from '@footing/domain/documents/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { RootState } from '../../store/createAppStore';
+import { selectIsOffline } from '../../store/selectors/accountSelectors';
+import { selectUploadState } from '../../store/selectors/documentSelectors';
+import { selectRecord } from '../../store/selectors/recordSelectors';
+import { ActionRow } from '../common/ActionRow';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ListGroup } from '../common/ListGroup';
+import { Screen } from '../common/Screen';
+import { ScreenScrollView } from '../common/ScreenScrollView';
+import { CompanyStackHeader } from '../company/CompanyStackHeader';
+import { DocumentRow } from './DocumentRow';
+
+const TILE_BY_STATUS = {
+  sending: { icon: CloudUpload, tone: 'primary' },
+  offline: { icon: CloudOff, tone: 'warning' },
+  failed: { icon: CircleAlert, tone: 'danger' },
+  sent: { icon: CircleCheck, tone: 'success' },
+} as const;
+
+interface UploadResultProps {
+  documentIds: string[];
+  /** Omit while the camera is blocked. */
+  onScanAnother?: () => void;
+  onUploadMore: () => void;
+}
+
+function selectOverallStatus(state: RootState, documents: Document[]): keyof typeof TILE_BY_STATUS {
+  if (documents.every(isStored)) {
+    return 'sent';
+  }
+  if (documents.some(document => selectUploadState(state, document).status === 'failed')) {
+    return 'failed';
+  }
+  return selectIsOffline(state) ? 'offline' : 'sending';
+}
+
+/** The progress of each file that the Upload form has just queued. */
+export function UploadResult({ documentIds, onScanAnother, onUploadMore }: UploadResultProps): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const navigation = useAppNavigation();
+  const documents = useAppSelector(
+    state => documentIds.flatMap(id => selectRecord(state, 'documents', id) ?? []),
+    shallowEqual,
+  );
+  const status = useAppSelector(state => selectOverallStatus(state, documents));
+
+  return (
+    <Screen
+      header={<CompanyStackHeader title={t('upload.title')} onBack={undefined} />}
+      footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+    >
+      <ScreenScrollView>
+        {documents.length > 0 && (
+          <EmptyState
+            {...TILE_BY_STATUS[status]}
+            title={t(`progress.${status}.title`)}
+            text={t(`progress.${status}.text`)}
+            isCompact
+          />
+        )}
+        <ListGroup>
+          {documents.map(document => (
+            <DocumentRow key={document.id} document={document} />
+          ))}
+        </ListGroup>
+        <ListGroup>
+          {onScanAnother && (
+            <ActionRow icon={ScanLine} label={t('upload.scanAnother')} onPress={onScanAnother} />
+          )}
+          <ActionRow icon={Plus} label={t('upload.uploadMore')} onPress={onUploadMore} />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isImageMimeType } from '@footing/domain/documents/fileTypes';
+import type { Document } from '@footing/domain/documents/types';
+import { Screen } from '../../components/common/Screen';
+import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
+import { DocumentLoader } from '../../components/documents/DocumentLoader';
+import { FileContent } from '../../components/documents/FileContent';
+import { ZoomableView } from '../../components/documents/ZoomableView';
+import { useDocumentFile } from '../../hooks/documents/useDocumentFile';
+import type { StackRouteProps } from '../../navigation/types';
+
+export function DocumentViewerScreen({ route }: StackRouteProps<'DocumentViewer'>): ReactElement {
+  return (
+    <DocumentLoader
+      documentId={route.params.documentId}
+      renderScreen={document => <DocumentViewer document={document} />}
+    />
+  );
+}
+
+function DocumentViewer({ document }: { document: Document }): ReactElement {
+  const { t } = useTranslation('documents');
+  const file = useDocumentFile(document);
+  const shareAction = {
+    label: t('viewer.share'),
+    icon: Share,
+    isDisabled: file.uri === null,
+    onPress: file.shareFile,
+  };
+
+  /** The PDF view zooms by itself. */
+  function renderFrame(content: ReactElement): ReactElement {
+    return isImageMimeType(document.mimeType) ? <ZoomableView>{content}</ZoomableView> : content;
+  }
+
+  return (
+    <Screen header={<CompanyStackHeader title={document.fileName} action={shareAction} />}>
+      <FileContent document={document} file={file} renderFrame={renderFrame} />
+    </Screen>
+  );
+}
