@@ -1,4 +1,5 @@
-import { buildReleaseBundle, type PhonePlatform } from './native/buildReleaseBundle';
+import { runCommand } from '../dev/runCommand';
+import { buildReleaseBundle, type PhonePlatform, type ReleaseBundle } from './native/buildReleaseBundle';
 import { findDevelopmentSources, findMissingApiUses, getPackageSizes } from './native/bundleAnalysis';
 import { compileBytecode } from './native/compileBytecode';
 import { checkAutolinking, runCodegen } from './native/nativeModuleChecks';
@@ -11,8 +12,8 @@ function printSize(label: string, sizeBytes: number): void {
   console.log(`${label.padEnd(44)}${sizeBytes.toLocaleString('en-US').padStart(11)} bytes`);
 }
 
-async function checkReleaseBundle(platform: PhonePlatform): Promise<void> {
-  const bundle = await buildReleaseBundle(platform);
+async function checkBundleContents(bundle: ReleaseBundle): Promise<void> {
+  const { platform } = bundle;
   const modules = await readBundleModules(bundle);
 
   printSize(`${platform} bundle`, bundle.sizeBytes);
@@ -27,11 +28,14 @@ async function checkReleaseBundle(platform: PhonePlatform): Promise<void> {
   const missingApiUses = findMissingApiUses(modules);
   if (missingApiUses.length > 0) {
     throw new Error(
-      `The ${platform} release bundle uses APIs that Hermes lacks:\n${missingApiUses.join('\n')}`,
+      `The ${platform} release bundle uses APIs that Hermes lacks:\n${missingApiUses.join('\n')}\n` +
+        'If a use cannot throw, add it to SAFE_API_USES in scripts/native/bundleAnalysis.ts',
     );
   }
+}
 
-  const bytecodeBytes = await compileBytecode(bundle.bundlePath);
+async function checkBytecode({ platform, bundlePath }: ReleaseBundle): Promise<void> {
+  const bytecodeBytes = await compileBytecode(bundlePath);
   if (bytecodeBytes === null) {
     console.warn(
       `${platform} bytecode not compiled: hermes-compiler has no ${process.platform}-${process.arch} binary`,
@@ -45,12 +49,15 @@ async function checkNative(): Promise<void> {
   await checkAutolinking(PLATFORMS);
   await runCodegen();
   console.log('Autolinking and codegen passed');
+
+  // Metro uses every core and hermesc only one, so only the compilations run in parallel.
+  const bundles: ReleaseBundle[] = [];
   for (const platform of PLATFORMS) {
-    await checkReleaseBundle(platform);
+    const bundle = await buildReleaseBundle(platform);
+    await checkBundleContents(bundle);
+    bundles.push(bundle);
   }
+  await Promise.all(bundles.map(checkBytecode));
 }
 
-checkNative().catch(error => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runCommand(checkNative);

@@ -1,10 +1,11 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { PROJECT_DIRECTORY, getPackageExecutable, runCommand } from './runCommand';
+import { PROJECT_DIRECTORY, getPackageExecutable, runExecutable } from './runExecutable';
 
 export type PhonePlatform = 'android' | 'ios';
 
 export interface ReleaseBundle {
+  platform: PhonePlatform;
   bundlePath: string;
   sourceMapPath: string;
   /** The size of the minified JavaScript. */
@@ -23,7 +24,7 @@ export async function buildReleaseBundle(platform: PhonePlatform): Promise<Relea
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'output/native', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
-  await runCommand(
+  await runExecutable(
     getPackageExecutable('expo'),
     [
       ['export:embed'],
@@ -37,5 +38,5 @@ export async function buildReleaseBundle(platform: PhonePlatform): Promise<Relea
     ].flat(),
     { ...SAMPLE_RELEASE_SETTINGS, NODE_ENV: 'production' },
   );
-  return { bundlePath, sourceMapPath, sizeBytes: (await stat(bundlePath)).size };
+  return { platform, bundlePath, sourceMapPath, sizeBytes: (await stat(bundlePath)).size };
 }

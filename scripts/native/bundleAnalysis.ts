@@ -25,6 +25,8 @@ const SAFE_API_USES: Record<string, string[]> = {
   '@firebase/firestore': ['Temporal', 'indexedDB'],
   // Only in generateSHA256Hash, which Auth, Firestore and Functions never call.
   '@firebase/util': ['crypto'],
+  // Only in the text of an error message.
+  '@noble/hashes': ['crypto'],
   // Locale is inside a `try`, PluralRules has a polyfill, and no translation uses the other two formats.
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.PluralRules', 'Intl.RelativeTimeFormat'],
   // Firebase calls it only after isIndexedDBAvailable().

@@ -1,5 +1,5 @@
 import { stat } from 'node:fs/promises';
-import { runCommand } from './runCommand';
+import { runExecutable } from './runExecutable';
 
 const COMPILER_PATHS: Record<string, string> = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -15,6 +15,6 @@ export async function compileBytecode(bundlePath: string): Promise<number | null
   }
   const executablePath = require.resolve(`hermes-compiler/hermesc/${compilerPath}`);
   const bytecodePath = `${bundlePath}.hbc`;
-  await runCommand(executablePath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  await runExecutable(executablePath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
   return (await stat(bytecodePath)).size;
 }

@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import projectManifest from '../../package.json';
 import type { PhonePlatform } from './buildReleaseBundle';
-import { PROJECT_DIRECTORY, getPackageExecutable, runCommand } from './runCommand';
+import { PROJECT_DIRECTORY, getPackageExecutable, runExecutable } from './runExecutable';
 
 async function runAutolinking<Result>(args: string[]): Promise<Result> {
-  return JSON.parse(await runCommand(getPackageExecutable('expo-modules-autolinking'), [...args, '--json']));
+  return JSON.parse(
+    await runExecutable(getPackageExecutable('expo-modules-autolinking'), [...args, '--json']),
+  );
 }
 
 function hasCodegenConfig(packageName: string): boolean {
@@ -39,7 +41,7 @@ export async function checkAutolinking(platforms: PhonePlatform[]): Promise<void
 }
 
 export async function runCodegen(): Promise<void> {
-  await runCommand(getPackageExecutable('react-native'), [
+  await runExecutable(getPackageExecutable('react-native'), [
     'codegen',
     '--outputPath',
     'output/native/codegen',

@@ -7,7 +7,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** Runs the command in the project directory and returns its stdout. A failure's message includes stderr. */
-export async function runCommand(
+export async function runExecutable(
   executablePath: string,
   args: string[],
   environment: Record<string, string> = {},
