@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { startWatchingPreviewServer } from './preview/startPreviewServer';
+import { startWatchingPreviewServer } from './preview/previewBundler';
 import { runCommand } from './runCommand';
 import { buildDemoData } from './seed/buildDemoData';
 import { TEST_LOGINS } from './seed/testLogins';

@@ -1,4 +1,4 @@
-import { buildPreviewBundle } from '../preview/startPreviewServer';
+import { buildPreviewBundle } from '../preview/previewBundler';
 import { findFreeAddresses } from '../services/ports';
 import { startServices } from '../services/startServices';
 import { startPreviewBrowser, type PreviewBrowser, type PreviewBrowserOptions } from './startPreviewBrowser';
