@@ -1,8 +1,6 @@
 import { getRelativeDate } from '../../seed/relativeDates';
+import { LONG_TITLE } from '../longValues';
 import type { Scene } from '../Scene';
-
-const LONG_TITLE =
-  'Send the signed and countersigned master services agreement, with every amendment and statement of work since last year';
 
 export const scenes: Scene[] = [
   {
@@ -11,6 +9,12 @@ export const scenes: Scene[] = [
     async run({ device, capture }) {
       await device.waitForText('Latest bank statement');
       await capture();
+      await device.pressControl('Upload menu');
+      await capture('menu');
+      await device.pressControl('Close menu');
+      await device.pressControl(/switch company$/);
+      await capture('company-picker');
+      await device.pressControl('Close');
       await device.changeSettings({ isOffline: true });
       await device.waitForText(/^Offline/);
       await capture('offline');

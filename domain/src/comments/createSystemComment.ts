@@ -14,7 +14,8 @@ export function createSystemComment(
   { mutationId, companyId, actor, now }: MutationContext,
 ): Comment {
   return {
-    id: `${mutationId}_${index}`,
+    // With the user id, a member who reuses another's mutationId cannot overwrite that comment.
+    id: `${mutationId}_${actor.userId}_${index}`,
     companyId,
     kind: 'system',
     todoId: todoId ?? null,

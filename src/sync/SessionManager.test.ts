@@ -1,0 +1,103 @@
+import { buildCompanySummary, buildTodo, buildUser } from '../../dev/fixtures/builders';
+import { advanceTime, buildCommentMutation, SyncHarness } from '../../tests/support/SyncHarness';
+
+let harness;
+let otherUser;
+
+function listUserKeys() {
+  return [...harness.storage.entries.keys()].filter(key => key.includes(harness.user.id));
+}
+
+async function expireSession() {
+  harness.backend.setSignedInUser(null);
+  await advanceTime();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  harness = new SyncHarness();
+  otherUser = buildUser();
+  harness.backend.users.push(otherUser);
+  harness.backend.summaries.push(buildCompanySummary({ userId: otherUser.id, companyId: harness.companyId }));
+  await harness.signIn();
+});
+
+afterEach(() => harness.sessions.stopSync());
+
+it('restores the session offline', async () => {
+  await harness.setConnected(false);
+
+  await harness.restartApp();
+
+  expect(harness.state.session).toMatchObject({ status: 'signedIn', userId: harness.user.id });
+});
+
+it('restores a draft after a restart', async () => {
+  harness.session.drafts.setDraft('comment/1', 'Half a sente');
+
+  await harness.restartApp();
+
+  expect(harness.session.drafts.getDraft('comment/1')).toBe('Half a sente');
+});
+
+it("discards a user's response that arrives after another user has signed in", async () => {
+  let resolveCall;
+  harness.backend.callMutation.mockReturnValue(new Promise(resolve => (resolveCall = resolve)));
+  await harness.enqueueMutations({ type: 'updateTodo', payload: { todoId: 'todo', fields: {} } });
+  await harness.sessions.signOut();
+  await harness.signIn(otherUser);
+
+  resolveCall({
+    changes: [{ collection: 'todos', record: buildTodo({ companyId: harness.companyId }) }],
+    warning: null,
+  });
+  await advanceTime();
+
+  expect(harness.listRecords('todos')).toEqual([]);
+  expect(listUserKeys()).toEqual([]);
+});
+
+describe('with unsent work', () => {
+  beforeEach(async () => {
+    await harness.setConnected(false);
+    await harness.enqueueMutations(buildCommentMutation('todo'));
+    harness.session.drafts.setDraft('comment/todo', 'More to say');
+  });
+
+  it("deletes all of the user's data on sign-out", async () => {
+    await harness.sessions.signOut();
+
+    expect(listUserKeys()).toEqual([]);
+    expect(harness.localFiles.removePath).toHaveBeenCalledWith(`users/${harness.user.id}`);
+  });
+
+  it('sends it after session expiry and a fresh sign-in', async () => {
+    await expireSession();
+    await harness.setConnected(true);
+
+    await harness.signIn();
+
+    expect(harness.backend.ownerWrites.createRecord).toHaveBeenCalledTimes(1);
+  });
+
+  describe('when another user signs in after session expiry', () => {
+    beforeEach(async () => {
+      await expireSession();
+      await harness.setConnected(true);
+      await harness.signIn(otherUser);
+    });
+
+    it('neither shows nor sends it', () => {
+      expect(harness.outboxItems).toEqual([]);
+      expect(harness.backend.ownerWrites.createRecord).not.toHaveBeenCalled();
+    });
+
+    it("keeps it, and nothing else of the first user's", () => {
+      expect(
+        listUserKeys()
+          .map(key => key.split('/')[2])
+          .sort(),
+      ).toEqual(['drafts', 'outbox']);
+    });
+  });
+});

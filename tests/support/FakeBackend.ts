@@ -1,0 +1,92 @@
+import { DomainError } from '@footing/domain/errors';
+
+/** A scripted server for unit tests of the sync code. Every method is a Jest mock that a test can override. */
+export class FakeBackend {
+  isReachable = true;
+  /** What a backfill returns, by collection. */
+  records = {};
+  summaries = [];
+  users = [];
+  signedInUserId = null;
+  authListeners = new Set();
+  summaryObservers = new Set();
+  changeSubscriptions = new Set();
+
+  auth = {
+    subscribeToUserId: listener => {
+      listener(this.signedInUserId);
+      return addUntilUnsubscribed(this.authListeners, listener);
+    },
+    // The custom token is the user id.
+    signIn: async userId => {
+      this.setSignedInUser(userId);
+      return userId;
+    },
+    signOut: async () => this.setSignedInUser(null),
+  };
+
+  account = {
+    subscribeToUser: (userId, observer) => {
+      this.answerIfReachable(() => observer.onNext(this.users.find(user => user.id === userId) ?? null));
+      return () => {};
+    },
+    subscribeToSummaries: (userId, observer) => {
+      this.answerIfReachable(() =>
+        observer.onNext(this.summaries.filter(summary => summary.userId === userId)),
+      );
+      return addUntilUnsubscribed(this.summaryObservers, observer);
+    },
+  };
+
+  replica = {
+    subscribeToChanges: jest.fn((scope, _cursor, observer) => {
+      this.answerIfReachable(() => observer.onNext({ records: [], isFromServer: true }));
+      return addUntilUnsubscribed(this.changeSubscriptions, { scope, observer });
+    }),
+    fetchBackfillPage: jest.fn(async ({ collection, companyId }) => ({
+      records: (this.records[collection] ?? []).filter(record => record.companyId === companyId),
+      nextPosition: null,
+    })),
+    fetchOpenFlags: jest.fn(async () => []),
+  };
+
+  ownerWrites = { createRecord: jest.fn(async () => {}), updateRecord: jest.fn() };
+
+  callFunction = jest.fn(async () => {
+    if (!this.isReachable) {
+      throw new DomainError('offline', 'isReachable=false');
+    }
+    return { now: Date.now() };
+  });
+
+  callMutation = jest.fn(async () => ({ changes: [], warning: null }));
+
+  setNetworkEnabled = jest.fn();
+
+  setSignedInUser(userId) {
+    this.signedInUserId = userId;
+    this.authListeners.forEach(listener => listener(userId));
+  }
+
+  emitSummaries(summaries) {
+    this.summaries = summaries;
+    this.summaryObservers.forEach(observer => observer.onNext(summaries));
+  }
+
+  emitChanges(collection, records) {
+    [...this.changeSubscriptions]
+      .filter(({ scope }) => scope.collection === collection)
+      .forEach(({ observer }) => observer.onNext({ records, isFromServer: true }));
+  }
+
+  answerIfReachable(sendAnswer) {
+    if (this.isReachable) {
+      void Promise.resolve().then(sendAnswer);
+    }
+  }
+}
+
+function addUntilUnsubscribed(subscribers, subscriber) {
+  subscribers.add(subscriber);
+  return () => subscribers.delete(subscriber);
+}
