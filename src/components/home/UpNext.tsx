@@ -36,7 +36,7 @@ export function UpNext(): ReactElement {
     return <UpNextTodoRow key={todo.id} todo={todo} today={today} />;
   }
 
-  if (!hasTasks && unreadMessageCount === 0) {
+  if (!hasTasks && (unreadMessageCount === 0 || loadStatus !== 'complete')) {
     return (
       <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList rowCount={3} />}>
         <Card>

@@ -36,7 +36,7 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
   function scrollToFirstUnread(): void {
     const index = comments.findIndex(comment => comment.id === initialState.firstUnreadId);
     if (index >= 0) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
     }
   }
 

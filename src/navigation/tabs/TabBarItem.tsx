@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { PressableScale, type PressableScaleProps } from '../../components/common/PressableScale';
 
-export const TAB_BAR_ITEM_HEIGHT = 52;
+const TAB_BAR_ITEM_HEIGHT = 52;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface TabBarItemProps extends PressableScaleProps {
   label: string;
@@ -12,6 +13,7 @@ interface TabBarItemProps extends PressableScaleProps {
 /** Like the system's tab bar, it keeps its text size and shows an enlarged label on a long press. */
 export function TabBarItem({ label, children, ...pressableProps }: TabBarItemProps): ReactElement {
   const isActive = pressableProps['aria-selected'];
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <PressableScale
@@ -26,7 +28,7 @@ export function TabBarItem({ label, children, ...pressableProps }: TabBarItemPro
         color={isActive ? 'primary' : 'textSecondary'}
         align="center"
         allowFontScaling={false}
-        style={[styles.label, isActive && styles.activeLabel]}
+        style={[styles.label, isNarrow && styles.narrowLabel, isActive && styles.activeLabel]}
       >
         {label}
       </AppText>
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
   },
   // Wider than the item on a 320-point screen, where the longest label would otherwise wrap.
   label: { width: 76, pointerEvents: 'none' },
+  narrowLabel: { fontSize: 10 },
   activeLabel: { fontWeight: '600' },
 });

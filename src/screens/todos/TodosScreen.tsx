@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TodoStatus } from '@footing/domain/todos/types';
-import { IconButton } from '../../components/common/IconButton';
+import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
@@ -49,7 +49,7 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
   }
 
   const newButton = (
-    <IconButton icon={Plus} variant="soft" accessibilityLabel={t('newTodo')} onPress={openForm} />
+    <Button icon={Plus} size="small" variant="soft" label={t('newTodo')} onPress={openForm} />
   );
 
   return (

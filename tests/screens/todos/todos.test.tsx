@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DAY_MS, toCalendarDate } from '@footing/domain/dates';
 import { generateId } from '../../../dev/fixtures/builders';
 import { launchAs, pressButton, pressTab, restartApp, typeText } from '../../support/app';
 import {
@@ -196,12 +197,16 @@ describe('staff actions', () => {
 
   it('shows an error under each invalid field of a new to-do', async () => {
     const { accountant } = await seedCompany();
-    await launchAs(accountant);
+    const device = await launchAs(accountant);
     await pressTab(/^To-dos/);
     await pressButton('New to-do');
     await pressButton(/^Due date/);
-    await typeText('Selected date', '2020-01-05');
+    await typeText('Selected date', toCalendarDate(Date.now()));
     await pressButton('Confirm date');
+    // The calendar offers no past day, so the date passes while the form is open.
+    device.clock.offsetMs = 2 * DAY_MS;
+    device.lifecycle.setState('background');
+    device.lifecycle.setState('active');
 
     await pressButton('Create to-do');
 
