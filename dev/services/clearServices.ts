@@ -1,5 +1,17 @@
 import { getServiceUrl, type ServiceAddresses } from './ServiceAddresses';
 import { pingFunctions } from './startEmulators';
+import { waitUntil } from './waitUntil';
+
+const CANCELLED_STATUS = 499;
+
+/** Resolves false when the request must be repeated: the Firestore emulator occasionally cancels it. */
+async function sendDeletion(url: string): Promise<boolean> {
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok && response.status !== CANCELLED_STATUS) {
+    throw new Error(`DELETE of url=${url} failed with status=${response.status}`);
+  }
+  return response.ok;
+}
 
 /** Deletes every document, Auth user and mail. */
 export async function clearServices(addresses: ServiceAddresses): Promise<void> {
@@ -13,9 +25,6 @@ export async function clearServices(addresses: ServiceAddresses): Promise<void> 
     `${getServiceUrl(addresses, 'mailInbox')}/api/email/all`,
   ];
   for (const url of urls) {
-    const response = await fetch(url, { method: 'DELETE' });
-    if (!response.ok) {
-      throw new Error(`DELETE of url=${url} failed with status=${response.status}`);
-    }
+    await waitUntil(() => sendDeletion(url), { description: `DELETE of url=${url}` });
   }
 }
