@@ -1,4 +1,5 @@
 import type { Authorship } from '../mutations';
+import { UNCONFIRMED_UPDATED_AT } from '../records/types';
 import type { TodoMutations } from '../todos/contracts';
 import type { Comment } from './types';
 
@@ -18,6 +19,6 @@ export function createUserComment(
     attachmentIds,
     readBy: [userId],
     createdAt: now,
-    updatedAt: now,
+    updatedAt: UNCONFIRMED_UPDATED_AT,
   };
 }

@@ -1,4 +1,5 @@
 import type { MutationContext } from '../mutations';
+import { UNCONFIRMED_UPDATED_AT } from '../records/types';
 import type { Comment } from './types';
 
 interface SystemCommentContent extends Pick<Comment, 'body' | 'event'> {
@@ -26,6 +27,6 @@ export function createSystemComment(
     attachmentIds: [],
     readBy: [actor.userId],
     createdAt: now,
-    updatedAt: now,
+    updatedAt: UNCONFIRMED_UPDATED_AT,
   };
 }

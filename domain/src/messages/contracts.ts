@@ -1,1 +1,4 @@
-export interface MessageMutations {}
+export interface MessageMutations {
+  createMessage: { messageId: string; body: string; attachmentIds: string[] };
+  markMessagesRead: { messageIds: string[] };
+}

@@ -4,6 +4,9 @@ export type EpochMs = number;
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
 export type CalendarDate = string;
 
+/** The `updatedAt` of a record that only the phone has, so that any version from the server replaces it. */
+export const UNCONFIRMED_UPDATED_AT = 0;
+
 export interface CompanyRecord {
   id: string;
   companyId: string;

@@ -1,1 +1,1 @@
-export {};
+export { markMessagesRead } from './markMessagesRead';

@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { AttachmentList } from '../documents/AttachmentList';
 import { RecordSyncStatus } from '../sync/RecordSyncStatus';
+import { LinkedText } from './LinkedText';
 
 interface ThreadBubbleProps {
   collection: 'comments' | 'messages';
@@ -35,9 +36,11 @@ export function ThreadBubble({ collection, record, timeText, sentStatus }: Threa
   const content = (
     <>
       {body ? (
-        <AppText selectable color={isOwn ? 'onPrimary' : 'text'}>
-          {body}
-        </AppText>
+        <LinkedText
+          text={body}
+          color={isOwn ? 'onPrimary' : 'text'}
+          linkColor={isOwn ? 'onPrimary' : 'primary'}
+        />
       ) : null}
       {hasAttachments ? <AttachmentList documentIds={attachmentIds} isOnPrimary={isOwn} /> : null}
     </>

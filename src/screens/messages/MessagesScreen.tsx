@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common/Screen';
-import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectIsStaff } from '../../store/selectors/accountSelectors';
+import { ConversationListScreen } from './ConversationListScreen';
+import { ConversationScreen } from './ConversationScreen';
 
 export function MessagesScreen(): ReactElement {
-  return <Screen hasTabBar header={<CompanyTabHeader title="Messages" />} />;
+  return useAppSelector(selectIsStaff) ? <ConversationListScreen /> : <ConversationScreen isTab />;
 }

@@ -31,9 +31,11 @@ export const selectOpenFlags = createAppSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-const selectUnreadMessageCount = createAppSelector(
+/** Oldest first. */
+export const selectUnreadMessages = createAppSelector(
   [state => selectRecords(state, 'messages'), selectOwnMembership],
-  (messages, member) => (member ? messages.filter(message => isUnreadBy(message, member)).length : 0),
+  (messages, member) => (member ? messages.filter(message => isUnreadBy(message, member)) : []),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 const selectUnprocessedDocumentCount = createAppSelector(
@@ -45,7 +47,7 @@ const selectLocalCounts = createAppSelector(
   [
     selectOpenTodos,
     selectOpenFlags,
-    selectUnreadMessageCount,
+    state => selectUnreadMessages(state).length,
     state => selectUnreadComments(state).length,
     selectUnprocessedDocumentCount,
   ],

@@ -1,5 +1,6 @@
 import type { Authorship, MutationResponse } from '@footing/domain/mutations';
 import type { RecordChange } from '@footing/domain/records/collections';
+import { UNCONFIRMED_UPDATED_AT } from '@footing/domain/records/types';
 import type { RecordKey } from '../../services/Backend';
 import type { SendContext } from './MutationDefinition';
 
@@ -32,7 +33,10 @@ export async function sendOwnedRecord(
     fields,
     references,
   });
-  // The phone's version holds the row until the listener delivers the server's, which is always newer than 0.
-  const provisionalChange = { ...change, record: { ...change.record, updatedAt: 0 } } as RecordChange;
+  // The phone's version holds the row until the listener delivers the server's.
+  const provisionalChange = {
+    ...change,
+    record: { ...change.record, updatedAt: UNCONFIRMED_UPDATED_AT },
+  } as RecordChange;
   return { changes: [provisionalChange], warning: null };
 }

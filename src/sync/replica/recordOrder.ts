@@ -1,5 +1,5 @@
 import type { CollectionName, RecordsByCollection } from '@footing/domain/records/collections';
-import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import { UNCONFIRMED_UPDATED_AT, type CompanyRecord, type EpochMs } from '@footing/domain/records/types';
 
 export type Comparator<Value> = (left: Value, right: Value) => number;
 
@@ -15,6 +15,15 @@ function compareCreationTimes(left: { createdAt: EpochMs }, right: { createdAt: 
   return left.createdAt - right.createdAt;
 }
 
+type ThreadRecord = RecordsByCollection['comments' | 'messages'];
+
+/** Unconfirmed records come last whatever the phone's clock says, as they will once the server dates them. */
+function compareThreadPositions(left: ThreadRecord, right: ThreadRecord): number {
+  const isLeftUnconfirmed = left.updatedAt === UNCONFIRMED_UPDATED_AT;
+  const isRightUnconfirmed = right.updatedAt === UNCONFIRMED_UPDATED_AT;
+  return Number(isLeftUnconfirmed) - Number(isRightUnconfirmed) || compareCreationTimes(left, right);
+}
+
 function compareNames(left: { name: string }, right: { name: string }): number {
   return left.name.localeCompare(right.name);
 }
@@ -22,8 +31,8 @@ function compareNames(left: { name: string }, right: { name: string }): number {
 const COMPARATORS: { [Name in CollectionName]: Comparator<RecordsByCollection[Name]> } = {
   memberships: (left, right) => left.invitedAt - right.invitedAt,
   todos: compareCreationTimes,
-  comments: compareCreationTimes,
-  messages: compareCreationTimes,
+  comments: compareThreadPositions,
+  messages: compareThreadPositions,
   documents: (left, right) => compareCreationTimes(right, left),
   transactions: (left, right) => compareStrings(right.date, left.date),
   categories: compareNames,
