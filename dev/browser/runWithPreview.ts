@@ -1,7 +1,10 @@
+import path from 'node:path';
 import { buildPreviewBundle } from '../preview/previewBundler';
 import { findFreeAddresses } from '../services/ports';
 import { startServices } from '../services/startServices';
 import { startPreviewBrowser, type PreviewBrowser, type PreviewBrowserOptions } from './startPreviewBrowser';
+
+const LOG_PATH = path.resolve(__dirname, '../../output/browser-emulators.log');
 
 /** Runs `task` with Chromium, the preview and empty services on free ports, and then stops them all. */
 export async function runWithPreview(
@@ -9,7 +12,7 @@ export async function runWithPreview(
   task: (preview: PreviewBrowser) => Promise<void>,
 ): Promise<void> {
   const addresses = await findFreeAddresses();
-  const servicesPromise = startServices({ addresses });
+  const servicesPromise = startServices({ addresses, logPath: LOG_PATH });
   let preview: PreviewBrowser | undefined;
   try {
     const [services, bundleCode] = await Promise.all([servicesPromise, buildPreviewBundle({ minify })]);
