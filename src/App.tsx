@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AppLockProvider } from './components/account/AppLockProvider';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { ToastHost } from './components/common/ToastHost';
 import { useAppSelector } from './hooks/useAppSelector';
@@ -36,10 +37,12 @@ function ThemedApp(): ReactElement {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
-      <ToastHost />
+      <AppLockProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+        <ToastHost />
+      </AppLockProvider>
     </ThemeProvider>
   );
 }

@@ -32,6 +32,11 @@ export function buildTextSchema(maxLength: number): StringSchema<string> {
   return string().trim().defined('required').max(maxLength, 'tooLong');
 }
 
+/** Text for one line, such as a name. Pasted line breaks and runs of spaces become one space. */
+export function buildLineSchema(maxLength: number): StringSchema<string> {
+  return buildTextSchema(maxLength).transform((text: string | null) => text && text.replace(/\s+/g, ' '));
+}
+
 /** Returns `input` cast by `schema`, without unknown fields, or throws an `invalid-request` DomainError. */
 export function parseInput<Output>(schema: Schema<Output>, input: unknown): Output {
   try {

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useDependencies } from './useDependencies';
 
@@ -14,7 +13,6 @@ export interface Feedback {
 }
 
 function showToast(type: ToastType, text: string, onPress?: () => void): void {
-  AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type,
     text1: text,

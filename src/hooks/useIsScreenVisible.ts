@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useDependencies } from './useDependencies';
+import { useIsAppCovered } from './useIsAppCovered';
 
-/** True while the screen is focused and the app is in the foreground. */
+/** True while the screen is focused and the app is in the foreground and unlocked. */
 export function useIsScreenVisible(): boolean {
   const { lifecycle } = useDependencies();
   const subscribeToLifecycle = useCallback(
@@ -11,5 +12,6 @@ export function useIsScreenVisible(): boolean {
   );
   const isAppActive = useSyncExternalStore(subscribeToLifecycle, () => lifecycle.getState() === 'active');
   const isFocused = useIsFocused();
-  return isFocused && isAppActive;
+  const isAppCovered = useIsAppCovered();
+  return isFocused && isAppActive && !isAppCovered;
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Easing, Platform, type ModalProps } from 'react-native';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
+import { useIsAppCovered } from './useIsAppCovered';
 
 // iOS sends no `onDismiss` for a modal that it failed to present.
 const DISMISS_TIMEOUT_MS = 250;
@@ -21,11 +22,13 @@ interface ModalTransition {
 export function useModalTransition(isVisible: boolean, onDismissed?: () => void): ModalTransition {
   const { durationMs } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isAppCovered = useIsAppCovered();
   const [progress] = useState(() => new Animated.Value(0));
   const [phase, setPhase] = useState<ModalPhase>('initial');
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
 
-  if (isVisible && phase !== 'open') {
+  // A modal that opened now would be presented above the lock's cover.
+  if (isVisible && phase !== 'open' && !isAppCovered) {
     setPhase('open');
   }
 

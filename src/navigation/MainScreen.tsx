@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { NamePrompt } from '../components/account/NamePrompt';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { CompanyPickerScreen } from '../screens/company/CompanyPickerScreen';
 import { selectActiveCompanyId } from '../store/selectors/accountSelectors';
@@ -7,5 +8,12 @@ import { MainTabs } from './tabs/MainTabs';
 /** The bottom of the stack: the tabs, or what precedes them while there is no active company. */
 export function MainScreen(): ReactElement {
   const hasActiveCompany = useAppSelector(state => selectActiveCompanyId(state) !== null);
-  return hasActiveCompany ? <MainTabs /> : <CompanyPickerScreen />;
+  return hasActiveCompany ? (
+    <>
+      <MainTabs />
+      <NamePrompt />
+    </>
+  ) : (
+    <CompanyPickerScreen />
+  );
 }

@@ -1,10 +1,11 @@
-import type { CompanySummary } from '@footing/domain/companies/types';
+import type { Classification, ClassificationCollection } from '@footing/domain/admin/types';
+import type { Company, CompanySummary, Membership } from '@footing/domain/companies/types';
 import type { CallableName, CallableRequest, CallableResponse } from '@footing/domain/contracts';
 import type { DomainError } from '@footing/domain/errors';
 import type { MutationRequest, MutationResponse } from '@footing/domain/mutations';
 import type { CollectionName } from '@footing/domain/records/collections';
 import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
-import type { User, UserProfile } from '@footing/domain/users/types';
+import type { ProfileChanges, User } from '@footing/domain/users/types';
 import type { Unsubscribe } from '../platform/device';
 import type { CallOptions } from './callFunction';
 
@@ -26,7 +27,24 @@ export interface AuthService {
 export interface AccountService {
   subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
   subscribeToSummaries(userId: string, observer: Observer<CompanySummary[]>): Unsubscribe;
-  updateProfile(userId: string, fields: Partial<UserProfile>): Promise<void>;
+  updateProfile(userId: string, changes: ProfileChanges): Promise<void>;
+}
+
+/** The reads of the Admin screens, which are not saved on the phone. They report only what the server has confirmed. */
+export interface AdminService {
+  subscribeToCompanies(observer: Observer<Company[]>): Unsubscribe;
+  subscribeToCompany(companyId: string, observer: Observer<Company | null>): Unsubscribe;
+  /** Leaves out removed members. */
+  subscribeToMembers(companyId: string, observer: Observer<Membership[]>): Unsubscribe;
+  subscribeToClassifications(
+    companyId: string,
+    collection: ClassificationCollection,
+    observer: Observer<Classification[]>,
+  ): Unsubscribe;
+  /** The accountants and admins. */
+  subscribeToStaff(observer: Observer<User[]>): Unsubscribe;
+  /** The current memberships of all staff. */
+  subscribeToStaffMemberships(observer: Observer<Membership[]>): Unsubscribe;
 }
 
 export interface CollectionScope {
@@ -91,6 +109,7 @@ export interface OwnerWriteService {
 export interface Backend {
   auth: AuthService;
   account: AccountService;
+  admin: AdminService;
   replica: ReplicaService;
   ownerWrites: OwnerWriteService;
   callFunction<Name extends CallableName>(

@@ -1,5 +1,6 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createAccountService } from './accountService';
+import { createAdminService } from './adminService';
 import { createAuthService } from './authService';
 import type { Backend } from './Backend';
 import { callFunction, sendCallableRequest, type ServerConnection } from './callFunction';
@@ -13,6 +14,7 @@ export function createBackend(connection: ServerConnection): Backend {
   return {
     auth: createAuthService(connection),
     account: createAccountService(connection),
+    admin: createAdminService(connection),
     replica: createReplicaService(connection),
     ownerWrites: createOwnerWriteService(connection),
     callFunction: (name, request, options) => callFunction(connection, name, request, options),

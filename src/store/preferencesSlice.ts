@@ -4,9 +4,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   isLockEnabled: boolean;
+  /** The last user who was asked for their name. */
+  namePromptUserId: string | null;
 }
 
-const initialState: Preferences = { appearance: 'system', isLockEnabled: false };
+const initialState: Preferences = { appearance: 'system', isLockEnabled: false, namePromptUserId: null };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -62,10 +62,18 @@ export class SessionManager {
     const session = this.currentSession;
     return this.transitionQueue.runTask(async () => {
       if (session) {
-        const userDirectory = getUserDirectory(session.userId);
-        await this.closeSession(session, { hasExpired: false });
-        await removeMatchingValues(this.dependencies.storage, key => key.startsWith(`${userDirectory}/`));
-        await this.dependencies.localFiles.removePath(userDirectory);
+        await this.eraseSession(session);
+      }
+    });
+  }
+
+  /** The call is part of the transition, so the listener cannot report the deleted user as an expired session. */
+  deleteAccount(): Promise<void> {
+    const session = this.currentSession;
+    return this.transitionQueue.runTask(async () => {
+      if (session) {
+        await this.dependencies.backend.callFunction('deleteAccount', {});
+        await this.eraseSession(session);
       }
     });
   }
@@ -103,6 +111,13 @@ export class SessionManager {
         await this.closeSession(session, { hasExpired: true });
       }
     });
+  }
+
+  private async eraseSession(session: UserSession): Promise<void> {
+    const userDirectory = getUserDirectory(session.userId);
+    await this.closeSession(session, { hasExpired: false });
+    await removeMatchingValues(this.dependencies.storage, key => key.startsWith(`${userDirectory}/`));
+    await this.dependencies.localFiles.removePath(userDirectory);
   }
 
   private async closeSession(session: UserSession, reason: { hasExpired: boolean }): Promise<void> {

@@ -1,3 +1,5 @@
-export interface AccountCallables {}
+export interface AccountCallables {
+  deleteAccount: { request: Record<string, never>; response: null };
+}
 
-export type AccountErrorCode = never;
+export type AccountErrorCode = 'last-admin';

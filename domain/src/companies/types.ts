@@ -25,6 +25,8 @@ export interface Membership extends CompanyRecord {
   /** A copy of `User.email`; null after the account is deleted. */
   email: string | null;
   invitedAt: EpochMs;
+  /** When the SMTP server last accepted the invitation mail; null if it never has. */
+  invitationSentAt: EpochMs | null;
   acceptedAt: EpochMs | null;
   removedAt: EpochMs | null;
 }

@@ -21,5 +21,8 @@ export interface User {
   createdAt: EpochMs;
 }
 
-/** The fields of `users` that the owner writes directly. */
-export type UserProfile = Pick<User, 'displayName' | 'notificationSettings'>;
+/** A change to the fields of `users` that the owner writes directly. */
+export interface ProfileChanges {
+  displayName?: string;
+  notificationSettings?: Partial<NotificationSettings>;
+}

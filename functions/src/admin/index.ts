@@ -1,1 +1,11 @@
-export {};
+export { createCompany } from './createCompany';
+export { inviteMember } from './inviteMember';
+export { offboardAccountant } from './offboardAccountant';
+export { removeMember } from './removeMember';
+export { resendInvitation } from './resendInvitation';
+export { saveCategory } from './saveCategory';
+export { saveDimension } from './saveDimension';
+export { setAdminRole } from './setAdminRole';
+export { setClassificationArchived } from './setClassificationArchived';
+export { setCompanyStatus } from './setCompanyStatus';
+export { updateCompany } from './updateCompany';

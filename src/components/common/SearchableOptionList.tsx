@@ -9,18 +9,18 @@ import { GroupedCell } from './GroupedCell';
 import { SearchField } from './SearchField';
 import type { SelectOption } from './types';
 
-interface SearchableOptionListProps<Value> {
-  options: readonly SelectOption<Value>[];
+interface SearchableOptionListProps<Option> {
+  options: readonly Option[];
   searchPlaceholder: string;
-  renderOption: (option: SelectOption<Value>) => ReactElement;
+  renderOption: (option: Option) => ReactElement;
 }
 
 /** The content of an `OptionSheet` with many options. */
-export function SearchableOptionList<Value>({
+export function SearchableOptionList<Option extends SelectOption<unknown>>({
   options,
   searchPlaceholder,
   renderOption,
-}: SearchableOptionListProps<Value>): ReactElement {
+}: SearchableOptionListProps<Option>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [query, setQuery] = useState('');

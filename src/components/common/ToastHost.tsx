@@ -6,7 +6,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ToastType } from '../../hooks/useFeedback';
+import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
@@ -37,6 +39,9 @@ interface ToastCardProps extends ToastConfigParams<{ hasAction?: boolean }> {
 
 function ToastCard({ text1, isVisible, onPress, props, leading }: ToastCardProps): ReactElement | null {
   const styles = useStyles();
+  const isAppCovered = useIsAppCovered();
+  useAnnouncement(isVisible && !isAppCovered ? text1 : null);
+
   if (!text1) {
     return null;
   }

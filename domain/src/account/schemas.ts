@@ -1,0 +1,7 @@
+import { object } from 'yup';
+import { MAX_DISPLAY_NAME_LENGTH } from '../limits';
+import { buildLineSchema } from '../validation';
+
+export const profileNameSchema = object({
+  displayName: buildLineSchema(MAX_DISPLAY_NAME_LENGTH).required('required'),
+});

@@ -1,0 +1,38 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { User } from '@footing/domain/users/types';
+import { endMemberships, listCurrentCompanyIds } from '../admin/memberships';
+import { updateRecord } from '../admin/updateRecord';
+import { requireRemainingAdmin } from '../admin/users';
+import { readUserMemberships } from '../auth/readUserMemberships';
+import { createCallable, requireCallerUserId } from '../core/defineCallable';
+import { getDatabase } from '../core/firebase';
+import { getReference, readDocument } from '../core/records';
+import { purgeDeletedUser } from './purgeDeletedUser';
+
+/** Returns the deleted user, or null if an earlier call has deleted them. */
+async function deleteUser(userId: string, transaction: Transaction): Promise<User | null> {
+  const user = await readDocument<User>('users', userId, transaction);
+  if (!user) {
+    return null;
+  }
+  await requireRemainingAdmin(user, transaction);
+  const memberships = await readUserMemberships(userId, transaction);
+
+  await endMemberships(userId, listCurrentCompanyIds(memberships), transaction);
+  // The name stays on what the person wrote, unless it is one more copy of their address.
+  const displayName = user.displayName.toLowerCase().includes(user.email) ? '' : user.displayName;
+  for (const membership of memberships) {
+    updateRecord(transaction, 'memberships', membership.id, { email: null, displayName });
+  }
+  transaction.delete(getReference('users', userId));
+  return user;
+}
+
+export const deleteAccount = createCallable({}, async request => {
+  const userId = requireCallerUserId(request);
+  const user = await getDatabase().runTransaction(transaction => deleteUser(userId, transaction));
+  if (user) {
+    await purgeDeletedUser(user);
+  }
+  return null;
+});

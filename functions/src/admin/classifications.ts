@@ -1,0 +1,35 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ClassificationCollection } from '@footing/domain/admin/types';
+import { DomainError } from '@footing/domain/errors';
+import type { RecordsByCollection } from '@footing/domain/records/collections';
+import { encodeRecord } from '../core/encodeRecord';
+import { decodeQuerySnapshot, getReference, queryCompanyRecords, readDocument } from '../core/records';
+import { requireActiveCompany } from './requireCompany';
+
+export async function readClassifications<Name extends ClassificationCollection>(
+  collection: Name,
+  companyId: string,
+  transaction: Transaction,
+): Promise<RecordsByCollection[Name][]> {
+  return decodeQuerySnapshot(await transaction.get(queryCompanyRecords(collection, companyId)));
+}
+
+/** Creates or replaces `record`, unless `requireUnique` throws for the company's other records. */
+export async function saveClassification<Name extends ClassificationCollection>(
+  collection: Name,
+  record: { id: string; companyId: string },
+  requireUnique: (otherRecords: RecordsByCollection[Name][]) => void,
+  transaction: Transaction,
+): Promise<void> {
+  const { id, companyId } = record;
+  await requireActiveCompany(companyId, transaction);
+  const storedRecord = await readDocument<RecordsByCollection[Name]>(collection, id, transaction);
+  if (storedRecord && storedRecord.companyId !== companyId) {
+    throw new DomainError('invalid-request', `id=${id} does not belong to companyId=${companyId}`);
+  }
+  const companyRecords = await readClassifications(collection, companyId, transaction);
+  requireUnique(companyRecords.filter(companyRecord => companyRecord.id !== id));
+
+  const newRecord = { ...record, archived: storedRecord?.archived ?? false };
+  transaction.set(getReference(collection, id), encodeRecord(newRecord));
+}

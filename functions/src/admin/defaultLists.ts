@@ -1,0 +1,48 @@
+import type { CategoryFields, DimensionFields } from '@footing/domain/admin/types';
+
+/** A chart of accounts for a startup, numbered by the usual ranges from assets to other expenses. */
+export const DEFAULT_CATEGORIES: CategoryFields[] = [
+  { code: '1050', name: 'Transfers between accounts' },
+  { code: '1300', name: 'Prepaid expenses' },
+  { code: '1500', name: 'Computers and equipment' },
+  { code: '1700', name: 'Security deposits' },
+  { code: '2100', name: 'Credit card payments' },
+  { code: '2300', name: 'Sales tax payable' },
+  { code: '2500', name: 'Loans' },
+  { code: '2700', name: 'SAFEs and convertible notes' },
+  { code: '3000', name: 'Founder contributions' },
+  { code: '3100', name: 'Equity investment' },
+  { code: '4000', name: 'Product revenue' },
+  { code: '4100', name: 'Services revenue' },
+  { code: '4900', name: 'Customer refunds' },
+  { code: '5000', name: 'Hosting and infrastructure' },
+  { code: '5100', name: 'Payment processing fees' },
+  { code: '6000', name: 'Salaries and wages' },
+  { code: '6010', name: 'Payroll taxes' },
+  { code: '6020', name: 'Employee benefits' },
+  { code: '6050', name: 'Contractors' },
+  { code: '6060', name: 'Recruiting' },
+  { code: '6100', name: 'Rent and coworking' },
+  { code: '6150', name: 'Utilities, phone and internet' },
+  { code: '6200', name: 'Software' },
+  { code: '6300', name: 'Advertising and marketing' },
+  { code: '6350', name: 'Conferences and training' },
+  { code: '6400', name: 'Travel' },
+  { code: '6450', name: 'Meals' },
+  { code: '6500', name: 'Legal fees' },
+  { code: '6550', name: 'Accounting fees' },
+  { code: '6600', name: 'Insurance' },
+  { code: '6700', name: 'Bank fees' },
+  { code: '6800', name: 'Office supplies' },
+  { code: '6900', name: 'Taxes and licenses' },
+  { code: '7000', name: 'Interest income' },
+  { code: '8000', name: 'Interest expense' },
+];
+
+export const DEFAULT_DIMENSIONS: DimensionFields[] = [
+  { type: 'department', name: 'Engineering' },
+  { type: 'department', name: 'General and administrative' },
+  { type: 'department', name: 'Marketing' },
+  { type: 'department', name: 'Operations' },
+  { type: 'department', name: 'Sales' },
+];

@@ -1,0 +1,70 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { getMembershipId } from '@footing/domain/companies/membership';
+import type { Membership } from '@footing/domain/companies/types';
+import type { Todo } from '@footing/domain/todos/types';
+import type { User } from '@footing/domain/users/types';
+import { encodeRecord } from '../core/encodeRecord';
+import { getDatabase } from '../core/firebase';
+import { decodeQuerySnapshot, getReference, readDocument } from '../core/records';
+import { updateRecord } from './updateRecord';
+
+export async function findCurrentMembership(
+  companyId: string,
+  userId: string,
+  transaction: Transaction,
+): Promise<Membership | null> {
+  const membership = await readDocument<Membership>(
+    'memberships',
+    getMembershipId(companyId, userId),
+    transaction,
+  );
+  return membership?.removedAt === null ? membership : null;
+}
+
+/** Also replaces a removed membership. A user who has signed in before accepts at once. */
+export function startMembership(companyId: string, user: User, transaction: Transaction): Membership {
+  const now = Date.now();
+  const membership: Membership = {
+    id: getMembershipId(companyId, user.id),
+    companyId,
+    userId: user.id,
+    role: user.role === 'client' ? 'client' : 'accountant',
+    displayName: user.displayName,
+    email: user.email,
+    invitedAt: now,
+    invitationSentAt: null,
+    acceptedAt: user.firstSignedInAt === null ? null : now,
+    removedAt: null,
+    updatedAt: now,
+  };
+  transaction.set(getReference('memberships', membership.id), encodeRecord(membership));
+  return membership;
+}
+
+/**
+ * Ends current memberships of one user, deletes their summaries and gives their to-dos to the whole company.
+ * It reads before it writes, so it must precede every other write of `transaction`.
+ */
+export async function endMemberships(
+  userId: string,
+  companyIds: string[],
+  transaction: Transaction,
+): Promise<void> {
+  const assignedTodos = decodeQuerySnapshot<Pick<Todo, 'id' | 'companyId'>>(
+    await transaction.get(
+      getDatabase().collection('todos').where('assigneeUserId', '==', userId).select('companyId'),
+    ),
+  );
+  for (const todo of assignedTodos.filter(({ companyId }) => companyIds.includes(companyId))) {
+    updateRecord(transaction, 'todos', todo.id, { assigneeUserId: null });
+  }
+  for (const companyId of companyIds) {
+    const membershipId = getMembershipId(companyId, userId);
+    updateRecord(transaction, 'memberships', membershipId, { removedAt: Date.now() });
+    transaction.delete(getReference('companySummaries', membershipId));
+  }
+}
+
+export function listCurrentCompanyIds(memberships: Membership[]): string[] {
+  return memberships.filter(({ removedAt }) => removedAt === null).map(({ companyId }) => companyId);
+}

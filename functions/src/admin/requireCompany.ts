@@ -1,0 +1,21 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Company } from '@footing/domain/companies/types';
+import { DomainError } from '@footing/domain/errors';
+import { requireFound } from '@footing/domain/records/requireFound';
+import { readDocument } from '../core/records';
+
+export async function requireCompany(companyId: string, transaction: Transaction): Promise<Company> {
+  return requireFound(
+    await readDocument<Company>('companies', companyId, transaction),
+    'companies',
+    companyId,
+  );
+}
+
+export async function requireActiveCompany(companyId: string, transaction: Transaction): Promise<Company> {
+  const company = await requireCompany(companyId, transaction);
+  if (company.status !== 'active') {
+    throw new DomainError('company-inactive', `companyId=${companyId} has status=${company.status}`);
+  }
+  return company;
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AboutSection } from '../../components/account/AboutSection';
+import { CompanySection } from '../../components/account/CompanySection';
+import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
+import { FirmSection } from '../../components/account/FirmSection';
+import { NotificationSection } from '../../components/account/NotificationSection';
+import { PhoneSection } from '../../components/account/PhoneSection';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { StackHeader } from '../../components/common/StackHeader';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { StackRouteProps } from '../../navigation/types';
+import { selectUser } from '../../store/selectors/accountSelectors';
+
+export function SettingsScreen({ navigation }: StackRouteProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useAppSelector(selectUser);
+
+  return (
+    <Screen header={<StackHeader title={t('settings')} onBack={() => navigation.goBack()} />}>
+      <SyncBanner />
+      <ScreenScrollView>
+        {user ? <ProfileCard user={user} /> : <SkeletonList rowCount={1} />}
+        <CompanySection />
+        {user?.role === 'admin' && <FirmSection />}
+        {user && <NotificationSection settings={user.notificationSettings} />}
+        <PhoneSection />
+        <AboutSection />
+        <SignOutButton />
+        <DeleteAccountButton />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
