@@ -6,7 +6,7 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { pickChangedFields } from '../utils/pickChangedFields';
+import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { useUserSession } from './useUserSession';
 
 interface DraftFormOptions<Values extends FieldValues, Output> {

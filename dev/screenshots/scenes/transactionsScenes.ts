@@ -1,4 +1,10 @@
+import { requireFound } from '@footing/domain/records/requireFound';
+import type { Tombstone } from '@footing/domain/records/types';
+import type { Transaction } from '@footing/domain/transactions/types';
+import { encodeRecord } from '../../../functions/src/core/encodeRecord';
+import { getReference } from '../../../functions/src/core/records';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
+import type { DemoData } from '../../seed/buildDemoData';
 import { addFlag } from '../../seed/recordHistory';
 import { getPastTime, getRelativeDate } from '../../seed/relativeDates';
 import type { Scene } from '../Scene';
@@ -17,6 +23,19 @@ async function openNorthwind(device: PreviewDevice): Promise<void> {
   await device.pressControl('Northwind Labs');
   await device.waitForText('Summit Hardware');
   await device.waitUntilStable();
+}
+
+function requireTransaction({ northwind }: DemoData, payee: string): Transaction {
+  return requireFound(
+    northwind.transactions.find(transaction => transaction.payee === payee),
+    'transactions',
+    payee,
+  );
+}
+
+/** Writes as another member's phone would, while the scene runs. */
+async function updateTransaction(id: string, fields: Partial<Transaction & Tombstone>): Promise<void> {
+  await getReference('transactions', id).update(encodeRecord({ ...fields, id }));
 }
 
 export const scenes: Scene[] = [
@@ -120,6 +139,49 @@ export const scenes: Scene[] = [
       await capture('pending');
       await device.pressControl('Edit');
       await capture('edit');
+    },
+  },
+  {
+    name: 'staff-conflict',
+    login: 'accountant',
+    async run({ device, demo, capture }) {
+      const { id } = requireTransaction(demo, 'Skyline Air');
+      await openNorthwind(device);
+      await device.pressText('Skyline Air');
+      await device.changeSettings({ isOffline: true });
+      await device.pressControl('Unflag');
+      await capture('unflag');
+      await device.pressControl('Remove flag');
+      await device.waitForText('Pending');
+      await updateTransaction(id, {
+        flagState: 'answered',
+        flagVersion: 9,
+        flagAnswer: 'Yes, in Denver.',
+        answeredBy: demo.users.client.id,
+      });
+      await device.changeSettings({ isOffline: false });
+      await device.waitForText('Discard');
+      await capture('failed');
+      await updateTransaction(id, { deletedAt: Date.now() });
+      await device.waitForText('This transaction is no longer here');
+      await capture('not-found');
+    },
+  },
+  {
+    name: 'client-conflict',
+    login: 'client',
+    async run({ device, demo, capture }) {
+      await openPage(device, 'Flagged');
+      await device.pressText('Skyline Air');
+      await device.fillField('Your answer', 'Yes, we visited Pinecrest in Denver.');
+      await updateTransaction(requireTransaction(demo, 'Skyline Air').id, {
+        flagState: 'none',
+        flagVersion: 9,
+        ...demo.northwind.getCoding('Travel', null),
+        fieldVersions: { categoryId: { editedAt: Date.now(), userId: demo.users.accountant.id } },
+      });
+      await device.waitForText('Send anyway');
+      await capture();
     },
   },
   {

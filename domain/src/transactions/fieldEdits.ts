@@ -11,17 +11,6 @@ function getPresentFields(fields: Partial<EditableFields>): EditableField[] {
   return EDITABLE_FIELDS.filter(field => fields[field] !== undefined);
 }
 
-/** Returns the entries of `fields` whose value differs from that of `currentFields`. */
-export function pickChangedFields<Fields extends object>(
-  currentFields: NoInfer<Fields>,
-  fields: Fields,
-): Partial<Fields> {
-  const changedEntries = Object.entries(fields).filter(
-    ([field, value]) => value !== currentFields[field as keyof Fields],
-  );
-  return Object.fromEntries(changedEntries) as Partial<Fields>;
-}
-
 /** An edit is later than every version that its author saw, however far the phone's clock is off. */
 export function getEditTime(
   transaction: Transaction,

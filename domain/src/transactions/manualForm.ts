@@ -1,5 +1,5 @@
-import { string } from 'yup';
-import { formatDecimalAmount, parseAmountCents } from '../money';
+import { string, type ObjectSchema } from 'yup';
+import { formatDecimalAmount, parseAmountCents, type DecimalSeparator } from '../money';
 import { ledgerFieldsSchema } from './schemas';
 import type { LedgerFields } from './types';
 
@@ -12,24 +12,30 @@ export interface ManualFormValues extends Omit<LedgerFields, 'amountCents'> {
 }
 
 /** Returns 0 for unreadable text, and for a minus sign that contradicts `direction`. */
-function getSignedCents({ amount, direction }: ManualFormValues): number {
-  const result = parseAmountCents(amount);
+function getSignedCents({ amount, direction }: ManualFormValues, decimalSeparator: DecimalSeparator): number {
+  const result = parseAmountCents(amount, { decimalSeparator });
   if (!result.isValid) {
     return 0;
   }
   return direction === 'outflow' ? -Math.abs(result.amountCents) : Math.max(result.amountCents, 0);
 }
 
-export const manualFormSchema = ledgerFieldsSchema.omit(['amountCents']).shape({
-  direction: string<Direction>().required(),
-  amount: string()
-    .required('invalidAmount')
-    .test('amount', 'invalidAmount', (_amount, { parent }) => getSignedCents(parent) !== 0),
-});
+export function buildManualFormSchema(decimalSeparator: DecimalSeparator): ObjectSchema<ManualFormValues> {
+  return ledgerFieldsSchema.omit(['amountCents']).shape({
+    direction: string<Direction>().required(),
+    amount: string()
+      .required('invalidAmount')
+      .test(
+        'amount',
+        'invalidAmount',
+        (_amount, { parent }) => getSignedCents(parent, decimalSeparator) !== 0,
+      ),
+  });
+}
 
-export function toLedgerFields(values: ManualFormValues): LedgerFields {
+export function toLedgerFields(values: ManualFormValues, decimalSeparator: DecimalSeparator): LedgerFields {
   const { date, payee, currency, account } = values;
-  return { date, payee, currency, account, amountCents: getSignedCents(values) };
+  return { date, payee, currency, account, amountCents: getSignedCents(values, decimalSeparator) };
 }
 
 export function toFormValues({

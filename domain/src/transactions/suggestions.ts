@@ -1,7 +1,8 @@
 import type { Category, Dimension } from '../companies/types';
+import { pickChangedFields } from '../pickChangedFields';
 import { normalizeSearchText } from '../searchText';
 import type { Classifications } from './classifications';
-import { EDITABLE_FIELDS, pickChangedFields } from './fieldEdits';
+import { EDITABLE_FIELDS } from './fieldEdits';
 import { getSearchKeys } from './search';
 import type { EditableFields, Transaction } from './types';
 

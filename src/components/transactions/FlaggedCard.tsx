@@ -41,17 +41,19 @@ export const FlaggedCard = memo(function FlaggedCardView({
       <Card style={styles.card}>
         <View style={styles.heading}>
           <PayeeMark payee={payee} isSelected={isSelected} />
-          <View style={styles.text}>
-            <AppText variant="label" numberOfLines={2}>
-              {payee}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {formatDate(date)}
-            </AppText>
-          </View>
-          <View style={styles.trailing}>
-            <TransactionAmount transaction={transaction} />
-            <FlagChip flagState={flagState} />
+          <View style={styles.titles}>
+            <View style={styles.titleLine}>
+              <AppText variant="label" numberOfLines={1} style={styles.text}>
+                {payee}
+              </AppText>
+              <TransactionAmount transaction={transaction} style={styles.amount} />
+            </View>
+            <View style={[styles.titleLine, styles.wrapping]}>
+              <AppText variant="caption" color="textSecondary">
+                {formatDate(date)}
+              </AppText>
+              <FlagChip flagState={flagState} />
+            </View>
           </View>
         </View>
         <View style={styles.exchange}>
@@ -83,7 +85,15 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   card: { gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  titles: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  amount: { maxWidth: '70%' },
   exchange: { gap: 6, padding: 10, borderRadius: radius.small, backgroundColor: colors.background },
   line: { flexDirection: 'row', gap: spacing.sm },
   lineIcon: { paddingTop: 3 },

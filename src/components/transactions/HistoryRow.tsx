@@ -10,8 +10,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Comment } from '@footing/domain/comments/types';
+import { parseAmountCents } from '@footing/domain/money';
 import type { FlagState, TransactionEvent } from '@footing/domain/transactions/types';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters, type Formatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
@@ -67,17 +68,45 @@ function describeEvent(event: TransactionEvent, t: TFunction<'transactions'>): E
   }
 }
 
+/** An event stores amounts and dates in a locale-independent form. */
+function localizeEvent(event: TransactionEvent, currency: string, formatters: Formatters): TransactionEvent {
+  if (event.type !== 'fieldEdited' || (event.field !== 'amountCents' && event.field !== 'date')) {
+    return event;
+  }
+  const formatValue = (value: string): string => {
+    const amount = parseAmountCents(value);
+    return amount.isValid
+      ? formatters.formatAmount(amount.amountCents, currency)
+      : formatters.formatFullDate(value);
+  };
+  return {
+    ...event,
+    oldValue: event.oldValue && formatValue(event.oldValue),
+    newValue: event.newValue && formatValue(event.newValue),
+  };
+}
+
 interface HistoryRowProps {
   comment: Comment;
   event: TransactionEvent;
+  currency: string;
 }
 
-export const HistoryRow = memo(function HistoryRowView({ comment, event }: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRowView({
+  comment,
+  event,
+  currency,
+}: HistoryRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('transactions');
-  const { formatDateTime } = useFormatters();
+  const formatters = useFormatters();
   const authorName = useMemberName(comment.authorUserId);
-  const { icon, tone = 'neutral', title, text } = describeEvent(event, t);
+  const {
+    icon,
+    tone = 'neutral',
+    title,
+    text,
+  } = describeEvent(localizeEvent(event, currency, formatters), t);
 
   return (
     <View accessible style={styles.row}>
@@ -86,7 +115,7 @@ export const HistoryRow = memo(function HistoryRowView({ comment, event }: Histo
         <AppText variant="captionStrong">{title}</AppText>
         {text ? <AppText selectable>{text}</AppText> : null}
         <AppText variant="caption" color="textSecondary">
-          {authorName} · {formatDateTime(comment.createdAt)}
+          {authorName} · {formatters.formatDateTime(comment.createdAt)}
         </AppText>
       </View>
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ManualFormValues } from '@footing/domain/transactions/manualForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccountNames } from '../../store/selectors/transactionSelectors';
+import { useTheme } from '../../theme/useTheme';
 import { DateField } from '../common/DateField';
 import { FilterPills } from '../common/FilterPills';
 import { FormTextField } from '../common/FormTextField';
@@ -14,6 +15,7 @@ const MAX_SUGGESTED_ACCOUNT_COUNT = 8;
 export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFormValues> }): ReactElement {
   const { control, setFocus, setValue } = form;
   const { t } = useTranslation('transactions');
+  const { layout } = useTheme();
   const accountNames = useAppSelector(selectAccountNames).slice(0, MAX_SUGGESTED_ACCOUNT_COUNT);
   const { field: direction } = useController({ control, name: 'direction' });
   const { field: date } = useController({ control, name: 'date' });
@@ -57,6 +59,7 @@ export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFo
       <FilterPills
         options={accountNames.map(name => ({ value: name, label: name }))}
         value={account}
+        parentPadding={layout.cardPadding}
         onChange={name => setValue('account', name, { shouldValidate: true })}
       />
     </>

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { pickChangedFields } from '@footing/domain/transactions/fieldEdits';
+import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { getSuggestedFields, suggestClassification } from '@footing/domain/transactions/suggestions';
 import type { EditableFields, Transaction } from '@footing/domain/transactions/types';
 import { useAppSelector } from '../../hooks/useAppSelector';

@@ -14,7 +14,7 @@ export const TransactionSections = memo(function TransactionSectionsView({
     <>
       <TransactionFields transaction={transaction} />
       <TransactionReceipts transactionId={transaction.id} />
-      <TransactionHistory transactionId={transaction.id} />
+      <TransactionHistory transaction={transaction} />
     </>
   );
 });

@@ -4,7 +4,7 @@ import type { EditableDocumentFields } from '@footing/domain/documents/contracts
 import type { DetailsInput } from '@footing/domain/documents/detailFields';
 import { parseDetailsInput, toDetailsInput, type DetailErrors } from '@footing/domain/documents/detailsInput';
 import type { Document, DocumentKind } from '@footing/domain/documents/types';
-import { pickChangedFields } from '../../utils/pickChangedFields';
+import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { useDraft } from '../useDraft';
 import { useEnqueue } from '../useEnqueue';
 import { useExclusiveAction } from '../useExclusiveAction';

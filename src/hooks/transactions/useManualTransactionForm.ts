@@ -1,11 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Mutation } from '@footing/domain/mutations';
-import { pickChangedFields } from '@footing/domain/transactions/fieldEdits';
+import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import {
-  manualFormSchema,
+  buildManualFormSchema,
   toFormValues,
   toLedgerFields,
   type ManualFormValues,
@@ -16,14 +14,14 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectActiveCompanyId, selectCurrency } from '../../store/selectors/accountSelectors';
 import { createId } from '../../sync/createId';
 import { useAppSelector } from '../useAppSelector';
-import { useDraft } from '../useDraft';
+import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useEnqueue } from '../useEnqueue';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { useFeedback } from '../useFeedback';
+import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
-interface ManualTransactionForm {
-  form: UseFormReturn<ManualFormValues>;
+interface ManualTransactionForm extends DraftForm<ManualFormValues> {
   submitForm: () => Promise<void>;
   deleteTransaction: (transactionId: string) => Promise<void>;
 }
@@ -34,36 +32,24 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
   const navigation = useAppNavigation();
   const enqueueMutations = useEnqueue();
   const { showSuccess } = useFeedback();
+  const decimalSeparator = useFormatters().getDecimalSeparator();
   const today = useToday();
   const companyId = useAppSelector(selectActiveCompanyId) ?? '';
   const currency = useAppSelector(selectCurrency);
-  const [draft, setDraft] = useDraft<Partial<ManualFormValues>>(
-    `companies/${companyId}/transactionForm/${transaction?.id ?? 'new'}`,
-  );
-  const [initialValues] = useState<ManualFormValues>(
-    transaction
+  const draftForm = useDraftForm<ManualFormValues>({
+    draftKey: `transactionForm/${transaction?.id ?? companyId}`,
+    initialValues: transaction
       ? toFormValues(transaction)
       : { date: today, payee: '', currency, account: '', direction: 'outflow', amount: '' },
-  );
-  const form = useForm<ManualFormValues>({
-    resolver: yupResolver(manualFormSchema),
-    defaultValues: { ...initialValues, ...draft },
+    resolver: yupResolver(buildManualFormSchema(decimalSeparator)),
   });
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => setDraft(pickChangedFields(initialValues, values)),
-      }),
-    [form, initialValues, setDraft],
-  );
+  const { form, initialValues, clearDraft } = draftForm;
 
   async function saveMutation(mutation: Mutation, toastText: string): Promise<boolean> {
     // The form stays pressable while it animates out.
     const isSaved = navigation.isFocused() && (await enqueueMutations([mutation]));
     if (isSaved) {
-      setDraft(undefined);
+      clearDraft();
       showSuccess(toastText);
     }
     return isSaved;
@@ -79,7 +65,7 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
   }
 
   async function correctTransaction(transactionId: string, newFields: LedgerFields): Promise<void> {
-    const fields = pickChangedFields(toLedgerFields(initialValues), newFields);
+    const fields = pickChangedFields(toLedgerFields(initialValues, decimalSeparator), newFields);
     if (
       await saveMutation(
         { type: 'correctTransaction', payload: { transactionId, fields } },
@@ -98,12 +84,11 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
   }
 
   const submitForm = useExclusiveAction(
-    form.handleSubmit(values =>
-      transaction
-        ? correctTransaction(transaction.id, toLedgerFields(values))
-        : createTransaction(toLedgerFields(values)),
-    ),
+    form.handleSubmit(values => {
+      const fields = toLedgerFields(values, decimalSeparator);
+      return transaction ? correctTransaction(transaction.id, fields) : createTransaction(fields);
+    }),
   );
 
-  return { form, submitForm, deleteTransaction };
+  return { ...draftForm, submitForm, deleteTransaction };
 }

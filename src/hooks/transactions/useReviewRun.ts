@@ -9,13 +9,13 @@ interface ReviewRun {
   stepCount: number;
   /** The flags of this run that no longer wait on the user. */
   completedCount: number;
-  /** The flags that wait on the user, including those that arrived during the run. */
+  /** The flags that still wait on the user. */
   remainingCount: number;
   advanceStep: () => void;
   restartRun: () => void;
 }
 
-/** Steps through the flags that wait on the user. They are fixed at the start, so that "3 of 25" does not shift. */
+/** Steps through the flags that wait on the user. A handled flag stays a step, so that "3 of 25" does not shift. */
 export function useReviewRun(): ReviewRun {
   const waitingIds = new Set(useAppSelector(selectActionableFlags).map(transaction => transaction.id));
   const [run, setRun] = useState({ transactionIds: [...waitingIds], stepIndex: 0 });
@@ -31,9 +31,11 @@ export function useReviewRun(): ReviewRun {
     setRun({ transactionIds, stepIndex: nextIndex === -1 ? transactionIds.length : nextIndex });
   }
 
-  // A link can open the screen before the flags are loaded.
-  if (transactionIds.length === 0 && waitingIds.size > 0) {
-    restartRun();
+  // Flags that load or arrive during the run join its end. A finished run stays on its closing screen.
+  const runIds = [...new Set([...transactionIds, ...waitingIds])];
+  const isFinished = stepIndex > 0 && stepIndex === transactionIds.length;
+  if (!isFinished && runIds.length > transactionIds.length) {
+    setRun({ transactionIds: runIds, stepIndex });
   }
 
   return {

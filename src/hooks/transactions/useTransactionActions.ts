@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { splitIntoChunks } from '@footing/domain/arrays';
 import type { Mutation } from '@footing/domain/mutations';
+import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import type { FlagTarget, StaffFlagState } from '@footing/domain/transactions/contracts';
-import { getEditTime, pickChangedFields } from '@footing/domain/transactions/fieldEdits';
+import { getEditTime } from '@footing/domain/transactions/fieldEdits';
 import { MAX_FLAG_TARGET_COUNT } from '@footing/domain/transactions/limits';
 import { getReplyEdits, type FlagReply } from '@footing/domain/transactions/suggestions';
 import type { EditableFields, Transaction } from '@footing/domain/transactions/types';

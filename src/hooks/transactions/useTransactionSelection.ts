@@ -38,9 +38,12 @@ export function useTransactionSelection(): TransactionSelection {
 
   useFocusEffect(
     useCallback(() => {
+      if (!isSelecting) {
+        return undefined;
+      }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setSelectedIds(null);
-        return isSelecting;
+        return true;
       });
       return () => subscription.remove();
     }, [isSelecting]),

@@ -33,14 +33,14 @@ export const transactions = {
     staffText: 'Import a file from the bank or the ledger to get started.',
   },
   filter: {
-    searchPlaceholder: 'Search payee, description or amount',
+    searchPlaceholder: 'Search payee or description',
     month: 'Month',
     allMonths: 'All months',
     earlierMonths: 'Earlier…',
     missingReceipt: 'Missing receipt',
     resultCount_one: '1 result',
     resultCount_other: '{{count, number}} results',
-    noResultsText: 'Try another word or amount, or remove a filter.',
+    noResultsText: 'Try another word, an amount or a month.',
     clear: 'Clear filters',
   },
   incompleteHistory: {

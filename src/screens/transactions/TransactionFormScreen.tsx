@@ -1,11 +1,12 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
-import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
+import { DraftFormHeader } from '../../components/company/DraftFormHeader';
 import { ManualTransactionFields } from '../../components/transactions/ManualTransactionFields';
 import { MissingTransaction } from '../../components/transactions/MissingTransaction';
 import { useManualTransactionForm } from '../../hooks/transactions/useManualTransactionForm';
@@ -20,12 +21,13 @@ export function TransactionFormScreen({ route }: StackRouteProps<'TransactionFor
   const canManage = useAppSelector(selectCanManageTransactions);
   // The form keeps the version that it opened with, so a change on another phone does not discard the input.
   const [transaction] = useState(useAppSelector(state => selectRecord(state, 'transactions', transactionId)));
-  const { form, submitForm, deleteTransaction } = useManualTransactionForm(transaction);
+  const { form, hasDraft, clearDraft, submitForm, deleteTransaction } = useManualTransactionForm(transaction);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const header = (
-    <CompanyStackHeader
+    <DraftFormHeader
       title={transactionId ? t('form.editTitle') : t('form.newTitle')}
-      backVariant="cancel"
+      hasDraft={hasDraft}
+      clearDraft={clearDraft}
     />
   );
 
@@ -41,11 +43,13 @@ export function TransactionFormScreen({ route }: StackRouteProps<'TransactionFor
       }
     >
       <ScreenScrollView>
-        <ManualTransactionFields form={form} />
+        <Card>
+          <ManualTransactionFields form={form} />
+        </Card>
         {transaction && canManage && (
           <Button
             label={t('form.delete')}
-            icon={Trash2}
+            icon={Trash}
             variant="dangerPlain"
             onPress={() => setIsDeleteVisible(true)}
           />

@@ -1,6 +1,6 @@
 /** Returns the fields of `newValues` that are not identical to those of `oldValues`. */
 export function pickChangedFields<Values extends object>(
-  oldValues: Values,
+  oldValues: NoInfer<Values>,
   newValues: Values,
 ): Partial<Values> {
   const changedEntries = Object.entries(newValues).filter(
