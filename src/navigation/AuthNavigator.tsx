@@ -15,8 +15,6 @@ export function AuthNavigator(): ReactElement {
       <Stack.Screen
         name="CodeEntry"
         getComponent={() => require('../screens/auth/CodeEntryScreen').CodeEntryScreen}
-        // The stack would otherwise dismiss the keyboard that the code field opens during the transition.
-        options={{ keyboardHandlingEnabled: false }}
       />
     </Stack.Navigator>
   );

@@ -53,6 +53,6 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 const useStyles = createStyles(({ spacing, typography }) => ({
   content: { gap: spacing.xxl, paddingTop: 56 },
   welcome: { gap: spacing.sm },
-  welcomeText: { fontWeight: typography.body.fontWeight, lineHeight: 24 },
+  welcomeText: { maxWidth: 324, fontWeight: typography.body.fontWeight, lineHeight: 24 },
   footer: { marginTop: 'auto', alignItems: 'center' },
 }));

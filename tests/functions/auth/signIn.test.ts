@@ -16,6 +16,8 @@ import {
 } from '../../support/server';
 import { runWithRefusingSmtpServer } from '../mail/runWithRefusingSmtpServer';
 
+jest.mock('firebase-functions/logger');
+
 function sendCode(email) {
   return callAs(null, 'requestCode', { email });
 }

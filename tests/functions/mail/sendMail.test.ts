@@ -3,6 +3,8 @@ import { sendMail } from '../../../functions/src/mail/sendMail';
 import { waitForMail } from '../../support/server';
 import { runWithRefusingSmtpServer } from './runWithRefusingSmtpServer';
 
+jest.mock('firebase-functions/logger');
+
 const CONTENT = { subject: 'Café Métro', heading: 'Hello', blocks: [{ type: 'paragraph', text: '2 < 3' }] };
 
 describe('sendMail', () => {

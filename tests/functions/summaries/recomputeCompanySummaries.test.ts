@@ -1,6 +1,8 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { HOUR_MS } from '@footing/domain/dates';
 import { generateId } from '../../../dev/fixtures/builders';
+import { getDatabase } from '../../../functions/src/core/firebase';
+import { getReference } from '../../../functions/src/core/records';
 import { recomputeCompanySummaries } from '../../../functions/src/summaries/recomputeCompanySummaries';
 import { recountCompany } from '../../../functions/src/summaries/recountCompany';
 import { storeRecount } from '../../../functions/src/summaries/storeRecount';
@@ -147,6 +149,31 @@ describe('recomputeCompanySummaries', () => {
 
     expect(await readSummary(company, client)).toBeNull();
   });
+
+  it.each([
+    ['create', reference => reference.delete()],
+    ['update', reference => reference.update({ flaggedCount: 9 })],
+  ])(
+    'does not %s the summary of a member who is removed just before the commit',
+    async (_write, invalidateSummary) => {
+      const { company, client } = await seedCompany();
+      const summaryReference = getReference('companySummaries', `${company.id}_${client.id}`);
+      await invalidateSummary(summaryReference);
+      const removal = getDatabase()
+        .batch()
+        .update(getReference('memberships', summaryReference.id), { removedAt: Timestamp.now() })
+        .delete(summaryReference);
+      const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
+        commitSpy.mockRestore();
+        await removal.commit();
+        return this.commit();
+      });
+
+      await recomputeCompanySummaries(company.id);
+
+      expect(await readSummary(company, client)).toBeNull();
+    },
+  );
 
   it('ends with the exact count after parallel changes and recounts', async () => {
     const { company, client, transactions } = await seedCompany({
