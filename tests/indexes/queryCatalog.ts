@@ -9,6 +9,26 @@ export const QUERY_CATALOG = {
     clauseCount: 1,
     queries: [['uploadSessions', 'updatedAt <']],
   },
+  'functions/src/ledger/export/archiveKeys.ts': {
+    clauseCount: 1,
+    queries: [['documentArchives', 'expiresAt <=']],
+  },
+  'functions/src/ledger/export/readExportPage.ts': {
+    clauseCount: 7,
+    queries: [
+      ['transactions', 'companyId ==', 'updatedAt >', 'updatedAt desc', 'documentId() desc'],
+      ['transactions', 'companyId ==', 'date asc', 'documentId() asc'],
+      ['transactions', 'companyId ==', 'date >=', 'date <=', 'date asc', 'documentId() asc'],
+    ],
+  },
+  'functions/src/ledger/import/importRecords.ts': {
+    clauseCount: 2,
+    queries: [['ledgerImports', 'companyId ==', 'createdAt desc']],
+  },
+  'functions/src/ledger/import/readStoredRows.ts': {
+    clauseCount: 2,
+    queries: [['transactions', 'companyId ==', 'date >=', 'date <=']],
+  },
   'functions/src/summaries/recountCompany.ts': {
     clauseCount: 10,
     queries: [
