@@ -4,6 +4,7 @@ import type { AuthCallables, AuthErrorCode } from './auth/contracts';
 import type { DocumentCallables, DocumentErrorCode, DocumentMutations } from './documents/contracts';
 import type { LedgerCallables, LedgerErrorCode } from './ledger/contracts';
 import type { MessageMutations } from './messages/contracts';
+import type { NotificationCallables } from './notifications/contracts';
 import type { EpochMs } from './records/types';
 import type { StaffCallables, StaffErrorCode, StaffMutations } from './staff/contracts';
 import type { TodoErrorCode, TodoMutations } from './todos/contracts';
@@ -25,6 +26,7 @@ export interface Callables
     AdminCallables,
     DocumentCallables,
     LedgerCallables,
+    NotificationCallables,
     StaffCallables,
     TransactionCallables {
   getServerTime: { request: Record<string, never>; response: { now: EpochMs } };

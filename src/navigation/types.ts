@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { TodoStatus } from '@footing/domain/todos/types';
+import type { TodoFilter } from '@footing/domain/todos/todoFilters';
 import type { AccountRouteParams } from './routes/accountRoutes';
 import type { AdminRouteParams } from './routes/adminRoutes';
 import type { DocumentRouteParams } from './routes/documentRoutes';
@@ -13,8 +13,8 @@ import type { TransactionRouteParams } from './routes/transactionRoutes';
 
 export type TabParams = {
   Home: undefined;
-  Todos: { status?: TodoStatus } | undefined;
-  Transactions: { page?: 'flagged' | 'all' } | undefined;
+  Todos: { filter?: TodoFilter } | undefined;
+  Transactions: { page?: 'flagged' | 'all'; flagState?: 'flagged' | 'answered' } | undefined;
   Messages: undefined;
 };
 

@@ -9,7 +9,7 @@ import { TodoList } from './TodoList';
 export function CompletedTodosPage({ onShowOpen }: { onShowOpen: () => void }): ReactElement {
   const { t } = useTranslation('todos');
   const todos = useAppSelector(selectCompletedTodos);
-  const sections = useMemo(() => [{ todos }], [todos]);
+  const sections = useMemo(() => [{ rows: todos }], [todos]);
 
   return (
     <TodoList

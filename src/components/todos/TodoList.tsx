@@ -6,34 +6,15 @@ import { useToday } from '../../hooks/useToday';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { flattenSections, type ListSection } from '../common/sectionItems';
 import { SectionLabel } from '../common/SectionLabel';
 import { SkeletonList } from '../common/SkeletonList';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { useRefreshControl } from '../sync/useRefreshControl';
 import { TodoRow } from './TodoRow';
 
-export interface TodoSection {
-  label?: string;
-  todos: Todo[];
-}
-
-type ListItem =
-  | { type: 'label'; key: string }
-  | { type: 'todo'; key: string; todo: Todo; isFirst: boolean; isLast: boolean };
-
-function buildSectionItems({ label, todos }: TodoSection): ListItem[] {
-  const rows = todos.map((todo, index): ListItem => ({
-    type: 'todo',
-    key: todo.id,
-    todo,
-    isFirst: index === 0,
-    isLast: index === todos.length - 1,
-  }));
-  return label && rows.length > 0 ? [{ type: 'label', key: label }, ...rows] : rows;
-}
-
 interface TodoListProps {
-  sections: TodoSection[];
+  sections: ListSection<Todo>[];
   emptyState: ReactElement;
 }
 
@@ -42,7 +23,7 @@ export function TodoList({ sections, emptyState }: TodoListProps): ReactElement 
   const today = useToday();
   const refreshControl = useRefreshControl();
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'todos'));
-  const items = useMemo(() => sections.flatMap(buildSectionItems), [sections]);
+  const items = useMemo(() => flattenSections(sections), [sections]);
 
   if (items.length === 0) {
     return (
@@ -64,7 +45,7 @@ export function TodoList({ sections, emptyState }: TodoListProps): ReactElement 
             {item.key}
           </SectionLabel>
         ) : (
-          <TodoRow todo={item.todo} today={today} isFirst={item.isFirst} isLast={item.isLast} />
+          <TodoRow todo={item.row} today={today} isFirst={item.isFirst} isLast={item.isLast} />
         )
       }
       refreshControl={refreshControl}

@@ -22,6 +22,7 @@ export const todos = {
     open: 'Open',
     completed: 'Completed',
     filterLabel: 'Filter by status',
+    filters: { ready: 'To review', waiting: 'With the client', overdue: 'Overdue', unread: 'New replies' },
     needsYou: 'Needs you',
     withAccountant: 'With your accountant',
     readyForYou: 'Ready for you',

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { TodoStatus } from '@footing/domain/todos/types';
+import type { TodoFilter } from '@footing/domain/todos/todoFilters';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -34,13 +34,13 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
   const openCount = useAppSelector(state => selectOpenTodos(state).length);
   const canCreate = useAppSelector(state => selectIsStaff(state) && !selectIsReadOnly(state));
   const [pageIndex, setPageIndex] = useState(OPEN_PAGE_INDEX);
-  const [statusFilter, setStatusFilter] = useState<TodoStatus | null>(route.params?.status ?? null);
+  const [filter, setFilter] = useState<TodoFilter | null>(route.params?.filter ?? null);
 
-  useValueChange(companyId, () => setStatusFilter(null));
+  useValueChange(companyId, () => setFilter(null));
   useValueChange(route.params, params => {
     if (params) {
       setPageIndex(OPEN_PAGE_INDEX);
-      setStatusFilter(params.status ?? null);
+      setFilter(params.filter ?? null);
     }
   });
 
@@ -69,8 +69,8 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
       <Pager pageIndex={pageIndex} onPageChange={setPageIndex}>
         <View key="open" aria-hidden={pageIndex !== OPEN_PAGE_INDEX} style={styles.page}>
           <OpenTodosPage
-            statusFilter={statusFilter}
-            onStatusFilterChange={setStatusFilter}
+            filter={filter}
+            onFilterChange={setFilter}
             emptyAction={
               canCreate
                 ? { label: t('list.createFirst'), onPress: openForm }
