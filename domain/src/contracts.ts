@@ -4,7 +4,7 @@ import type { AuthCallables, AuthErrorCode } from './auth/contracts';
 import type { DocumentCallables, DocumentErrorCode, DocumentMutations } from './documents/contracts';
 import type { LedgerCallables, LedgerErrorCode } from './ledger/contracts';
 import type { MessageMutations } from './messages/contracts';
-import type { NotificationCallables } from './notifications/contracts';
+import type { NotificationCallables, NotificationErrorCode } from './notifications/contracts';
 import type { EpochMs } from './records/types';
 import type { StaffCallables, StaffErrorCode, StaffMutations } from './staff/contracts';
 import type { TodoErrorCode, TodoMutations } from './todos/contracts';
@@ -57,6 +57,7 @@ export type ErrorCode =
   | AdminErrorCode
   | DocumentErrorCode
   | LedgerErrorCode
+  | NotificationErrorCode
   | StaffErrorCode
   | TodoErrorCode
   | TransactionErrorCode;

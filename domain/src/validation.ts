@@ -1,6 +1,7 @@
 import { string, ValidationError, type Schema, type StringSchema } from 'yup';
 import { isCalendarDate } from './dates';
 import { DomainError } from './errors';
+import { RECORD_ID_PATTERN } from './records/types';
 
 // Each message is a key of the app's `validation` namespace, so one schema serves a form and its callable.
 export type ValidationMessage =
@@ -11,10 +12,8 @@ export const uuidSchema = string()
   .required('required')
   .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'invalidId');
 
-/** The id of an existing record. The pattern excludes path separators. */
-export const recordIdSchema = string()
-  .required('required')
-  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, 'invalidId');
+/** The id of an existing record. */
+export const recordIdSchema = string().required('required').matches(RECORD_ID_PATTERN, 'invalidId');
 
 export const calendarDateSchema = string()
   .required('required')

@@ -7,6 +7,9 @@ export type CalendarDate = string;
 /** The `updatedAt` of a record that only the phone has, so that any version from the server replaces it. */
 export const UNCONFIRMED_UPDATED_AT = 0;
 
+/** Excludes path separators and every character that a URL would escape. */
+export const RECORD_ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
+
 export interface CompanyRecord {
   id: string;
   companyId: string;

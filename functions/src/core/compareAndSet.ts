@@ -25,13 +25,33 @@ export function createCompareAndSetBatch(snapshot: DocumentSnapshot, fields: Doc
     : batch.create(snapshot.ref, fields);
 }
 
+function isConflictError(error: unknown): boolean {
+  return CONFLICT_STATUSES.includes((error as { code?: unknown }).code);
+}
+
+/** Writes `fields` to the document of `snapshot`. Resolves false if another writer has changed it since. */
+export async function attemptCompareAndSet(
+  snapshot: DocumentSnapshot,
+  fields: DocumentData,
+): Promise<boolean> {
+  try {
+    await createCompareAndSetBatch(snapshot, fields).commit();
+    return true;
+  } catch (error) {
+    if (isConflictError(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
 /** Repeats `readAndWrite` while a precondition fails. Each failure means that another writer succeeded. */
 export async function retryOnConflict<Result>(readAndWrite: () => Promise<Result>): Promise<Result> {
   for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     try {
       return await readAndWrite();
     } catch (error) {
-      if (!CONFLICT_STATUSES.includes((error as { code?: unknown }).code)) {
+      if (!isConflictError(error)) {
         throw error;
       }
     }

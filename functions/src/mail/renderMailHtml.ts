@@ -1,5 +1,5 @@
 import { escapeUTF8 as escapeHtml } from 'entities/escape';
-import type { MailBlock, MailContent } from './types';
+import type { MailBlock, MailContent, MailLink } from './types';
 
 // Many mail clients drop style sheets, so the light theme is inline and the layout uses tables.
 const FONT_FAMILY = "-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Inter,Helvetica,Arial,sans-serif";
@@ -15,12 +15,18 @@ const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark) {
   .code { background: #192B4F !important; color: #F2F5FA !important; }
 }`;
 
-function renderList(title: string | undefined, items: string[]): string {
+function renderLink({ text, detail, url }: MailLink): string {
+  return `<a href="${escapeHtml(url)}" style="display:block;text-decoration:none">
+    <span class="brand" style="color:#1B56B3;font-weight:600">${escapeHtml(text)}</span><br>
+    <span class="note" style="${NOTE_STYLE}">${escapeHtml(detail)}</span></a>`;
+}
+
+function renderList(title: string | undefined, htmlItems: string[]): string {
   const heading = title
     ? `<h2 class="text" style="margin:24px 0 0;${BODY_STYLE};font-weight:600">${escapeHtml(title)}</h2>`
     : '';
   const itemStyle = `margin:0;padding:10px 0;border-top:1px solid #E4E9F2;${BODY_STYLE}`;
-  const listItems = items.map(item => `<li class="text" style="${itemStyle}">${escapeHtml(item)}</li>`);
+  const listItems = htmlItems.map(html => `<li class="text" style="${itemStyle}">${html}</li>`);
   return `${heading}<ul style="margin:12px 0 0;padding:0;list-style:none">${listItems.join('')}</ul>`;
 }
 
@@ -31,7 +37,9 @@ function renderBlock(block: MailBlock): string {
     case 'note':
       return `<p class="note" style="margin:20px 0 0;${NOTE_STYLE}">${escapeHtml(block.text)}</p>`;
     case 'list':
-      return renderList(block.title, block.items);
+      return renderList(block.title, block.items.map(escapeHtml));
+    case 'links':
+      return renderList(block.title, block.links.map(renderLink));
     case 'code':
       return `<p class="code" style="margin:20px 0 0;padding:18px 0 18px 8px;border-radius:12px;
         background:#E8F0FD;color:#143F8A;font-size:34px;line-height:40px;font-weight:700;letter-spacing:8px;

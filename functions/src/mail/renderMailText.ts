@@ -7,6 +7,11 @@ function renderBlock(block: MailBlock): string {
       return block.text;
     case 'list':
       return [block.title, ...block.items.map(item => `- ${item}`)].filter(Boolean).join('\n');
+    case 'links':
+      return [
+        block.title,
+        ...block.links.map(({ text, detail, url }) => `- ${text}\n  ${detail}\n  ${url}`),
+      ].join('\n');
     case 'code':
       return block.code;
     case 'button':

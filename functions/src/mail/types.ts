@@ -1,8 +1,15 @@
+export interface MailLink {
+  text: string;
+  detail: string;
+  url: string;
+}
+
 export type MailBlock =
   | { type: 'paragraph'; text: string }
   /** Small print. */
   | { type: 'note'; text: string }
   | { type: 'list'; title?: string; items: string[] }
+  | { type: 'links'; title: string; links: MailLink[] }
   | { type: 'code'; code: string }
   | { type: 'button'; label: string; url: string };
 

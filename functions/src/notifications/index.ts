@@ -1,1 +1,1 @@
-export {};
+export { remindClient } from './reminders/remindClient';

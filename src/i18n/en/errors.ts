@@ -5,6 +5,7 @@ import { adminErrors } from './admin';
 import { authErrors } from './auth';
 import { documentsErrors } from './documents';
 import { ledgerErrors } from './ledger';
+import { notificationsErrors } from './notifications';
 import { staffErrors } from './staff';
 import { todosErrors } from './todos';
 import { transactionsErrors } from './transactions';
@@ -41,6 +42,7 @@ export const errors = {
   ...authErrors,
   ...documentsErrors,
   ...ledgerErrors,
+  ...notificationsErrors,
   ...staffErrors,
   ...todosErrors,
   ...transactionsErrors,
