@@ -70,19 +70,21 @@ export const setAdminRoleSchema = object({ userId: recordIdSchema, isAdmin: bool
 const classificationNameSchema = buildLineSchema(MAX_CLASSIFICATION_NAME_LENGTH).required('required');
 const classificationKey = { companyId: recordIdSchema, id: uuidSchema };
 
-export const categoryFormSchema = object({
+const categoryFieldsSchema = object({
   name: classificationNameSchema,
   code: buildLineSchema(MAX_CATEGORY_CODE_LENGTH),
 });
 
-export const saveCategorySchema = categoryFormSchema.shape(classificationKey);
+export const saveCategorySchema = categoryFieldsSchema.shape(classificationKey);
 
-export const dimensionFormSchema = object({
+const dimensionFieldsSchema = object({
   name: classificationNameSchema,
   type: string().oneOf(DIMENSION_TYPES).required(),
 });
 
-export const saveDimensionSchema = dimensionFormSchema.shape(classificationKey);
+export const saveDimensionSchema = dimensionFieldsSchema.shape(classificationKey);
+
+export const classificationFormSchema = categoryFieldsSchema.concat(dimensionFieldsSchema);
 
 export const setClassificationArchivedSchema = object({
   ...classificationKey,

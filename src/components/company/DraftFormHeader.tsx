@@ -4,16 +4,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionSheet } from '../common/ActionSheet';
+import type { StackHeaderProps } from '../common/StackHeader';
 import { CompanyStackHeader } from './CompanyStackHeader';
 
 interface DraftFormHeaderProps {
   title: string;
   hasDraft: () => boolean;
   clearDraft: () => void;
+  /** Defaults to the active company's header. */
+  renderHeader?: (props: StackHeaderProps) => ReactElement;
 }
 
 /** The header of a `useDraftForm` form. Cancel asks whether to keep what was typed; Android's Back keeps it. */
-export function DraftFormHeader({ title, hasDraft, clearDraft }: DraftFormHeaderProps): ReactElement {
+export function DraftFormHeader({
+  title,
+  hasDraft,
+  clearDraft,
+  renderHeader = props => <CompanyStackHeader {...props} />,
+}: DraftFormHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isAsking, setIsAsking] = useState(false);
@@ -25,11 +33,11 @@ export function DraftFormHeader({ title, hasDraft, clearDraft }: DraftFormHeader
 
   return (
     <>
-      <CompanyStackHeader
-        title={title}
-        backVariant="cancel"
-        onBack={() => (hasDraft() ? setIsAsking(true) : navigation.goBack())}
-      />
+      {renderHeader({
+        title,
+        backVariant: 'cancel',
+        onBack: () => (hasDraft() ? setIsAsking(true) : navigation.goBack()),
+      })}
       <ActionSheet
         isVisible={isAsking}
         title={t('draftTitle')}

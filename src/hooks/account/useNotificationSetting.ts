@@ -14,6 +14,7 @@ interface Choice {
 /** One toggle. It shows the user's choice at once, and returns to `isStoredEnabled` if the save fails. */
 export function useNotificationSetting(
   name: keyof NotificationSettings,
+  label: string,
   isStoredEnabled: boolean,
 ): [boolean, (isEnabled: boolean) => Promise<void>] {
   const { t } = useTranslation('account');
@@ -36,7 +37,7 @@ export function useNotificationSetting(
     } catch (error) {
       setLatestChoice(current => (current === choice ? null : current));
       const reason = getErrorMessage(getErrorDetails(error));
-      showError(t('notifications.notSaved', { label: t(`notifications.${name}`), reason }));
+      showError(t('notifications.notSaved', { label, reason }));
     }
   }
 

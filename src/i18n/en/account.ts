@@ -21,6 +21,8 @@ export const account = {
     transactionQuestions: 'Transaction questions',
     unreadMessages: 'Unread messages',
     dueDateReminders: 'Due-date reminders',
+    staffTodos: 'Submissions, comments and uploads',
+    staffTransactionQuestions: 'Transaction answers',
     notSaved: '"{{label}}" wasn\'t changed. {{reason}}',
   },
 

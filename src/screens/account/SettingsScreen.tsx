@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: StackRouteProps<'Settings'>): Rea
         {user ? <ProfileCard user={user} /> : <SkeletonList rowCount={1} />}
         <CompanySection />
         {user?.role === 'admin' && <FirmSection />}
-        {user && <NotificationSection settings={user.notificationSettings} />}
+        {user && <NotificationSection user={user} />}
         <PhoneSection />
         <AboutSection />
         <SignOutButton />

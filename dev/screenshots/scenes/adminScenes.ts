@@ -1,0 +1,162 @@
+import { getDatabase } from '../../../functions/src/core/firebase';
+import { getReference } from '../../../functions/src/core/records';
+import { buildUser } from '../../fixtures/builders';
+import type { Scene } from '../Scene';
+
+const LONG_COMPANY_NAME = 'Northwind Laboratories and Applied Research Partners International';
+
+export const scenes: Scene[] = [
+  {
+    name: 'companies',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.waitForText('Northwind Labs');
+      await capture();
+      await device.fillField('Search companies', 'zebra');
+      await capture('no-matches');
+      await getDatabase().recursiveDelete(getDatabase().collection('companies'));
+      await device.waitForText('No companies yet');
+      await capture('empty');
+    },
+  },
+  { name: 'loading', login: 'admin', firstLoad: 'held', run: ({ capture }) => capture() },
+  {
+    name: 'offline',
+    login: 'admin',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await device.waitForText('Admin needs a connection');
+      await capture();
+    },
+  },
+  {
+    name: 'company-form',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.pressControl('New company');
+      await device.pressControl('Create company');
+      await capture('errors');
+      await device.fillField('Company name', 'Harbor Foods');
+      await device.pressControl('Time zone');
+      await device.fillField('Search by', 'united states');
+      await capture('time-zone');
+      await device.pressControl('Pacific Time');
+      await device.pressControl('Currency');
+      await device.fillField('Search by code', 'dollar');
+      await capture('currency');
+      await device.pressControl('CAD');
+      await capture();
+      await device.pressControl('Create company');
+      await device.waitForText('No one here yet');
+      await capture('created');
+    },
+  },
+  {
+    name: 'company',
+    login: 'admin',
+    async run({ device, demo, capture }) {
+      await device.pressText('Northwind Labs');
+      await device.waitForText('Dana Okafor');
+      await capture();
+      await device.pressText('sam@northwind.example');
+      await capture('member');
+      await device.pressControl('Remove from company');
+      await device.waitForText(/^They lose access/);
+      await capture('remove');
+      await device.pressControl('Cancel');
+      await device.pressControl('Make inactive');
+      await capture('deactivate');
+      await getReference('users', demo.users.admin.id).update({ role: 'accountant' });
+      await device.waitForText("You're no longer an admin");
+      await capture('role-revoked');
+    },
+  },
+  {
+    name: 'inactive',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.pressText('Marlow Books');
+      await device.waitForText('Dana Okafor');
+      await capture();
+      await device.pressControl('Dimensions');
+      await device.waitForText('Engineering');
+      await capture('list');
+    },
+  },
+  {
+    name: 'long-text',
+    login: 'admin',
+    changeData({ northwind }) {
+      northwind.company.name = LONG_COMPANY_NAME;
+      const email = 'accounts.payable.department@northwind-laboratories.example';
+      northwind.addMember(buildUser({ email, displayName: '', firstSignedInAt: null }), {
+        invitationSentAt: null,
+      });
+    },
+    async run({ device, capture }) {
+      await device.pressText(LONG_COMPANY_NAME);
+      await device.waitForText('Client · E-mail not sent');
+      await capture();
+    },
+  },
+  {
+    name: 'invitation',
+    login: 'admin',
+    async run({ device, demo, capture }) {
+      await device.pressText('Kelp Bio');
+      await device.pressControl('Invite someone');
+      await device.pressControl('Accountant');
+      await device.waitForText('From your staff');
+      await capture();
+      await device.fillField('E-mail address', demo.users.client.email);
+      await device.pressControl('Send invitation');
+      await device.waitForText(/^This person is a client/);
+      await capture('refused');
+    },
+  },
+  {
+    name: 'lists',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.pressText('Northwind Labs');
+      await device.pressControl('Categories');
+      await device.waitForText('Revenue');
+      await capture('categories');
+      await device.pressControl('Rent');
+      await device.fillField('Name', 'postage');
+      await device.pressControl('Save');
+      await device.waitForText(/is archived/);
+      await capture('duplicate');
+      await device.pressControl('Close');
+      await device.pressControl('Back');
+      await device.pressControl('Dimensions');
+      await device.pressControl('Add dimension');
+      await capture('new-dimension');
+    },
+  },
+  {
+    name: 'staff',
+    login: 'admin',
+    changeData({ northwind }) {
+      northwind.addMember(
+        buildUser({ role: 'accountant', displayName: 'Leo Marsh', email: 'leo@firm.example' }),
+      );
+    },
+    async run({ device, capture }) {
+      await device.pressTab('Staff');
+      await device.waitForText('Leo Marsh');
+      await capture();
+      await device.pressText('Dana Okafor');
+      await device.waitForText('Firm admin');
+      await capture('member');
+      await device.pressControl('Firm admin');
+      await capture('grant');
+      await device.pressControl('Cancel');
+      await device.pressControl('Remove from all companies');
+      await capture('successor');
+      await device.pressControl('Leo Marsh');
+      await device.waitForText('Hand over and remove');
+      await capture('offboard');
+    },
+  },
+];

@@ -1,0 +1,47 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Company } from '@footing/domain/companies/types';
+import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { EmptyState } from '../common/EmptyState';
+import { ScreenScrollView } from '../common/ScreenScrollView';
+import { AdminPlaceholder } from './AdminPlaceholder';
+import { CompanyRow } from './CompanyRow';
+import { SearchablePage } from './SearchablePage';
+
+export function CompaniesPage({ companies }: { companies: AdminSubscription<Company[]> }): ReactElement {
+  const { t } = useTranslation('admin');
+  const navigation = useAppNavigation();
+  const options = useMemo(
+    () => companies.value?.map(company => ({ value: company.id, label: company.name, company })),
+    [companies.value],
+  );
+
+  if (options?.length) {
+    return (
+      <SearchablePage
+        options={options}
+        searchPlaceholder={t('companies.search')}
+        renderOption={({ company }) => <CompanyRow company={company} />}
+      />
+    );
+  }
+  return (
+    <ScreenScrollView>
+      {options ? (
+        <EmptyState
+          icon={Building2}
+          title={t('companies.emptyTitle')}
+          text={t('companies.emptyText')}
+          action={{
+            label: t('companies.emptyAction'),
+            onPress: () => navigation.navigate('AdminCompanyForm', {}),
+          }}
+        />
+      ) : (
+        <AdminPlaceholder subscription={companies} />
+      )}
+    </ScreenScrollView>
+  );
+}

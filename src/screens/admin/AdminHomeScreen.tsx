@@ -1,0 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdminOfflineBanner } from '../../components/admin/AdminOfflineBanner';
+import { AdminPages } from '../../components/admin/AdminPages';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { TabHeader } from '../../components/common/TabHeader';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectDisplayName } from '../../store/selectors/accountSelectors';
+
+/** The first screen of an admin who is in no company. */
+export function AdminHomeScreen(): ReactElement {
+  const { t } = useTranslation(['admin', 'common']);
+  const navigation = useAppNavigation();
+  const userName = useAppSelector(selectDisplayName);
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          companyName={t('common:appName')}
+          title={t('title')}
+          userName={userName}
+          avatarTone="accent"
+          onAvatarPress={() => navigation.navigate('Settings')}
+          actions={
+            <IconButton
+              icon={Plus}
+              variant="soft"
+              accessibilityLabel={t('companies.create')}
+              onPress={() => navigation.navigate('AdminCompanyForm', {})}
+            />
+          }
+        />
+      }
+    >
+      <AdminOfflineBanner />
+      <AdminPages />
+    </Screen>
+  );
+}
