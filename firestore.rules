@@ -247,6 +247,10 @@ service cloud.firestore {
       allow read: if isMember(resource.data.companyId);
     }
 
+    match /todoRecurrences/{recurrenceId} {
+      allow read: if isMember(resource.data.companyId);
+    }
+
     match /categories/{categoryId} {
       allow read: if isMember(resource.data.companyId) || isAdmin();
     }

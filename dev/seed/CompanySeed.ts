@@ -3,6 +3,7 @@ import type { Comment } from '@footing/domain/comments/types';
 import type { Category, Company, Dimension, Membership } from '@footing/domain/companies/types';
 import type { Document } from '@footing/domain/documents/types';
 import type { Message } from '@footing/domain/messages/types';
+import type { TodoRecurrence } from '@footing/domain/staff/types';
 import type { Todo } from '@footing/domain/todos/types';
 import type { Transaction } from '@footing/domain/transactions/types';
 import type { User } from '@footing/domain/users/types';
@@ -40,6 +41,7 @@ export class CompanySeed {
   readonly users: User[] = [];
   readonly memberships: Membership[] = [];
   readonly todos: Todo[] = [];
+  readonly todoRecurrences: TodoRecurrence[] = [];
   readonly comments: Comment[] = [];
   readonly transactions: Transaction[] = [];
   readonly documents: Document[] = [];

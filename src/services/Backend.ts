@@ -5,6 +5,7 @@ import type { DomainError } from '@footing/domain/errors';
 import type { MutationRequest, MutationResponse } from '@footing/domain/mutations';
 import type { CollectionName } from '@footing/domain/records/collections';
 import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import type { TodoTemplate, TodoTemplateTombstone } from '@footing/domain/staff/types';
 import type { ProfileChanges, User } from '@footing/domain/users/types';
 import type { Unsubscribe } from '../platform/device';
 import type { CallOptions } from './callFunction';
@@ -27,6 +28,7 @@ export interface AuthService {
 export interface AccountService {
   subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
   subscribeToSummaries(userId: string, observer: Observer<CompanySummary[]>): Unsubscribe;
+  subscribeToTemplates(observer: Observer<(TodoTemplate | TodoTemplateTombstone)[]>): Unsubscribe;
   updateProfile(userId: string, changes: ProfileChanges): Promise<void>;
 }
 

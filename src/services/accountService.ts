@@ -15,6 +15,9 @@ export function createAccountService(connection: ServerConnection): AccountServi
       return subscribeToQuery(query(summaries, where('userId', '==', userId)), observer);
     },
 
+    subscribeToTemplates: observer =>
+      subscribeToQuery(collection(connection.getFirebase().firestore, 'todoTemplates'), observer),
+
     async updateProfile(userId, changes) {
       requireNetwork(connection);
       const reference = doc(connection.getFirebase().firestore, 'users', userId);

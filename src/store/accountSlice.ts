@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import type { EpochMs } from '@footing/domain/records/types';
+import type { TodoTemplate } from '@footing/domain/staff/types';
 import type { User } from '@footing/domain/users/types';
 
 /** The signed-in user's data that belongs to no single company. It is saved on the phone. */
@@ -8,6 +9,10 @@ export interface AccountState {
   user: User | null;
   /** Sorted by company name. Null until the server has listed them once. */
   summaries: CompanySummary[] | null;
+  /** Sorted by name. Null for a client, and until the server has listed them once. */
+  todoTemplates: TodoTemplate[] | null;
+  /** An attempt to list the templates has failed since the app started. */
+  hasTemplatesError: boolean;
   /** Becomes the active company once its replica is restored. */
   selectedCompanyId: string | null;
   /** The server's clock minus the phone's. */
@@ -19,6 +24,8 @@ export interface AccountState {
 const initialState: AccountState = {
   user: null,
   summaries: null,
+  todoTemplates: null,
+  hasTemplatesError: false,
   selectedCompanyId: null,
   serverTimeOffsetMs: 0,
   lastSyncedAt: null,

@@ -9,6 +9,7 @@ import { AccountSync } from './account/AccountSync';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { DraftStore } from './DraftStore';
 import { Outbox } from './outbox/Outbox';
+import type { CompanyMutation } from './outbox/OutboxItem';
 import { OutboxProcessor } from './outbox/OutboxProcessor';
 import { ReplicaManager } from './replica/ReplicaManager';
 import { estimateServerTime, type SessionContext, type SyncDependencies } from './SessionContext';
@@ -115,10 +116,18 @@ export class UserSession {
     mutations: Mutation[],
     companyId = selectActiveCompanyId(this.context.getState()),
   ): Promise<void> {
-    if (this.isStopped || companyId === null) {
+    if (companyId === null) {
       throw new DomainError('not-a-member', `userId=${this.userId} has no active company`);
     }
-    await this.outbox.addItems(companyId, mutations);
+    await this.enqueueAcrossCompanies(mutations.map(mutation => ({ companyId, mutation })));
+  }
+
+  /** Like `enqueueMutations`, for mutations that each name their company. */
+  async enqueueAcrossCompanies(mutations: CompanyMutation[]): Promise<void> {
+    if (this.isStopped) {
+      throw new DomainError('session-expired', `The session of userId=${this.userId} has stopped`);
+    }
+    await this.outbox.addItems(mutations);
     this.processor.sendReadyItems();
   }
 

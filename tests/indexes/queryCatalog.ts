@@ -29,6 +29,10 @@ export const QUERY_CATALOG = {
     clauseCount: 2,
     queries: [['transactions', 'companyId ==', 'date >=', 'date <=']],
   },
+  'functions/src/staff/createRecurringTodos.ts': {
+    clauseCount: 1,
+    queries: [['todoRecurrences', 'nextCreationDate <=']],
+  },
   'functions/src/summaries/recountCompany.ts': {
     clauseCount: 10,
     queries: [

@@ -52,6 +52,7 @@ const COLLECTIONS = [
   { name: 'categories', record: builders.buildCategory(), readers: MEMBERS_AND_ADMIN, scanners: ['admin'] },
   { name: 'dimensions', record: builders.buildDimension(), readers: MEMBERS_AND_ADMIN, scanners: ['admin'] },
   { name: 'todos', record: builders.buildTodo(), readers: MEMBERS, scanners: [] },
+  { name: 'todoRecurrences', record: builders.buildTodoRecurrence(), readers: MEMBERS, scanners: [] },
   { name: 'comments', record: builders.buildComment(), readers: MEMBERS, scanners: [] },
   { name: 'transactions', record: builders.buildTransaction(), readers: MEMBERS, scanners: [] },
   { name: 'documents', record: builders.buildDocument(), readers: MEMBERS, scanners: [] },

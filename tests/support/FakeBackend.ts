@@ -36,6 +36,7 @@ export class FakeBackend {
       );
       return addUntilUnsubscribed(this.summaryObservers, observer);
     },
+    subscribeToTemplates: () => () => {},
   };
 
   replica = {

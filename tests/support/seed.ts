@@ -10,6 +10,7 @@ import {
   buildMembership,
   buildMessage,
   buildTodo,
+  buildTodoRecurrence,
   buildTransaction,
   buildUser,
 } from '../../dev/fixtures/builders';
@@ -71,6 +72,7 @@ function buildRecords(
 ): SeededRecords {
   const {
     todos = [],
+    todoRecurrences = [],
     comments = [],
     transactions = [],
     categories = [],
@@ -81,6 +83,9 @@ function buildRecords(
   const companyId = company.id;
   return {
     todos: todos.map(fields => buildTodo({ createdBy: accountant.id, ...fields, companyId })),
+    todoRecurrences: todoRecurrences.map(fields =>
+      buildTodoRecurrence({ createdBy: accountant.id, ...fields, companyId }),
+    ),
     comments: comments.map(fields => buildComment({ authorUserId: client.id, ...fields, companyId })),
     transactions: transactions.map(fields =>
       buildTransaction({ updatedBy: accountant.id, ...fields, companyId }),

@@ -2,6 +2,7 @@ import type { Comment } from '../comments/types';
 import type { Category, Dimension, Membership } from '../companies/types';
 import type { Document } from '../documents/types';
 import type { Message } from '../messages/types';
+import type { TodoRecurrence } from '../staff/types';
 import type { Todo } from '../todos/types';
 import type { Transaction } from '../transactions/types';
 import type { CompanyRecord, EpochMs, Tombstone } from './types';
@@ -10,6 +11,7 @@ import type { CompanyRecord, EpochMs, Tombstone } from './types';
 export interface RecordsByCollection {
   memberships: Membership;
   todos: Todo;
+  todoRecurrences: TodoRecurrence;
   comments: Comment;
   transactions: Transaction;
   categories: Category;
@@ -23,6 +25,7 @@ export type CollectionName = keyof RecordsByCollection;
 export const COLLECTION_NAMES: readonly CollectionName[] = [
   'memberships',
   'todos',
+  'todoRecurrences',
   'comments',
   'transactions',
   'categories',

@@ -21,6 +21,16 @@ export interface TodoTemplateTombstone {
 
 export type Frequency = 'monthly' | 'quarterly' | 'yearly';
 
+export interface TodoFormValues extends TodoFields {
+  /** Null for a to-do that does not repeat. */
+  frequency: Frequency | null;
+}
+
+export interface TemplateSendValues extends Pick<TodoFormValues, 'dueDate' | 'frequency'> {
+  /** Null while none is chosen: a form compares values by identity, so an empty array would be a draft. */
+  companyIds: string[] | null;
+}
+
 /** A repeating request. Period 0 is the to-do that it was started from. */
 export interface TodoRecurrence extends CompanyRecord {
   frequency: Frequency;

@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
@@ -10,9 +11,11 @@ import type { Todo } from '@footing/domain/todos/types';
 import { useTodoActions } from '../../hooks/todos/useTodoActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectActiveRecurrence, selectIsOnlyPeriod } from '../../store/selectors/staffSelectors';
 import { selectCanDeleteTodo } from '../../store/selectors/todoSelectors';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Notice } from '../common/Notice';
 import type { SheetProps } from '../common/types';
 import { NextStepSheet } from './NextStepSheet';
 import { TODO_STATUS_TONES } from './TodoStatusChips';
@@ -21,10 +24,12 @@ type SheetName = 'sendBack' | 'editNextStep' | 'delete';
 
 /** The staff actions other than the screen's primary button. */
 export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo }): ReactElement {
-  const { t } = useTranslation('todos');
+  const { t } = useTranslation(['todos', 'staff']);
   const navigation = useAppNavigation();
   const { changeStatus, deleteTodo } = useTodoActions(todo);
   const canDelete = useAppSelector(state => selectCanDeleteTodo(state, todo.id));
+  const recurrence = useAppSelector(state => selectActiveRecurrence(state, todo));
+  const isOnlyPeriod = useAppSelector(state => selectIsOnlyPeriod(state, todo));
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const isOpen = todo.status !== 'completed';
 
@@ -33,7 +38,7 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
   }
 
   async function deleteAndLeave(): Promise<void> {
-    if (await deleteTodo()) {
+    if (await deleteTodo(isOnlyPeriod ? recurrence?.id : undefined)) {
       navigation.goBack();
     }
   }
@@ -87,7 +92,15 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
         confirmLabel={t('actions.delete')}
         isDestructive
         onConfirm={deleteAndLeave}
-      />
+      >
+        {recurrence && (
+          <Notice
+            tone="neutral"
+            icon={Repeat}
+            text={t(isOnlyPeriod ? 'staff:repeat.deleteStops' : 'staff:repeat.deleteContinues')}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

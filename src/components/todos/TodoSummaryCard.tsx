@@ -12,6 +12,7 @@ import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { RecurrenceStatus } from '../staff/RecurrenceStatus';
 import { RecordSyncStatus } from '../sync/RecordSyncStatus';
 import { StatusLine } from '../sync/StatusLine';
 import { TodoProgressSteps } from './TodoProgressSteps';
@@ -57,6 +58,7 @@ export function TodoSummaryCard({ todo }: { todo: Todo }): ReactElement {
       {todo.assigneeUserId ? (
         <StatusLine icon={UserRound} text={t('detail.assignedTo', { name: assigneeName })} />
       ) : null}
+      <RecurrenceStatus todo={todo} />
       <RecordSyncStatus collection="todos" id={todo.id} />
     </Card>
   );

@@ -1,9 +1,9 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import FlagOff from 'lucide-react-native/icons/flag-off';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { Transaction } from '@footing/domain/transactions/types';
+import { StyleSheet, View } from 'react-native';
+import type { FlagState, Transaction } from '@footing/domain/transactions/types';
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
@@ -14,6 +14,7 @@ import {
   selectOrderedFlags,
 } from '../../store/selectors/transactionSelectors';
 import { EmptyState } from '../common/EmptyState';
+import { FilterPills } from '../common/FilterPills';
 import { SectionLabel } from '../common/SectionLabel';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { FlaggedCard } from './FlaggedCard';
@@ -22,10 +23,18 @@ import { TransactionList } from './TransactionList';
 
 interface FlaggedPageProps {
   selection: TransactionSelection;
+  /** Set by the work queue. The flags that wait on the user come first anyway, so only the other state hides rows. */
+  flagFilter: FlagState | null;
+  onClearFilter: () => void;
   onShowAll: () => void;
 }
 
-export function FlaggedPage({ selection, onShowAll }: FlaggedPageProps): ReactElement {
+export function FlaggedPage({
+  selection,
+  flagFilter,
+  onClearFilter,
+  onShowAll,
+}: FlaggedPageProps): ReactElement {
   const { selectedIds, pressRow } = selection;
   const { t } = useTranslation('transactions');
   const flags = useAppSelector(selectOrderedFlags);
@@ -33,11 +42,16 @@ export function FlaggedPage({ selection, onShowAll }: FlaggedPageProps): ReactEl
   const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions', 'priority'));
   const isReadOnly = useAppSelector(selectIsReadOnly);
+  const isFiltered = flagFilter !== null && flagFilter !== flagState && flags.length > actionableCount;
+  const listedFlags = useMemo(
+    () => (isFiltered ? flags.slice(actionableCount) : flags),
+    [flags, actionableCount, isFiltered],
+  );
 
   const renderItem = useCallback<ListRenderItem<Transaction>>(
     ({ item, index }) => (
       <>
-        {index === actionableCount && (
+        {index === actionableCount && !isFiltered && (
           <SectionLabel isInList style={styles.sectionLabel}>
             {t(`flags.${flagState}.otherSection`)}
           </SectionLabel>
@@ -45,10 +59,24 @@ export function FlaggedPage({ selection, onShowAll }: FlaggedPageProps): ReactEl
         <FlaggedCard transaction={item} isSelected={selectedIds?.has(item.id)} onPress={pressRow} />
       </>
     ),
-    [actionableCount, flagState, pressRow, selectedIds, t],
+    [actionableCount, flagState, isFiltered, pressRow, selectedIds, t],
   );
 
   function renderHeader(): ReactElement | undefined {
+    if (isFiltered) {
+      return (
+        <View style={styles.filter}>
+          <FilterPills
+            options={[
+              { value: null, label: t('flags.allFlagged'), count: flags.length },
+              { value: flagFilter, label: t(`flags.${flagState}.otherSection`), count: listedFlags.length },
+            ]}
+            value={flagFilter}
+            onChange={value => value === null && onClearFilter()}
+          />
+        </View>
+      );
+    }
     if (actionableCount > 0) {
       return isReadOnly || selectedIds ? undefined : <ReviewAllCard />;
     }
@@ -69,7 +97,8 @@ export function FlaggedPage({ selection, onShowAll }: FlaggedPageProps): ReactEl
 
   return (
     <TransactionList
-      transactions={flags}
+      transactions={listedFlags}
+      resetKey={flagFilter}
       renderItem={renderItem}
       selection={selection}
       header={renderHeader()}
@@ -78,6 +107,7 @@ export function FlaggedPage({ selection, onShowAll }: FlaggedPageProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  filter: { paddingTop: 4, paddingBottom: 12 },
   sectionLabel: { paddingTop: 6 },
   onlyContent: { paddingTop: 96 },
 });

@@ -1,30 +1,28 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useTranslation } from 'react-i18next';
-import type { Mutation } from '@footing/domain/mutations';
+import { buildTodoFormSchema } from '@footing/domain/staff/schemas';
+import { EMPTY_TODO_TEXT, getTodoText } from '@footing/domain/staff/todoText';
+import type { TodoFormValues } from '@footing/domain/staff/types';
 import { buildNewTodoSchema, todoFieldsSchema } from '@footing/domain/todos/schemas';
 import type { Todo, TodoFields } from '@footing/domain/todos/types';
 import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { createId } from '../../sync/createId';
+import { selectActiveRecurrence } from '../../store/selectors/staffSelectors';
+import { buildNewTodoMutations, buildTodoEditMutations } from '../../sync/mutations/buildTodoMutations';
+import { useAppSelector } from '../useAppSelector';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useEnqueue } from '../useEnqueue';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { useFeedback } from '../useFeedback';
 import { useToday } from '../useToday';
 
-const EMPTY_FIELDS: TodoFields = {
-  title: '',
-  description: '',
-  nextStep: '',
-  dueDate: null,
-  assigneeUserId: null,
-};
+const EMPTY_FIELDS: TodoFields = { ...EMPTY_TODO_TEXT, dueDate: null, assigneeUserId: null };
 
-function getTodoFields({ title, description, nextStep, dueDate, assigneeUserId }: Todo): TodoFields {
-  return { title, description, nextStep, dueDate, assigneeUserId };
+function getTodoFields(todo: Todo): TodoFields {
+  return { ...getTodoText(todo), dueDate: todo.dueDate, assigneeUserId: todo.assigneeUserId };
 }
 
-interface TodoForm extends DraftForm<TodoFields> {
+interface TodoForm extends DraftForm<TodoFormValues> {
   submitForm: () => Promise<void>;
 }
 
@@ -35,24 +33,19 @@ export function useTodoForm(companyId: string, todo: Todo | undefined): TodoForm
   const enqueueMutations = useEnqueue();
   const { showSuccess } = useFeedback();
   const today = useToday();
-  const draftForm = useDraftForm<TodoFields>({
+  const frequency = useAppSelector(state => selectActiveRecurrence(state, todo)?.frequency ?? null);
+  const draftForm = useDraftForm<TodoFormValues>({
     draftKey: `todoForm/${todo?.id ?? companyId}`,
-    initialValues: todo ? getTodoFields(todo) : EMPTY_FIELDS,
-    resolver: yupResolver(todo ? todoFieldsSchema : buildNewTodoSchema(today)),
+    initialValues: { ...(todo ? getTodoFields(todo) : EMPTY_FIELDS), frequency },
+    resolver: yupResolver(buildTodoFormSchema(todo ? todoFieldsSchema : buildNewTodoSchema(today))),
   });
 
-  function buildMutations(fields: TodoFields): Mutation[] {
-    if (!todo) {
-      return [{ type: 'createTodo', payload: { todoId: createId(), fields } }];
-    }
-    const changedFields = pickChangedFields(draftForm.initialValues, fields);
-    const hasChanges = Object.keys(changedFields).length > 0;
-    return hasChanges ? [{ type: 'updateTodo', payload: { todoId: todo.id, fields: changedFields } }] : [];
-  }
-
-  async function saveFields(fields: TodoFields): Promise<void> {
+  async function saveValues(values: TodoFormValues): Promise<void> {
+    const mutations = todo
+      ? buildTodoEditMutations(todo, pickChangedFields(draftForm.initialValues, values))
+      : buildNewTodoMutations(values);
     // The button can still be tapped while the screen slides away.
-    if (navigation.isFocused() && (await enqueueMutations(buildMutations(fields), companyId))) {
+    if (navigation.isFocused() && (await enqueueMutations(mutations, companyId))) {
       draftForm.clearDraft();
       showSuccess(t(todo ? 'toasts.saved' : 'toasts.created'));
       navigation.goBack();
@@ -60,7 +53,7 @@ export function useTodoForm(companyId: string, todo: Todo | undefined): TodoForm
   }
 
   const submitForm = useExclusiveAction(async () => {
-    await draftForm.form.handleSubmit(saveFields)();
+    await draftForm.form.handleSubmit(saveValues)();
   });
   return { ...draftForm, submitForm };
 }

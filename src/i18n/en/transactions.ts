@@ -53,6 +53,7 @@ export const transactions = {
   // A client handles the `flagged` transactions, and staff handle the `answered` ones.
   flags: {
     page: 'Flagged',
+    allFlagged: 'All flags',
     emptyTitle: 'No transactions need your review.',
     showAll: 'See all transactions',
     total: '{{total}} in total',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Todo } from '@footing/domain/todos/types';
 import { Button } from '../../components/common/Button';
@@ -6,7 +7,11 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { DraftFormHeader } from '../../components/company/DraftFormHeader';
-import { TodoFormFields } from '../../components/todos/TodoFormFields';
+import { RepeatField } from '../../components/staff/RepeatField';
+import { TemplatePills } from '../../components/staff/TemplatePills';
+import { AssigneeField } from '../../components/todos/AssigneeField';
+import { DueDateField } from '../../components/todos/DueDateField';
+import { TodoTextFields } from '../../components/todos/TodoTextFields';
 import { useTodoForm } from '../../hooks/todos/useTodoForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToday } from '../../hooks/useToday';
@@ -30,7 +35,7 @@ function TodoForm({ companyId, todo }: { companyId: string; todo: Todo | undefin
   const { t } = useTranslation('todos');
   const today = useToday();
   const isReadOnly = useAppSelector(selectIsReadOnly);
-  const { form, hasDraft, clearDraft, submitForm } = useTodoForm(companyId, todo);
+  const { form, initialValues, hasDraft, clearDraft, submitForm } = useTodoForm(companyId, todo);
 
   return (
     <Screen
@@ -46,9 +51,15 @@ function TodoForm({ companyId, todo }: { companyId: string; todo: Todo | undefin
       }
     >
       <ScreenScrollView>
-        <Card>
-          <TodoFormFields form={form} minimumDueDate={todo ? undefined : today} />
-        </Card>
+        <FormProvider {...form}>
+          {todo ? null : <TemplatePills />}
+          <Card>
+            <TodoTextFields />
+            <DueDateField minimumDate={todo ? undefined : today} />
+            <AssigneeField />
+            <RepeatField storedFrequency={initialValues.frequency} />
+          </Card>
+        </FormProvider>
       </ScreenScrollView>
     </Screen>
   );

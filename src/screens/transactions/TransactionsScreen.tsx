@@ -26,10 +26,17 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
   const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
   const selection = useTransactionSelection();
   const [pageIndex, setPageIndex] = useState(PAGE_INDEXES[params?.page ?? 'flagged']);
+  const [flagFilter, setFlagFilter] = useState(params?.flagState ?? null);
   const [isAllPageMounted, setIsAllPageMounted] = useState(false);
 
-  useValueChange(companyId, () => selection.setSelectedIds(null));
-  useValueChange(params, () => setPageIndex(params?.page ? PAGE_INDEXES[params.page] : pageIndex));
+  useValueChange(companyId, () => {
+    selection.setSelectedIds(null);
+    setFlagFilter(null);
+  });
+  useValueChange(params, () => {
+    setPageIndex(params?.page ? PAGE_INDEXES[params.page] : pageIndex);
+    setFlagFilter(params?.flagState ?? null);
+  });
   if (pageIndex === PAGE_INDEXES.all && !isAllPageMounted) {
     setIsAllPageMounted(true);
   }
@@ -60,7 +67,13 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
       />
       <Pager pageIndex={pageIndex} onPageChange={changePage}>
         <View key="flagged" aria-hidden={pageIndex !== PAGE_INDEXES.flagged} style={styles.page}>
-          <FlaggedPage key={companyId} selection={selection} onShowAll={() => changePage(PAGE_INDEXES.all)} />
+          <FlaggedPage
+            key={companyId}
+            selection={selection}
+            flagFilter={flagFilter}
+            onClearFilter={() => setFlagFilter(null)}
+            onShowAll={() => changePage(PAGE_INDEXES.all)}
+          />
         </View>
         <View key="all" aria-hidden={pageIndex !== PAGE_INDEXES.all} style={styles.page}>
           {isAllPageMounted ? <AllPage key={companyId} selection={selection} /> : null}

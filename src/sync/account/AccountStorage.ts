@@ -34,6 +34,7 @@ export class AccountStorage {
     return {
       user: getValue('user') ?? null,
       summaries: hasAllSummaries ? chunks.flatMap(chunk => chunk ?? []) : null,
+      todoTemplates: getValue('todoTemplates') ?? null,
       selectedCompanyId: getValue('selectedCompanyId') ?? null,
       serverTimeOffsetMs: getValue('serverTimeOffsetMs') ?? 0,
       lastSyncedAt: getValue('lastSyncedAt') ?? null,

@@ -1,4 +1,5 @@
 import type { CompanySummary } from '@footing/domain/companies/types';
+import type { User } from '@footing/domain/users/types';
 import type { Unsubscribe } from '../../platform/device';
 import { accountUpdated, type AccountState } from '../../store/accountSlice';
 import { selectActiveSummary, selectSummaries } from '../../store/selectors/accountSelectors';
@@ -8,10 +9,12 @@ import { RetryTimer } from '../RetryTimer';
 import type { SessionContext } from '../SessionContext';
 import { AccountStorage } from './AccountStorage';
 import { chooseCompanyId, mergeSummaries } from './summaryList';
+import { TemplateSync } from './TemplateSync';
 
 /** Keeps the user's profile and companies current, and decides which company is active. */
 export class AccountSync {
   private readonly storage: AccountStorage;
+  private readonly templates: TemplateSync;
   private readonly retryTimer = new RetryTimer();
   private subscriptions: Unsubscribe[] = [];
   private hasCheckedReplicas = false;
@@ -21,6 +24,7 @@ export class AccountSync {
     private readonly replicas: ReplicaManager,
   ) {
     this.storage = new AccountStorage(context.storage, context.userId);
+    this.templates = new TemplateSync(context, todoTemplates => this.updateAccount({ todoTemplates }));
   }
 
   async restoreAccount(storedKeys: string[]): Promise<void> {
@@ -47,7 +51,7 @@ export class AccountSync {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.subscriptions = [
       backend.account.subscribeToUser(userId, {
-        onNext: user => (user ? this.updateAccount({ user }) : expireSession()),
+        onNext: user => (user ? this.applyUser(user) : expireSession()),
         onError,
       }),
       backend.account.subscribeToSummaries(userId, {
@@ -59,8 +63,18 @@ export class AccountSync {
 
   stopSync(): Promise<void> {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.templates.stopSync();
     this.retryTimer.resetBackoff();
     return this.storage.waitUntilSaved();
+  }
+
+  private applyUser(user: User): void {
+    this.updateAccount({ user });
+    if (user.role === 'client') {
+      this.templates.stopSync();
+    } else {
+      this.templates.startSync();
+    }
   }
 
   private applySummaries(incomingSummaries: CompanySummary[]): void {

@@ -1,5 +1,4 @@
 import { DomainError } from '@footing/domain/errors';
-import type { Mutation } from '@footing/domain/mutations';
 import { outboxItemsChanged } from '../../store/outboxSlice';
 import { createId } from '../createId';
 import { SerialQueue } from '../SerialQueue';
@@ -7,7 +6,7 @@ import { estimateServerTime, type SessionContext } from '../SessionContext';
 import { getOutboxPrefix } from '../storage/storageKeys';
 import { readValues, removeValues, writeValues } from '../storage/storedValues';
 import { findDependencies } from './dependencies';
-import type { OutboxItem } from './OutboxItem';
+import type { CompanyMutation, OutboxItem } from './OutboxItem';
 
 type ItemUpdate = Partial<Pick<OutboxItem, 'mutation' | 'status' | 'error' | 'wasSessionRefused'>>;
 
@@ -26,12 +25,12 @@ export class Outbox {
   }
 
   /** Saves all of `mutations` before showing them, or rejects with `storage-full` and keeps none. */
-  addItems(companyId: string, mutations: Mutation[]): Promise<void> {
+  addItems(mutations: CompanyMutation[]): Promise<void> {
     const { userId } = this.context;
     const serverTime = estimateServerTime(this.context);
     return this.writeQueue.runTask(async () => {
       const items = [...this.items];
-      for (const mutation of mutations) {
+      for (const { companyId, mutation } of mutations) {
         const previousItem = items.at(-1);
         items.push({
           id: createId(),

@@ -8,12 +8,15 @@ export interface Dependency {
   isRequired: boolean;
 }
 
-export interface OutboxItem {
+export interface CompanyMutation {
+  companyId: string;
+  mutation: Mutation;
+}
+
+export interface OutboxItem extends CompanyMutation {
   /** The idempotency key. */
   id: string;
   userId: string;
-  companyId: string;
-  mutation: Mutation;
   /** Earlier items only. One that has left the outbox is satisfied. */
   dependsOn: Dependency[];
   status: 'pending' | 'failed';

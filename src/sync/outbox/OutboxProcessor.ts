@@ -92,7 +92,9 @@ export class OutboxProcessor {
     try {
       const discardMutations = getDefinition(item.mutation).getDiscardMutations?.(item.mutation.payload);
       if (discardMutations) {
-        await this.outbox.addItems(item.companyId, discardMutations);
+        await this.outbox.addItems(
+          discardMutations.map(mutation => ({ companyId: item.companyId, mutation })),
+        );
       }
       await this.outbox.removeItem(itemId);
       return true;

@@ -31,6 +31,7 @@ function compareNames(left: { name: string }, right: { name: string }): number {
 const COMPARATORS: { [Name in CollectionName]: Comparator<RecordsByCollection[Name]> } = {
   memberships: (left, right) => left.invitedAt - right.invitedAt,
   todos: compareCreationTimes,
+  todoRecurrences: compareCreationTimes,
   comments: compareThreadPositions,
   messages: compareThreadPositions,
   documents: (left, right) => compareCreationTimes(right, left),
