@@ -13,7 +13,7 @@ export interface PreviewBrowserOptions {
   reducedMotion?: 'reduce' | 'no-preference';
 }
 
-/** Chromium with a production build of the preview to open. Its tabs share nothing but the HTTP cache. */
+/** Chromium with a production build of the preview to open. Each tab is its own phone. */
 export interface PreviewBrowser {
   addresses: ServiceAddresses;
   context: BrowserContext;

@@ -51,7 +51,7 @@ export async function listenOnPort(server: Server, port: number): Promise<Previe
 export function startPreviewServer(addresses: ServiceAddresses, bundleCode: string): Promise<PreviewServer> {
   const bundleBytes = Buffer.from(bundleCode);
   const app = createPageApp(addresses).get('/app.js', (_request, response) => {
-    response.type('js').set('Cache-Control', 'max-age=3600').end(bundleBytes);
+    response.type('js').end(bundleBytes);
   });
   return listenOnPort(createServer(app), 0);
 }

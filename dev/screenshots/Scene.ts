@@ -14,7 +14,7 @@ export interface SceneContext {
 export interface Scene {
   /** In kebab-case, and unique within its file. */
   name: string;
-  /** `client` starts in Northwind Labs. */
+  /** `client` starts in Northwind Labs, and `accountant` in Fern Health, the first company by name. */
   login: LoginName | 'signedOut';
   settings?: Partial<DeviceSettings>;
   /** Starts without saved company records, and with Firestore unanswered (`held`) or no network. */
