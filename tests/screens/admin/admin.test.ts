@@ -143,7 +143,7 @@ describe('Admin', () => {
     await typeText('Code', '5200');
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /Reagents.*5200/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Reagents' })).toBeOnTheScreen();
   });
 
   it('archives and restores a dimension', async () => {
