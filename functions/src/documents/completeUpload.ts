@@ -13,6 +13,7 @@ import { getDatabase } from '../core/firebase';
 import { getReference, readDocument } from '../core/records';
 import { getObjectStore, OBJECT_STORE_SECRETS } from '../objectStore/getObjectStore';
 import { createThumbnail } from './createThumbnail';
+import { findFirstScanImage } from './findFirstScanImage';
 import { removeStoredFiles } from './removeStoredFiles';
 import { requireDocumentAccess } from './requireDocumentAccess';
 import { closeUploadSession, findMissingParts, findOpenUpload } from './uploadSessions';
@@ -60,8 +61,12 @@ async function updateDocument(document: Document, update: (current: Document) =>
 
 /** An image that cannot be decoded is still a delivered file, so a failure is only logged. */
 async function storeThumbnail(document: Document, content: Buffer): Promise<void> {
+  const image = isImageMimeType(document.mimeType) ? content : findFirstScanImage(content);
+  if (image === null) {
+    return;
+  }
   try {
-    const thumbnail = await createThumbnail(content, document.mimeType);
+    const thumbnail = await createThumbnail(image, document.mimeType);
     await getObjectStore().putObject(getThumbnailKey(document), thumbnail, 'image/jpeg');
     await updateDocument(document, current => ({ ...current, hasThumbnail: true }));
   } catch (error) {
@@ -96,9 +101,7 @@ export const completeUpload = defineCallable<'completeUpload'>(
     await updateDocument(document, current =>
       isStored(current) ? current : { ...current, status: 'uploaded', uploadedAt: Date.now() },
     );
-    if (isImageMimeType(document.mimeType)) {
-      await storeThumbnail(document, content);
-    }
+    await storeThumbnail(document, content);
     await closeUploadSession(document.id);
     return null;
   },

@@ -6,9 +6,16 @@ import type { Document } from '@footing/domain/documents/types';
 import { defineCallable } from '../core/defineCallable';
 import { getObjectStore, OBJECT_STORE_SECRETS } from '../objectStore/getObjectStore';
 import { requireDocumentAccess } from './requireDocumentAccess';
-import { findMissingParts, findOpenUpload, saveUploadSession, type OpenUpload } from './uploadSessions';
+import {
+  closeUploadSession,
+  findMissingParts,
+  findOpenUpload,
+  saveUploadSession,
+  type OpenUpload,
+} from './uploadSessions';
 
 async function startUpload(document: Document): Promise<OpenUpload> {
+  await closeUploadSession(document.id);
   const upload = await getObjectStore().createMultipartUpload(getFileKey(document), document.mimeType);
   return { session: { ...upload, id: document.id, companyId: document.companyId }, storedParts: [] };
 }

@@ -27,11 +27,11 @@ export async function saveUploadSession(session: UploadSession): Promise<void> {
   await getReference(UPLOAD_SESSIONS_COLLECTION, session.id).set(encodeRecord(session));
 }
 
-/** Returns null if the upload never started, or if the object store no longer has it. */
+/** Returns null unless a part is stored: SeaweedFS reports an upload that it has dropped as an empty one. */
 export async function findOpenUpload(documentId: string): Promise<OpenUpload | null> {
   const session = await readDocument<UploadSession>(UPLOAD_SESSIONS_COLLECTION, documentId);
-  const storedParts = session && (await getObjectStore().listParts(session));
-  return session && storedParts ? { session, storedParts } : null;
+  const storedParts = session ? await getObjectStore().listParts(session) : [];
+  return session && storedParts.length > 0 ? { session, storedParts } : null;
 }
 
 /** Deletes the session and any parts that it still has. */

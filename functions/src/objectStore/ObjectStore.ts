@@ -21,8 +21,8 @@ export interface ObjectStore {
   /** The URL accepts one PUT of exactly `sizeBytes` bytes. */
   signPartUrl(upload: MultipartUpload, partNumber: number, sizeBytes: number): Promise<string>;
   putPart(upload: MultipartUpload, partNumber: number, content: Uint8Array): Promise<StoredPart>;
-  /** Returns the first 1,000 parts, or null once the upload is completed or aborted. */
-  listParts(upload: MultipartUpload): Promise<StoredPart[] | null>;
+  /** Returns the first 1,000 parts. A completed or aborted upload has none, like a new one. */
+  listParts(upload: MultipartUpload): Promise<StoredPart[]>;
   completeMultipartUpload(upload: MultipartUpload, parts: StoredPart[]): Promise<void>;
   abortMultipartUpload(upload: MultipartUpload): Promise<void>;
   hasObject(key: string): Promise<boolean>;

@@ -60,7 +60,7 @@ export class S3ObjectStore implements ObjectStore {
     return { partNumber, sizeBytes: body.byteLength, etag: response.headers.get('ETag') ?? '' };
   }
 
-  async listParts({ key, uploadId }: MultipartUpload): Promise<StoredPart[] | null> {
+  async listParts({ key, uploadId }: MultipartUpload): Promise<StoredPart[]> {
     const response = await this.sendRequest({
       method: 'GET',
       key,
@@ -68,9 +68,6 @@ export class S3ObjectStore implements ObjectStore {
       allowsNotFound: true,
     });
     const xml = await response.text();
-    if (!response.ok) {
-      return null;
-    }
     const partNumbers = await readXmlValues(xml, 'PartNumber');
     const sizes = await readXmlValues(xml, 'Size');
     const etags = await readXmlValues(xml, 'ETag');

@@ -92,14 +92,16 @@ export function DocumentFields({ kind, input, errors, onChange }: DocumentFields
         error={errors.note}
         maxLength={MAX_DOCUMENT_NOTE_LENGTH}
         multiline
+        inputStyle={styles.note}
         onChangeText={note => onChange({ ...input, note })}
       />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ layout, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   textColumn: { flexGrow: 1, flexBasis: 120 },
+  note: { minHeight: layout.touchTarget },
   dateColumn: { flexGrow: 1, flexBasis: 150 },
 }));

@@ -20,6 +20,7 @@ interface FileDescription {
   fileName: string;
   mimeType: string;
   kind?: DocumentKind;
+  hasThumbnail?: boolean;
 }
 
 export interface FileThumbnailProps {
@@ -63,7 +64,7 @@ export function FileThumbnail({ file, uri, size = 'regular' }: FileThumbnailProp
       />
     );
   }
-  if (size === 'regular' && !isImageMimeType(file.mimeType)) {
+  if (size === 'regular' && !file.hasThumbnail && !isImageMimeType(file.mimeType)) {
     return <IconTile icon={icon} tone={tone} />;
   }
   // The placeholder has the image's size, so that a row keeps its height when the thumbnail arrives.

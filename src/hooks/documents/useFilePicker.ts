@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '@footing/domain/dates';
@@ -39,18 +40,23 @@ export function useFilePicker(): FilePicker {
   const { t } = useTranslation('documents');
   const { pickers, localFiles, clock, haptics } = useDependencies();
   const { userId } = useUserSession();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate } = useFormatters();
   const { statuses, requestPermission } = useFilePermissions();
   const [lastSource, setLastSource] = useState<FileSource | null>(null);
   const [refusals, setRefusals] = useState<FileRefusal[]>([]);
   const [isCopying, setIsCopying] = useState(false);
   const isPickingRef = useRef(false);
 
-  function renamePhoto(file: PickedFile, source: PermissionName): PickedFile {
+  function renamePhoto(file: PickedFile, index: number, source: PermissionName): PickedFile {
+    if (source === 'photos' && !GENERATED_NAME_PATTERN.test(file.fileName)) {
+      return file;
+    }
     const now = clock.getTime();
-    const values = { date: formatDate(toCalendarDate(now)), time: formatTime(now).replace(':', '.') };
-    const hasOwnName = source === 'photos' && !GENERATED_NAME_PATTERN.test(file.fileName);
-    return hasOwnName ? file : { ...file, fileName: t(`generatedName.${source}`, values) };
+    const baseName = t(`generatedName.${source}`, {
+      date: formatDate(toCalendarDate(now)),
+      time: lightFormat(now, 'HH.mm.ss'),
+    });
+    return { ...file, fileName: index === 0 ? baseName : `${baseName} (${index + 1})` };
   }
 
   async function openPicker(source: FileSource, maxCount: number): Promise<PickedFile[]> {
@@ -61,7 +67,7 @@ export function useFilePicker(): FilePicker {
       return [];
     }
     const photos = await (source === 'camera' ? pickers.capturePhoto() : pickers.pickPhotos(maxCount));
-    return photos.map(photo => renamePhoto(photo, source));
+    return photos.map((photo, index) => renamePhoto(photo, index, source));
   }
 
   async function pickFiles(source: FileSource, maxCount: number): Promise<StagedFile[]> {

@@ -9,7 +9,7 @@ import { useUserSession } from '../useUserSession';
 /** A row that scrolls past faster than this requests nothing. */
 const DOWNLOAD_DELAY_MS = 100;
 
-/** Returns null for a document that is not an image, and until this phone has a picture of it. */
+/** Returns null until this phone has a picture of the document. */
 export function useThumbnailUri({ id, companyId, mimeType, hasThumbnail }: Document): string | null {
   const { localFiles, fileStore } = useDependencies();
   const { userId } = useUserSession();
@@ -18,7 +18,7 @@ export function useThumbnailUri({ id, companyId, mimeType, hasThumbnail }: Docum
   const [image, setImage] = useState<{ id: string; uri: string | null } | null>(null);
 
   useEffect(() => {
-    if (!isImageMimeType(mimeType)) {
+    if (!hasThumbnail && !isImageMimeType(mimeType)) {
       return undefined;
     }
     const context = { localFiles, fileStore, userId };
@@ -39,7 +39,7 @@ export function useThumbnailUri({ id, companyId, mimeType, hasThumbnail }: Docum
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [id, companyId, mimeType, canDownload, localFiles, fileStore, userId]);
+  }, [id, companyId, mimeType, hasThumbnail, canDownload, localFiles, fileStore, userId]);
 
   return image?.id === id ? image.uri : null;
 }

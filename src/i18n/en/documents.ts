@@ -21,7 +21,7 @@ export const documents = {
     taxYear: 'Tax year',
     note: 'Note',
   },
-  generatedName: { camera: 'Scan {{date}}, {{time}}.jpg', photos: 'Photo {{date}}, {{time}}.jpg' },
+  generatedName: { camera: 'Scan {{date}} {{time}}', photos: 'Photo {{date}} {{time}}' },
 
   allowedFiles: 'PDF, JPEG, PNG, HEIC, CSV or XLSX, up to {{limit}} MB each.',
   thumbnailOf: 'Thumbnail of {{fileName}}',
@@ -141,7 +141,7 @@ export const documents = {
     sending: { title: 'Sending', text: 'You can leave this screen. The upload carries on.' },
     offline: { title: 'Saved on this phone', text: "It will send by itself when you're back online." },
     failed: { title: "This didn't go through", text: 'Nothing is lost. Retry now, or later from Documents.' },
-    sent: { title: 'Sent', text: "It's in Documents for everyone on this company's books." },
+    sent: { title: 'Sent', text: 'You and the team can open it in Documents.' },
   },
 
   list: {

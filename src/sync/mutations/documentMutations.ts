@@ -28,7 +28,7 @@ import {
 } from './orderingKeys';
 import { sendToCallable } from './senders';
 
-/** A link follows its target without requiring it, and "Reviewed" on the transaction follows the link. */
+/** A link follows its target without requiring it. "Reviewed" and "Mark as submitted" wait for the link. */
 function addLinkOrdering(
   ordering: MutationOrdering,
   { todoId, transactionId }: Partial<DocumentLinks>,
@@ -37,7 +37,7 @@ function addLinkOrdering(
   const todoKeys = todoId ? [getCreationKey('todos', todoId)] : [];
   return {
     ...ordering,
-    provides: [...ordering.provides, ...transactionKeys],
+    provides: [...ordering.provides, ...transactionKeys, ...(todoId ? [getTodoUploadsKey(todoId)] : [])],
     follows: [...(ordering.follows ?? []), ...transactionKeys, ...todoKeys],
   };
 }

@@ -1,4 +1,5 @@
 import { getFileKey, getThumbnailKey } from '@footing/domain/documents/fileKeys';
+import { isImageMimeType } from '@footing/domain/documents/fileTypes';
 import type { Document } from '@footing/domain/documents/types';
 import { DomainError } from '@footing/domain/errors';
 import type { FileStore } from '../../platform/files';
@@ -52,7 +53,8 @@ export async function findSavedImage(
   { localFiles, userId }: UserFiles,
   document: DocumentKey,
 ): Promise<string | null> {
-  for (const path of [getLocalThumbnailPath(userId, document), getLocalFilePath(userId, document)]) {
+  const imagePaths = isImageMimeType(document.mimeType) ? [getLocalFilePath(userId, document)] : [];
+  for (const path of [getLocalThumbnailPath(userId, document), ...imagePaths]) {
     if (await localFiles.hasFile(path)) {
       return localFiles.getUri(path);
     }

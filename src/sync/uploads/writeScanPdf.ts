@@ -59,7 +59,7 @@ async function buildPageObjects(
 
 /**
  * Writes a new PDF with one page for each JPEG. A PDF embeds JPEG data unchanged, so each image is appended
- * by native code and never enters the JavaScript heap, which no PDF library for React Native allows.
+ * by native code and never enters the JavaScript heap, as it would with a JavaScript PDF library.
  */
 export async function writeScanPdf(
   localFiles: LocalFiles,

@@ -1,0 +1,223 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { PreviewDevice } from '../../browser/PreviewDevice';
+import { generatePdfBytes } from '../../fixtures/fileContents';
+import { drawPdf, drawReceipt, type SampleFile } from '../../seed/sampleFiles';
+import type { Scene } from '../Scene';
+
+const MEGABYTE = 1024 * 1024;
+const LONG_VENDOR =
+  'International Laboratory Equipment Leasing and Maintenance Services Corporation of Northern California';
+
+function drawScan(vendor: string): Promise<SampleFile> {
+  return drawReceipt('scan.jpg', vendor, [
+    ['Dinner x4', 11_700],
+    ['Tax and tip', 2780],
+  ]);
+}
+
+function buildLargePdf(name: string, megabyteCount: number): SampleFile {
+  return { name, mimeType: 'application/pdf', buffer: generatePdfBytes(megabyteCount * MEGABYTE) };
+}
+
+async function openDocument(device: PreviewDevice, title: string): Promise<void> {
+  await device.pressControl('All documents');
+  await device.pressText(title);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'upload-receipt',
+    login: 'client',
+    async run({ device, capture }) {
+      await device.pickFiles('Upload receipt', await drawScan('Basil Kitchen'));
+      await device.fillField('Vendor', 'Basil Kitchen');
+      await device.fillField('Amount', '144.80');
+      await device.waitForText('Add page');
+      await capture();
+      await device.scrollToText('Choose another');
+      await capture('match');
+      await device.pressControl('Choose another');
+      await capture('transactions');
+      await device.pressText('Basil Kitchen');
+      await device.pickFiles('Add page', await drawScan('Page 2'));
+      await device.waitForText(/2 pages$/);
+      await device.pickFiles('Scan another', await drawScan('Rideshare'));
+      await device.scrollToText('Camera scan');
+      await capture('stack');
+      await device.pressControl('Upload 2 receipts');
+      await device.waitForText('Sent');
+      await capture('sent');
+    },
+  },
+  {
+    name: 'upload-bill',
+    login: 'client',
+    settings: { isCameraDenied: true },
+    async run({ device, demo, capture }) {
+      await device.pressControl('Upload bill');
+      await device.waitForText('Open Settings');
+      await capture('camera-denied');
+      const sentFiles = demo.northwind.files.filter(({ document }) => document.kind === 'bill');
+      await device.pickFiles(
+        'Files',
+        sentFiles.map(({ document, content }) => ({
+          name: 'Rent.pdf',
+          mimeType: document.mimeType,
+          buffer: content,
+        })),
+      );
+      await device.waitForText('Use the existing one');
+      const directory = await mkdtemp(join(tmpdir(), 'footing-scene-'));
+      const oversizedPath = join(directory, 'Vendor archive.pdf');
+      await writeFile(oversizedPath, generatePdfBytes(30 * MEGABYTE));
+      await device.pickFiles('Files', oversizedPath);
+      await device.waitForText(/^The limit is/);
+      await rm(directory, { recursive: true });
+      await capture('refusals');
+      await device.fillField('Amount', '32.0.0');
+      await device.pressControl('Upload bill');
+      await capture('invalid');
+    },
+  },
+  {
+    name: 'list',
+    login: 'client',
+    async run({ device, capture }) {
+      await device.page.route(/partNumber=/, route => route.fulfill({ status: 403 }));
+      await device.pressControl('Upload bill');
+      await device.pickFiles('Files', await drawPdf('Lumen invoice 204.pdf', 'Lumen Design'));
+      await device.waitForText('Lumen invoice 204.pdf');
+      await device.pressControl('Upload bill');
+      await device.waitForText('Retry');
+      await capture('upload-failed');
+      await device.releaseRequests();
+      await device.page.route(/partNumber=2/, () => undefined);
+      await device.pressControl('Upload more');
+      await device.pressControl('Tax document');
+      await device.pickFiles('Files', buildLargePdf('Federal return.pdf', 8));
+      await device.waitForText('Federal return.pdf');
+      await device.pressControl('Upload tax document');
+      await device.waitForText('63%');
+      await capture('upload-sending');
+      await device.pressControl('Done');
+      await device.pressControl('All documents');
+      await capture();
+      await device.changeSettings({ isOffline: true });
+      await capture('offline');
+      await device.pressText('Lumen invoice 204.pdf');
+      await capture('failed-detail');
+      await device.pressControl('Back');
+      await device.fillField('Search', 'zeppelin');
+      await capture('no-results');
+    },
+  },
+  {
+    name: 'empty',
+    login: 'newClient',
+    async run({ device, capture }) {
+      await device.pressControl('All documents');
+      await device.waitForText('No documents yet');
+      await capture();
+    },
+  },
+  {
+    name: 'loading',
+    login: 'client',
+    firstLoad: 'held',
+    async run({ device, capture }) {
+      await device.pressControl('All documents');
+      await capture();
+    },
+  },
+  {
+    name: 'detail',
+    login: 'client',
+    async run({ device, capture }) {
+      await openDocument(device, 'Basil Kitchen');
+      await device.getControl('Open full screen').waitFor();
+      await capture();
+      await device.pressControl('Open full screen');
+      await device.pressControl('Zoom in');
+      await capture('viewer');
+      await device.pressControl('Back');
+      await device.pressControl('Edit details');
+      await capture('edit');
+      await device.pressControl('Cancel');
+      await device.scrollToText('Delete document');
+      await capture('links');
+      await device.pressControl('Delete document');
+      await capture('delete');
+      await device.pressControl('Cancel');
+      await device.pressControl('Back');
+      await device.failRequests('objectStore');
+      await device.pressText('Mission Workspace');
+      await device.waitForText('Retry');
+      await capture('download-failed');
+    },
+  },
+  {
+    name: 'read-only',
+    login: 'client',
+    changeData({ northwind }) {
+      northwind.company.status = 'inactive';
+      northwind.addDocument(
+        { name: `${LONG_VENDOR}.csv`, mimeType: 'text/csv', buffer: Buffer.from('Item,Amount\n') },
+        {
+          kind: 'bill',
+          vendor: LONG_VENDOR,
+          amountCents: -1_234_567_890,
+          note: `Credit note from ${LONG_VENDOR}.`,
+        },
+      );
+    },
+    async run({ device, capture }) {
+      await device.pressControl('All documents');
+      await device.waitForText(LONG_VENDOR);
+      await capture('list');
+      await device.pressText(LONG_VENDOR);
+      await device.waitForText('No preview for this file');
+      await capture('detail');
+    },
+  },
+  {
+    name: 'staff',
+    login: 'accountant',
+    async run({ device, capture }) {
+      await device.pressControl(/ menu$/);
+      await device.pressControl('All documents');
+      await device.waitUntilStable();
+      await device.pressControl('Northwind Labs');
+      await device.pressControl('Select documents');
+      await device.pressText('Basil Kitchen');
+      await capture('selection');
+      await device.pressControl('Cancel');
+      await device.pressText('W-9 Atlas Dev.pdf');
+      await device.getControl('Open full screen').waitFor();
+      await capture('detail');
+    },
+  },
+  {
+    name: 'attachments',
+    login: 'client',
+    async run({ device, capture }) {
+      await device.pressTab('To-dos');
+      await device.pressText('Upload contractor W-9s');
+      await device.pressControl('Attach file');
+      await capture('sources');
+      await device.pressControl('Close');
+      await device.pressControl('Add attachment');
+      await device.pickFiles('Files', [
+        await drawPdf('W-9 Lumen Design.pdf', 'W-9'),
+        await drawScan('Lumen'),
+      ]);
+      await device.waitForText('W-9 Lumen Design.pdf');
+      await capture('composer');
+      await device.pressControl('Send comment');
+      await device.waitUntilStable(1500);
+      await device.scrollToText('scan.jpg');
+      await capture('comment');
+    },
+  },
+];
