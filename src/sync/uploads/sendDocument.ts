@@ -1,7 +1,7 @@
-import type { DocumentMutations, NewDocument } from '@footing/domain/documents/contracts';
+import type { DocumentLinks, DocumentMutations, NewDocument } from '@footing/domain/documents/contracts';
 import { buildNewDocument } from '@footing/domain/documents/effects';
 import { getFileKey } from '@footing/domain/documents/fileKeys';
-import type { DocumentStatus } from '@footing/domain/documents/types';
+import type { Document, DocumentStatus } from '@footing/domain/documents/types';
 import { DomainError, getErrorDetails, isTransientErrorCode } from '@footing/domain/errors';
 import type { MutationResponse } from '@footing/domain/mutations';
 import type { RecordChange } from '@footing/domain/records/collections';
@@ -26,25 +26,40 @@ function updateFields(
   });
 }
 
-async function writeStatus(documentId: string, status: DocumentStatus, context: SendContext): Promise<void> {
-  await withTimeout(updateFields(documentId, { status }, context));
+async function writeStatus(
+  documentId: string,
+  status: DocumentStatus,
+  context: SendContext,
+): Promise<Document> {
+  return (await withTimeout(updateFields(documentId, { status }, context))) as Document;
+}
+
+function hasLinks({ todoId, transactionId }: DocumentLinks): boolean {
+  return todoId !== null || transactionId !== null;
+}
+
+function sendLinks(
+  { documentId, links }: NewDocument,
+  { item, backend }: SendContext,
+): Promise<MutationResponse> {
+  // Both items of an upload can send this call, so the document's id is the idempotency key.
+  const request = { documentId, links, mutationId: documentId, companyId: item.companyId };
+  return backend.callMutation('linkDocument', request);
 }
 
 export async function sendNewDocument(payload: NewDocument, context: SendContext): Promise<MutationResponse> {
-  const { documentId, links } = payload;
   const record = buildNewDocument(payload, getAuthorship(context));
   const response = await sendOwnedRecord({ collection: 'documents', record }, context);
-  if (links.todoId === null && links.transactionId === null) {
-    return response;
-  }
-  // Both items of an upload can send this call, so the document's id is the idempotency key.
-  const request = { documentId, links, mutationId: documentId, companyId: record.companyId };
-  return context.backend.callMutation('linkDocument', request);
+  return hasLinks(payload.links) ? sendLinks(payload, context) : response;
 }
 
 async function prepareRecord(payload: NewDocument, context: SendContext): Promise<MutationResponse> {
   try {
-    await writeStatus(payload.documentId, 'uploading', context);
+    const storedDocument = await writeStatus(payload.documentId, 'uploading', context);
+    // The `createDocument` item can have been refused between its two requests.
+    if (hasLinks(payload.links) && !hasLinks(storedDocument)) {
+      return await sendLinks(payload, context);
+    }
   } catch (error) {
     const { code } = getErrorDetails(error);
     if (code === 'record-not-found') {

@@ -1,0 +1,39 @@
+import { buildDocument } from '../../../dev/fixtures/builders';
+import { FakeBackend } from '../../../tests/support/FakeBackend';
+import { sendDocumentFile } from './sendDocument';
+
+const LINKS = { transactionId: 'transaction-1', todoId: null };
+
+async function sendReceipt(storedDocument) {
+  const backend = new FakeBackend();
+  backend.ownerWrites.updateRecord.mockResolvedValue(storedDocument);
+  await sendDocumentFile(
+    { documentId: storedDocument.id, file: storedDocument, links: LINKS },
+    {
+      item: { userId: storedDocument.uploaderId, companyId: storedDocument.companyId },
+      backend,
+      fileStore: { upload: async () => {} },
+      localFiles: { hasFile: async () => true, getUri: path => path },
+    },
+  );
+  return backend;
+}
+
+describe('sendDocumentFile', () => {
+  it('sends the link of a document that was stored without it', async () => {
+    const document = buildDocument({ transactionId: null });
+
+    const backend = await sendReceipt(document);
+
+    expect(backend.callMutation).toHaveBeenCalledWith(
+      'linkDocument',
+      expect.objectContaining({ links: LINKS, mutationId: document.id }),
+    );
+  });
+
+  it('keeps a link that the stored document already has', async () => {
+    const backend = await sendReceipt(buildDocument({ transactionId: 'transaction-2' }));
+
+    expect(backend.callMutation).not.toHaveBeenCalled();
+  });
+});
