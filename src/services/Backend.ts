@@ -103,7 +103,7 @@ export interface OwnerWrite extends RecordKey {
 export interface OwnerWriteService {
   /** Resolves also when the record is already stored. */
   createRecord(write: OwnerWrite): Promise<void>;
-  /** Resolves the stored version. */
+  /** Resolves the stored version, also when the write is denied and that version already has the fields. */
   updateRecord(write: OwnerWrite): Promise<CompanyRecord>;
 }
 

@@ -66,6 +66,10 @@ async function isWriteAllowed(write: Promise<void>): Promise<boolean> {
   }
 }
 
+function hasFieldValues(record: object, fields: object): boolean {
+  return Object.entries(fields).every(([name, value]) => Reflect.get(record, name) === value);
+}
+
 export function createOwnerWriteService({ getFirebase }: ServerConnection): OwnerWriteService {
   return {
     async createRecord(write) {
@@ -86,11 +90,15 @@ export function createOwnerWriteService({ getFirebase }: ServerConnection): Owne
       const { firestore } = getFirebase();
       const { collection, id, companyId, fields, references = [] } = write;
       const data = { ...fields, updatedAt: serverTimestamp() };
-      if (!(await isWriteAllowed(updateDoc(doc(firestore, collection, id), data)))) {
-        await requireCurrentMember(firestore, write);
-        await throwDenialCause(firestore, companyId, [{ collection, id }, ...references]);
+      if (await isWriteAllowed(updateDoc(doc(firestore, collection, id), data))) {
+        return requireFound(await fetchRecord<CompanyRecord>(firestore, collection, id), collection, id);
       }
-      return requireFound(await fetchRecord<CompanyRecord>(firestore, collection, id), collection, id);
+      await requireCurrentMember(firestore, write);
+      // The rules deny a replay if the record became read-only after the first attempt.
+      const record = await fetchRecord<CompanyRecord>(firestore, collection, id);
+      return record && hasFieldValues(record, fields)
+        ? record
+        : throwDenialCause(firestore, companyId, [{ collection, id }, ...references]);
     },
   };
 }

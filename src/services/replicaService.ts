@@ -1,6 +1,7 @@
 import {
   collection,
   documentId,
+  endBefore,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -49,11 +50,8 @@ export function createReplicaService({ getFirebase }: ServerConnection): Replica
     subscribeToChanges: (scope, cursor, { onNext, onError }) =>
       onSnapshot(
         // The order matches the backfill's, so that both use one index.
-        buildQuery(
-          scope,
-          where('updatedAt', '>', Timestamp.fromMillis(cursor)),
-          orderBy('updatedAt', 'desc'),
-        ),
+        // Unlike a range filter, `endBefore` also matches a record whose `updatedAt` is a pending write.
+        buildQuery(scope, orderBy('updatedAt', 'desc'), endBefore(Timestamp.fromMillis(cursor))),
         { includeMetadataChanges: true },
         snapshot => {
           // A change can be reported only in a `fromCache` snapshot, so those are delivered too.
@@ -61,7 +59,9 @@ export function createReplicaService({ getFirebase }: ServerConnection): Replica
             .docChanges({ includeMetadataChanges: true })
             .filter(change => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
             .map(change => decodeDocument(change.doc));
-          onNext({ records, isFromServer: !snapshot.metadata.fromCache });
+          // A pending write hides the server's version of its record, so the cursor must not pass it yet.
+          const { fromCache, hasPendingWrites } = snapshot.metadata;
+          onNext({ records, isFromServer: !fromCache && !hasPendingWrites });
         },
         error => onError(toDomainError(error)),
       ),

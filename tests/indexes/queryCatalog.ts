@@ -47,10 +47,10 @@ export const QUERY_CATALOG = {
     ],
   },
   'src/services/replicaService.ts': {
-    clauseCount: 7,
+    clauseCount: 6,
     queries: [
       ...COLLECTION_NAMES.flatMap(name => [
-        [name, 'companyId ==', 'updatedAt >', 'updatedAt desc'],
+        [name, 'companyId ==', 'updatedAt desc'],
         [name, 'companyId ==', 'updatedAt <=', 'updatedAt desc', 'documentId() desc'],
       ]),
       ['transactions', 'companyId ==', 'flagState in'],
