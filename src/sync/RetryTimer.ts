@@ -25,6 +25,11 @@ export class RetryTimer {
     );
   }
 
+  /** Makes the next failure start from the shortest delay. A scheduled retry still runs. */
+  reportSuccess(): void {
+    this.attemptCount = 0;
+  }
+
   /** Cancels the scheduled retry and restarts the backoff. */
   resetBackoff(): void {
     if (this.timer !== null) {

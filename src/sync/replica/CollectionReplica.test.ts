@@ -141,6 +141,18 @@ describe('synchronizing', () => {
     expect(listCalls('fetchBackfillPage', 'todos').map(call => call[2])).toEqual([position]);
   });
 
+  it('reopens a failed listener within a second, however often it has recovered before', async () => {
+    await harness.signIn();
+
+    for (let failureCount = 0; failureCount < 5; failureCount += 1) {
+      const [, , observer] = listCalls('subscribeToChanges', 'todos').at(-1);
+      observer.onError(new DomainError('server-unavailable', 'Listen stream failed'));
+      await advanceTime(1000);
+    }
+
+    expect(listCalls('subscribeToChanges', 'todos')).toHaveLength(6);
+  });
+
   describe('when the backfill fails', () => {
     beforeEach(async () => {
       harness.backend.replica.fetchBackfillPage.mockRejectedValue(new DomainError('offline', 'Page timeout'));

@@ -11,7 +11,7 @@ import { CollectionStorage, type SyncProgress } from './CollectionStorage';
 import { isPriorityRecord } from './isPriorityRecord';
 
 /** Covers writes that commit after the server time was read but carry an earlier timestamp. */
-const CURSOR_OVERLAP_MS = MINUTE_MS;
+export const CURSOR_OVERLAP_MS = MINUTE_MS;
 
 /** Keeps one collection of one company current, in the store and in storage. */
 export class CollectionReplica {
@@ -109,6 +109,7 @@ export class CollectionReplica {
       while (!this.isStopped && !this.storage.progress.isBackfillComplete) {
         await this.fetchNextPage(serverTime - CURSOR_OVERLAP_MS);
       }
+      this.retryTimer.reportSuccess();
     } catch {
       this.scheduleRetry(serverTime);
     } finally {
