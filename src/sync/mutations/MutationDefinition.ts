@@ -24,6 +24,8 @@ export interface MutationOrdering {
   requires?: string[];
   /** Waits for the earlier providers of these keys, unless they are failed or blocked. */
   follows?: string[];
+  /** Like `requires`, but ignores the providers that are already failed, whose result the user did not see. */
+  buildsOn?: string[];
 }
 
 export interface SendContext {

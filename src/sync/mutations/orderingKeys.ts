@@ -33,5 +33,16 @@ export function getChangeOrdering(collection: CollectionName, ids: string[]): Re
     provides: recordKeys,
     follows: recordKeys,
     requires: ids.map(id => getCreationKey(collection, id)),
+    buildsOn: [],
   };
+}
+
+/**
+ * A transition carries the version that the queued transitions before it would produce. If one of those is
+ * stale, another user's transition has produced that same version, and the server could not tell.
+ */
+export function getTransitionOrdering(collection: CollectionName, ids: string[]): Required<MutationOrdering> {
+  const ordering = getChangeOrdering(collection, ids);
+  const versionKeys = ids.map(id => `${collection}/${id}/version`);
+  return { ...ordering, provides: [...ordering.provides, ...versionKeys], buildsOn: versionKeys };
 }

@@ -14,6 +14,7 @@ import {
   getNewRecordKeys,
   getThreadKey,
   getTodoUploadsKey,
+  getTransitionOrdering,
 } from './orderingKeys';
 import { getAuthorship, sendOwnedRecord, sendToCallable } from './senders';
 
@@ -70,10 +71,11 @@ export const todoMutations: MutationDefinitions<TodoMutations> = {
 
   transitionTodo: {
     getOrdering({ todoId, toStatus }) {
-      const { provides, requires, follows } = getChangeOrdering('todos', [todoId]);
+      const { provides, requires, follows, buildsOn } = getTransitionOrdering('todos', [todoId]);
       // It follows the thread without providing it: a later comment must not wait for the uploads.
       return {
         provides,
+        buildsOn,
         follows: [...follows, getThreadKey(todoId)],
         requires: toStatus === 'submitted' ? [...requires, getTodoUploadsKey(todoId)] : requires,
       };

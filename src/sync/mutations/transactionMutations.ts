@@ -12,7 +12,7 @@ import { getTransactionId } from '@footing/domain/transactions/transactionId';
 import type { EditableFields, LedgerFields, Transaction } from '@footing/domain/transactions/types';
 import { i18n } from '../../i18n/i18n';
 import type { MutationDefinitions, MutationOrdering, RecordView } from './MutationDefinition';
-import { getChangeOrdering, getNewRecordKeys } from './orderingKeys';
+import { getChangeOrdering, getNewRecordKeys, getTransitionOrdering } from './orderingKeys';
 import { sendToCallable } from './senders';
 
 function getTransactionOrdering({ transactionId }: { transactionId: string }): MutationOrdering {
@@ -90,7 +90,7 @@ export const transactionMutations: MutationDefinitions<TransactionMutations> = {
 
   transitionFlags: {
     getOrdering: ({ targets }) =>
-      getChangeOrdering(
+      getTransitionOrdering(
         'transactions',
         targets.map(target => target.transactionId),
       ),

@@ -240,6 +240,12 @@ describe('a stale transition', () => {
     expect(harness.listRecords('todos')).toMatchObject([{ status: 'requested' }]);
   });
 
+  it('does not block a transition that the user makes after seeing it fail', async () => {
+    await harness.enqueueMutations(buildSubmission());
+
+    expect(harness.outboxItems).toMatchObject([{ status: 'failed' }]);
+  });
+
   it('is retried with the statusVersion that the user now sees', async () => {
     harness.backend.emitChanges('todos', [
       { ...todo, status: 'in_progress', statusVersion: 1, updatedAt: todo.updatedAt + 1 },
@@ -251,6 +257,19 @@ describe('a stale transition', () => {
       'transitionTodo',
       expect.objectContaining({ statusVersion: 1 }),
     );
+  });
+});
+
+describe('a transition that was queued on top of a stale one', () => {
+  it.each([
+    ['transitionTodo', statusVersion => ({ todoId: 'todo-1', statusVersion })],
+    ['transitionFlags', flagVersion => ({ targets: [{ transactionId: 'transaction-1', flagVersion }] })],
+  ])('is not sent to %s', async (type, buildPayload) => {
+    harness.backend.callMutation.mockImplementationOnce(rejectWith('todo-status-stale'));
+
+    await harness.enqueueMutations({ type, payload: buildPayload(0) }, { type, payload: buildPayload(1) });
+
+    expect(harness.backend.callMutation).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -5,12 +5,15 @@ export function findDependencies(
   newItem: Pick<OutboxItem, 'mutation' | 'companyId'>,
   earlierItems: OutboxItem[],
 ): Dependency[] {
-  const { requires, follows } = getOrdering(newItem);
+  const { requires, follows, buildsOn } = getOrdering(newItem);
   const requiredKeys = new Set(requires);
   const followedKeys = new Set(follows);
+  const baseKeys = new Set(buildsOn);
   return earlierItems.flatMap(item => {
     const { provides } = getOrdering(item);
-    const isRequired = provides.some(key => requiredKeys.has(key));
+    const isRequired = provides.some(
+      key => requiredKeys.has(key) || (baseKeys.has(key) && item.status === 'pending'),
+    );
     return isRequired || provides.some(key => followedKeys.has(key)) ? [{ itemId: item.id, isRequired }] : [];
   });
 }
