@@ -1,10 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { object } from 'yup';
 import type { User } from '@footing/domain/users/types';
 import { endMemberships, listCurrentCompanyIds } from '../admin/memberships';
 import { updateRecord } from '../admin/updateRecord';
 import { requireRemainingAdmin } from '../admin/users';
 import { readUserMemberships } from '../auth/readUserMemberships';
-import { createCallable, requireCallerUserId } from '../core/defineCallable';
+import { defineCallable } from '../core/defineCallable';
 import { getDatabase } from '../core/firebase';
 import { getReference, readDocument } from '../core/records';
 import { purgeDeletedUser } from './purgeDeletedUser';
@@ -28,11 +29,13 @@ async function deleteUser(userId: string, transaction: Transaction): Promise<Use
   return user;
 }
 
-export const deleteAccount = createCallable({}, async request => {
-  const userId = requireCallerUserId(request);
-  const user = await getDatabase().runTransaction(transaction => deleteUser(userId, transaction));
-  if (user) {
-    await purgeDeletedUser(user);
-  }
-  return null;
-});
+export const deleteAccount = defineCallable<'deleteAccount'>(
+  { schema: object({}) },
+  async (_request, userId) => {
+    const user = await getDatabase().runTransaction(transaction => deleteUser(userId, transaction));
+    if (user) {
+      await purgeDeletedUser(user);
+    }
+    return null;
+  },
+);
