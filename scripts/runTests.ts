@@ -28,6 +28,7 @@ async function main(): Promise<void> {
     process.exitCode = await runJest({
       FOOTING_ADDRESSES: JSON.stringify(services.addresses),
       FOOTING_ADMIN_URL: adminServer.url,
+      FOOTING_LOG_PATH: LOG_PATH,
     });
     adminServer.stop();
   } finally {

@@ -16,3 +16,8 @@ export function getTestAddresses(): ServiceAddresses {
 export function getAdminUrl(): string {
   return requireVariable('FOOTING_ADMIN_URL');
 }
+
+/** Returns the path of the file that receives the functions' logs. */
+export function getLogPath(): string {
+  return requireVariable('FOOTING_LOG_PATH');
+}
