@@ -10,6 +10,7 @@ export interface Feedback {
   showSuccess(text: string): void;
   showError(text: string): void;
   showInfo(text: string, onPress?: () => void): void;
+  hideToast(): void;
 }
 
 function showToast(type: ToastType, text: string, onPress?: () => void): void {
@@ -40,6 +41,7 @@ export function useFeedback(): Feedback {
         showToast('error', text);
       },
       showInfo: (text, onPress) => showToast('info', text, onPress),
+      hideToast: () => Toast.hide(),
     }),
     [haptics],
   );

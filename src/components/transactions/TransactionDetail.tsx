@@ -5,7 +5,8 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { useFlagAnswer, type ReplyOffer } from '../../hooks/transactions/useFlagAnswer';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
+import { selectIsOffline, selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
+import { selectFailedCount } from '../../store/selectors/outboxSelectors';
 import { Button } from '../common/Button';
 import { FadeIn } from '../common/FadeIn';
 import { Screen } from '../common/Screen';
@@ -39,6 +40,8 @@ export function TransactionDetail({
   const { t } = useTranslation('transactions');
   const isStaff = useAppSelector(selectIsStaff);
   const isReadOnly = useAppSelector(selectIsReadOnly);
+  // Online, "Pending" would show for an instant after each edit and shift the rows under the finger.
+  const isSyncDelayed = useAppSelector(state => selectIsOffline(state) || selectFailedCount(state) > 0);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isAppearing, setIsAppearing] = useState(true);
   const [replyOffer, setReplyOffer] = useState<ReplyOffer | null>(null);
@@ -80,7 +83,7 @@ export function TransactionDetail({
       <FadeIn style={styles.content}>
         <ScreenScrollView ref={scrollViewRef}>
           <TransactionSummary transaction={transaction} />
-          <RecordSyncStatus collection="transactions" id={id} style={styles.syncStatus} />
+          {isSyncDelayed && <RecordSyncStatus collection="transactions" id={id} style={styles.syncStatus} />}
           {flagState !== 'flagged' && <UnsentAnswerNotice transactionId={id} />}
           {flagState !== 'none' && (
             <FlagExchange transaction={transaction}>

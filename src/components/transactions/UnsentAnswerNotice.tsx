@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerDraft } from '../../hooks/transactions/useAnswerDraft';
 import { useEnqueue } from '../../hooks/useEnqueue';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 
 /** Holds an answer that was still being typed when its flag closed. */
@@ -11,6 +12,7 @@ export function UnsentAnswerNotice({ transactionId }: { transactionId: string })
   const { t } = useTranslation(['transactions', 'common']);
   const enqueueMutations = useEnqueue();
   const [draft, setDraft] = useAnswerDraft(transactionId);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
 
   const sendAnswer = useExclusiveAction(async () => {
     if (draft && (await enqueueMutations([{ type: 'answerFlag', payload: { transactionId, ...draft } }]))) {
@@ -25,7 +27,15 @@ export function UnsentAnswerNotice({ transactionId }: { transactionId: string })
         label={t('common:discard')}
         variant="dangerPlain"
         size="small"
-        onPress={() => setDraft(undefined)}
+        onPress={() => setIsDiscardVisible(true)}
+      />
+      <ConfirmSheet
+        isVisible={isDiscardVisible}
+        isDestructive
+        title={t('answer.discardTitle')}
+        confirmLabel={t('common:discard')}
+        onConfirm={() => setDraft(undefined)}
+        onClose={() => setIsDiscardVisible(false)}
       />
     </Notice>
   ) : null;

@@ -140,6 +140,7 @@ export const transactions = {
     notSure: "I'm not sure",
     unsentTitle: 'The question was closed before you sent this answer',
     sendAnyway: 'Send anyway',
+    discardTitle: 'Discard your answer?',
   },
   offer: {
     title: 'Same answer for {{count, number}} more?',

@@ -5,14 +5,25 @@ import { MissingTransaction } from '../../components/transactions/MissingTransac
 import { ReviewResult } from '../../components/transactions/ReviewResult';
 import { TransactionDetail } from '../../components/transactions/TransactionDetail';
 import { useReviewRun } from '../../hooks/transactions/useReviewRun';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFeedback } from '../../hooks/useFeedback';
 import { selectRecord } from '../../store/selectors/recordSelectors';
 
 export function TransactionReviewScreen(): ReactElement {
   const { t } = useTranslation('transactions');
+  const { hideToast } = useFeedback();
   const { transactionId, stepIndex, stepCount, completedCount, remainingCount, advanceStep, restartRun } =
     useReviewRun();
   const transaction = useAppSelector(state => selectRecord(state, 'transactions', transactionId));
+  const position = t('review.position', { position: stepIndex + 1, total: stepCount });
+  useAnnouncement(transactionId === undefined ? null : position);
+
+  function completeStep(): void {
+    // The next step is the confirmation. The action's toast would cover its position and Skip.
+    hideToast();
+    advanceStep();
+  }
 
   if (transactionId === undefined) {
     return (
@@ -21,10 +32,7 @@ export function TransactionReviewScreen(): ReactElement {
   }
 
   const header = (
-    <CompanyStackHeader
-      title={t('review.position', { position: stepIndex + 1, total: stepCount })}
-      action={{ label: t('review.skip'), onPress: advanceStep }}
-    />
+    <CompanyStackHeader title={position} action={{ label: t('review.skip'), onPress: advanceStep }} />
   );
 
   return transaction ? (
@@ -32,7 +40,7 @@ export function TransactionReviewScreen(): ReactElement {
       key={transactionId}
       transaction={transaction}
       header={header}
-      onFlagHandled={advanceStep}
+      onFlagHandled={completeStep}
     />
   ) : (
     <MissingTransaction header={header} />

@@ -11,7 +11,7 @@ import {
   restartApp,
   typeText,
 } from '../../support/app';
-import { callMutation, queryRecords, updateRecord, waitUntil } from '../../support/server';
+import { callMutation, generatePdf, queryRecords, updateRecord, waitUntil } from '../../support/server';
 import {
   ANSWERED_FIELDS,
   FLAGGED_FIELDS,
@@ -114,6 +114,36 @@ describe('answering', () => {
     await pressButton('Reviewed');
 
     expect(await screen.findByText('Type an answer, change a detail or attach a receipt.')).toBeOnTheScreen();
+  });
+
+  it('accepts a receipt that was attached offline as the whole reply', async () => {
+    const { client, transactionId } = await seedTransactions([FLAGGED_FIELDS]);
+    const device = await launchAs(client);
+    await openTransaction();
+    device.connectivity.setConnected(false);
+    device.pickers.queueResult('files', [await device.createPickedFile('invoice.pdf', await generatePdf())]);
+    await pressButton('Attach receipt');
+    await pressButton(/^Files/);
+    await screen.findByText('invoice.pdf');
+
+    await pressButton('Reviewed');
+    await screen.findByText('Answer saved');
+    device.connectivity.setConnected(true);
+
+    expect(await waitForFlagState(transactionId, 'answered')).toMatchObject({ flagAnswer: null });
+  });
+
+  it('keeps the typed answer when the storage is full', async () => {
+    const { client } = await seedTransactions([FLAGGED_FIELDS]);
+    const device = await launchAs(client);
+    await openTransaction();
+    await typeText('Your answer', 'Staging servers');
+    device.storage.isFull = true;
+
+    await pressButton('Reviewed');
+
+    await screen.findByText(/Free up some space/);
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Staging servers');
   });
 
   it('steps through the flags offline and sends the answers on reconnect', async () => {
