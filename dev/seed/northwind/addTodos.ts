@@ -1,3 +1,4 @@
+import { addRecurrence } from '../addRecurrence';
 import type { CompanySeed } from '../CompanySeed';
 import { addStatusChange } from '../recordHistory';
 import { getPastTime, getPreviousYear, getRelativeDate } from '../relativeDates';
@@ -6,13 +7,15 @@ import { drawPdf } from '../sampleFiles';
 const PAYROLL_CSV = 'Employee,Gross pay,Taxes\nM. Chen,42000.00,11340.00\nL. Park,38500.00,10395.00\n';
 
 function addBankStatementTodo(seed: CompanySeed): void {
-  const { id: todoId } = seed.addTodo({
+  const todo = seed.addTodo({
     title: 'Latest bank statement',
     description: "We need last month's statement to reconcile the account and close your books.",
     nextStep: 'Attach the PDF for Operating checking',
     dueDate: getRelativeDate(-4),
     assigneeUserId: seed.client.id,
   });
+  const todoId = todo.id;
+  addRecurrence(seed, todo, 'monthly');
   seed.addComment(seed.client, { todoId, body: 'Will a CSV export do?', createdAt: getPastTime(6, 3) });
   seed.addComment(seed.accountant, {
     todoId,

@@ -11,16 +11,15 @@ const MAX_CONCURRENT_TRANSACTIONS = 20;
 
 /** Hourly, because each company's day starts in its own time zone. A later run makes up for a missed one. */
 export const createRecurringTodos = onSchedule({ schedule: '0 * * * *', timeoutSeconds: 540 }, async () => {
-  const now = Date.now();
   const candidates = await getDatabase()
     .collection('todoRecurrences')
-    .where('nextCreationDate', '<=', getCompanyDate({ timeZone: EASTERNMOST_TIME_ZONE }, now))
+    .where('nextCreationDate', '<=', getCompanyDate({ timeZone: EASTERNMOST_TIME_ZONE }, Date.now()))
     .select()
     .get();
   for (const chunk of splitIntoChunks(candidates.docs, MAX_CONCURRENT_TRANSACTIONS)) {
     await Promise.all(
       chunk.map(({ id }) =>
-        advanceRecurrence(id, now).catch((error: unknown) =>
+        advanceRecurrence(id, Date.now()).catch((error: unknown) =>
           logger.error(`recurrenceId=${id} was not advanced; the next run retries it`, error),
         ),
       ),

@@ -1,39 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import FileText from 'lucide-react-native/icons/file-text';
-import Flag from 'lucide-react-native/icons/flag';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import type { CalendarDate } from '@footing/domain/records/types';
-import {
-  listQueueCounts,
-  READY_COUNT_NAMES,
-  WAITING_COUNT_NAMES,
-  type QueueCountName,
-} from '@footing/domain/staff/workQueue';
+import { listQueueCounts, READY_COUNT_NAMES, WAITING_COUNT_NAMES } from '@footing/domain/staff/workQueue';
 import { useLastReminder } from '../../hooks/staff/useLastReminder';
 import type { OpenQueueList } from '../../hooks/staff/useOpenQueueList';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import type { SheetProps } from '../common/types';
-import { QUEUE_COUNT_TONES } from './queueAppearance';
-
-const COUNT_ICONS: Record<QueueCountName, LucideIcon> = {
-  submitted: CircleCheck,
-  answered: ArrowLeftRight,
-  documents: FileText,
-  messages: MessageCircle,
-  comments: MessageSquare,
-  overdue: ClockAlert,
-  open: ListChecks,
-  flagged: Flag,
-};
+import { QUEUE_COUNT_ICONS, QUEUE_COUNT_TONES } from './queueAppearance';
 
 interface QueueMenuProps extends SheetProps {
   summary: CompanySummary;
@@ -59,7 +34,7 @@ export function QueueMenu({
 
   const actions: SheetAction[] = [...readyCounts, ...waitingCounts].map(({ name, count }) => ({
     label: t(`queue.lists.${name}`, { count }),
-    icon: COUNT_ICONS[name],
+    icon: QUEUE_COUNT_ICONS[name],
     tone: QUEUE_COUNT_TONES[name],
     onPress: () => onOpenList(summary.companyId, name),
   }));

@@ -20,15 +20,17 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
-import { QUEUE_COUNT_TONES } from './queueAppearance';
+import { QUEUE_COUNT_ICONS, QUEUE_COUNT_TONES } from './queueAppearance';
 
 const SEPARATOR = ' · ';
+/** Further chips show an icon in place of their word, so that they fit on one line. */
+const MAX_LABELED_CHIP_COUNT = 2;
 
 interface QueueRowProps {
   summary: CompanySummary;
   today: CalendarDate;
   filter: QueueFilter | null;
-  /** Leaves "Remind" to the row's menu. */
+  /** Omits the avatar, and leaves "Remind" to the row's menu. */
   isNarrow: boolean;
   isSendingReminder: boolean;
   onOpenList: OpenQueueList;
@@ -62,6 +64,14 @@ export const QueueRow = memo(function QueueRowView({
     return t(`queue.counts.${name}`, { count });
   }
 
+  function renderChip({ name, count }: QueueCount, index: number): ReactElement {
+    const content =
+      index < MAX_LABELED_CHIP_COUNT
+        ? { label: getCountLabel({ name, count }) }
+        : { label: t('queue.number', { value: count }), icon: QUEUE_COUNT_ICONS[name] };
+    return <StatusChip key={name} tone={QUEUE_COUNT_TONES[name]} {...content} />;
+  }
+
   const controls = hasMenu && (
     <View style={styles.controls}>
       {canRemind && readyCounts.length === 0 && !isNarrow && (
@@ -85,7 +95,9 @@ export const QueueRow = memo(function QueueRowView({
   return (
     <ListRow
       title={companyName}
-      leading={<Avatar name={companyName} tone={companyStatus === 'inactive' ? 'neutral' : undefined} />}
+      leading={
+        !isNarrow && <Avatar name={companyName} tone={companyStatus === 'inactive' ? 'neutral' : undefined} />
+      }
       hasChevron={!hasMenu}
       trailingControl={controls}
       accessibilityLabel={[companyName, ...counts.map(getCountLabel), isWaiting && reminderText]
@@ -94,11 +106,7 @@ export const QueueRow = memo(function QueueRowView({
       onPress={() => onOpenList(companyId, firstCount?.name ?? 'allTodos')}
     >
       {readyCounts.length > 0 && (
-        <View style={[styles.chips, isWaiting && styles.chipsAboveText]}>
-          {readyCounts.map(count => (
-            <StatusChip key={count.name} label={getCountLabel(count)} tone={QUEUE_COUNT_TONES[count.name]} />
-          ))}
-        </View>
+        <View style={[styles.chips, isWaiting && styles.chipsAboveText]}>{readyCounts.map(renderChip)}</View>
       )}
       {isWaiting && (
         <AppText variant="caption" color="textSecondary">

@@ -38,7 +38,7 @@ export const QueueTotalsCard = memo(function QueueTotalsCardView({
     const isSelected = name === filter;
     const color = isSelected ? 'brand' : 'onPrimary';
     const label = t(`queue.filters.${name}`);
-    const value = t('queue.tileCount', { total: count });
+    const value = t('queue.number', { value: count });
     return (
       <PressableScale
         key={name}

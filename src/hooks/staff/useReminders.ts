@@ -23,8 +23,12 @@ export function useReminders(): Reminders {
     async ({ companyId, companyName }: CompanySummary) => {
       setSendingCompanyIds(ids => [...ids, companyId]);
       try {
-        await callFunction('remindClient', { companyId });
-        showSuccess(t('reminder.sent', { companyName }));
+        const { failedCount } = await callFunction('remindClient', { companyId });
+        if (failedCount > 0) {
+          showError(t('reminder.partlySent', { companyName, count: failedCount }));
+        } else {
+          showSuccess(t('reminder.sent', { companyName }));
+        }
       } catch (error) {
         showError(getErrorMessage(getErrorDetails(error)));
       }
