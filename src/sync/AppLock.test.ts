@@ -100,6 +100,18 @@ describe('AppLock', () => {
     expect(lock.getStatus()).toBe('unlocked');
   });
 
+  it('ignores a confirmation that arrives after the user has left', async () => {
+    const { lock, biometrics, lifecycle, visitBackground } = await launchLock();
+    biometrics.authenticateUser = async () => {
+      lifecycle.setState('background');
+      return true;
+    };
+
+    await visitBackground();
+
+    expect(lock.getStatus()).toBe('locked');
+  });
+
   it('stays locked when the prompt throws', async () => {
     const { lock, biometrics, visitBackground } = await launchLock();
     biometrics.authenticateUser = () => Promise.reject(new Error('No activity'));

@@ -53,7 +53,8 @@ export class AppLock {
     this.isPromptDue = false;
     this.pendingAuthentication ??= this.trackSystemScreen(() => this.promptUser()).then(isConfirmed => {
       this.pendingAuthentication = null;
-      if (isConfirmed) {
+      // A confirmation that arrives after the user has left the app must not unlock their return.
+      if (isConfirmed && !this.isPromptDue) {
         this.isAuthenticated = true;
       }
       this.updateStatus();

@@ -46,7 +46,6 @@ export function ListsCard({ companyId }: { companyId: string }): ReactElement {
       <ListRow
         title={t('dimensions.title')}
         subtitle={dimensions && describeDimensions(dimensions)}
-        subtitleLines={1}
         leading={<IconTile icon={Layers} tone="accent" />}
         hasChevron
         onPress={() => navigation.navigate('AdminClassifications', { companyId, collection: 'dimensions' })}

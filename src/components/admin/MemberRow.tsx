@@ -51,6 +51,7 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
     <>
       <ListRow
         title={name}
+        titleLines={0}
         subtitle={joinDetails([roleName, getDetailText()])}
         subtitleColor={isMailUnsent ? 'danger' : undefined}
         leading={

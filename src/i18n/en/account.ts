@@ -2,6 +2,7 @@ import type { AccountErrorCode } from '@footing/domain/account/contracts';
 import type { ErrorMessages } from '../ErrorMessages';
 
 export const account = {
+  offlineText: 'Account changes need a connection.',
   profile: { addName: 'Add your name', editLabel: 'Edit your name, {{name}}' },
   name: {
     title: 'Your name',
@@ -60,7 +61,7 @@ export const account = {
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
-    text: "You'll lose access to every company, and your e-mail address will be erased from Footing. This can't be undone.",
+    text: "Your e-mail address will be erased from Footing, and you'll lose access to every company. This can't be undone.",
     recordsTitle: 'The company keeps its records',
     recordsText: 'Documents, comments and messages that you sent stay there, under your name.',
     confirm: 'Delete my account',

@@ -78,7 +78,7 @@ export const admin = {
     title: 'Invite someone',
     email: 'E-mail address',
     emailPlaceholder: 'name@company.com',
-    emailHint: 'They sign in with this address and a code. No password.',
+    emailHint: "They'll sign in with this address.",
     role: 'Role',
     clientText: 'Clears to-dos, answers questions and uploads documents',
     accountantText: "Works on this company's books for your firm",
@@ -100,7 +100,7 @@ export const admin = {
     noCompaniesText: 'To assign one, open the company and invite them.',
     noAccess: 'No access',
     adminSwitch: 'Firm admin',
-    adminHint: 'Manages companies, people and lists',
+    adminHint: 'Manages companies and people',
     grantTitle: 'Make {{name}} an admin?',
     grantText:
       'They can then manage every company, invite or remove anyone, and join any company themselves.',

@@ -12,18 +12,18 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { StackHeader } from '../../components/common/StackHeader';
-import { SyncBanner } from '../../components/sync/SyncBanner';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectUser } from '../../store/selectors/accountSelectors';
 
 export function SettingsScreen({ navigation }: StackRouteProps<'Settings'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['account', 'common']);
   const user = useAppSelector(selectUser);
 
   return (
-    <Screen header={<StackHeader title={t('settings')} onBack={() => navigation.goBack()} />}>
-      <SyncBanner />
+    <Screen header={<StackHeader title={t('common:settings')} onBack={() => navigation.goBack()} />}>
+      <ConnectionRequiredBanner text={t('offlineText')} />
       <ScreenScrollView>
         {user ? <ProfileCard user={user} /> : <SkeletonList rowCount={1} />}
         <CompanySection />

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AdminOfflineBanner } from '../../components/admin/AdminOfflineBanner';
 import { AdminPages } from '../../components/admin/AdminPages';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectDisplayName } from '../../store/selectors/accountSelectors';
@@ -36,7 +36,7 @@ export function AdminHomeScreen(): ReactElement {
         />
       }
     >
-      <AdminOfflineBanner />
+      <ConnectionRequiredBanner text={t('offline.banner')} />
       <AdminPages />
     </Screen>
   );

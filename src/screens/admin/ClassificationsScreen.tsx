@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,7 @@ export function ClassificationsScreen({ route }: StackRouteProps<'AdminClassific
       {!isActive && (
         <HeaderBanner
           tone="neutral"
+          icon={Lock}
           title={t('navigation:readOnly.title')}
           text={t('company.inactiveText')}
         />

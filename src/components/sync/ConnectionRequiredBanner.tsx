@@ -5,11 +5,9 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectIsOffline } from '../../store/selectors/accountSelectors';
 import { HeaderBanner } from '../sync/HeaderBanner';
 
-/** Replaces `SyncBanner`, which promises that changes are sent later. */
-export function AdminOfflineBanner(): ReactElement | null {
-  const { t } = useTranslation(['admin', 'outbox']);
+/** The offline banner of a screen whose changes bypass the outbox. `SyncBanner` would promise to send them. */
+export function ConnectionRequiredBanner({ text }: { text: string }): ReactElement | null {
+  const { t } = useTranslation('outbox');
   const isOffline = useAppSelector(selectIsOffline);
-  return isOffline ? (
-    <HeaderBanner tone="warning" icon={CloudOff} title={t('outbox:offline')} text={t('offline.banner')} />
-  ) : null;
+  return isOffline ? <HeaderBanner tone="warning" icon={CloudOff} title={t('offline')} text={text} /> : null;
 }
