@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Server } from 'node:net';
+import { createServer } from 'node:net';
 import {
   DEVELOPMENT_ADDRESSES,
   LOOPBACK_HOST,
@@ -7,24 +8,26 @@ import {
   type ServicePorts,
 } from './ServiceAddresses';
 
-// A port stays free until its service starts, so the system could offer it a second time.
+/** Below the ephemeral range, where an outgoing connection could take a port before its service starts. */
+const FREE_PORT_RANGE = { start: 20_000, end: 32_000 };
+
+// A port stays free until its service starts, so it could be drawn a second time.
 const assignedPorts = new Set<number>();
 
-async function listenOnPort(port: number): Promise<Server> {
+async function isPortFree(port: number): Promise<boolean> {
   const server = createServer().listen(port, LOOPBACK_HOST);
-  await once(server, 'listening');
-  return server;
-}
-
-async function closeServer(server: Server): Promise<void> {
+  try {
+    await once(server, 'listening');
+  } catch {
+    return false;
+  }
   await once(server.close(), 'close');
+  return true;
 }
 
 export async function findFreePort(): Promise<number> {
-  const server = await listenOnPort(0);
-  const { port } = server.address() as AddressInfo;
-  await closeServer(server);
-  if (assignedPorts.has(port)) {
+  const port = randomInt(FREE_PORT_RANGE.start, FREE_PORT_RANGE.end);
+  if (!(await isPortFree(port)) || assignedPorts.has(port)) {
     return findFreePort();
   }
   assignedPorts.add(port);
@@ -41,12 +44,9 @@ export async function findFreeAddresses(): Promise<ServiceAddresses> {
 
 export async function requireFreePorts(portsByServiceName: Record<string, number>): Promise<void> {
   for (const [serviceName, port] of Object.entries(portsByServiceName)) {
-    try {
-      await closeServer(await listenOnPort(port));
-    } catch (cause) {
+    if (!(await isPortFree(port))) {
       throw new Error(
         `port=${port} of service=${serviceName} is in use. Stop the process that listens on it.`,
-        { cause },
       );
     }
   }

@@ -40,6 +40,7 @@ function buildCliEnvironment({ addresses, projectDirectory }: EmulatorOptions): 
     // The hub's locator file is in the temporary directory, and its name has only the project id.
     TMPDIR: projectDirectory,
     XDG_CONFIG_HOME: projectDirectory,
+    NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./disableKeepAlive'))}`,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
