@@ -1,3 +1,4 @@
+import { ACTIVITY_COLLECTIONS } from '@footing/domain/notifications/activities';
 import { COLLECTION_NAMES } from '@footing/domain/records/collections';
 
 /**
@@ -32,6 +33,18 @@ export const QUERY_CATALOG = {
   'functions/src/staff/createRecurringTodos.ts': {
     clauseCount: 1,
     queries: [['todoRecurrences', 'nextCreationDate <=']],
+  },
+  'functions/src/notifications/digests/digestQueue.ts': {
+    clauseCount: 4,
+    queries: [
+      ['digestStates', 'queuedAt <='],
+      ['memberships', 'removedAt ==', 'companyId in'],
+      ['summaryRecounts', 'readAt >'],
+    ],
+  },
+  'functions/src/notifications/digests/readDigestSection.ts': {
+    clauseCount: 2,
+    queries: ACTIVITY_COLLECTIONS.map(name => [name, 'companyId ==', 'updatedAt >', 'updatedAt desc']),
   },
   'functions/src/summaries/recountCompany.ts': {
     clauseCount: 10,

@@ -9,9 +9,16 @@ const RECORD_SCREENS = ['todo', 'transaction', 'document'] as const;
 export type CompanyScreen = (typeof COMPANY_SCREENS)[number];
 export type RecordScreen = (typeof RECORD_SCREENS)[number];
 
-export type LinkTarget =
-  | { companyId: string; screen: CompanyScreen; recordId?: undefined }
-  | { companyId: string; screen: RecordScreen; recordId: string };
+/** The screen that lists a collection has that collection's name. */
+export const RECORD_SCREEN_COLLECTIONS = {
+  todo: 'todos',
+  transaction: 'transactions',
+  document: 'documents',
+} as const;
+
+export type RecordTarget = { companyId: string; screen: RecordScreen; recordId: string };
+
+export type LinkTarget = RecordTarget | { companyId: string; screen: CompanyScreen; recordId?: undefined };
 
 /** A link without a target only opens the app. */
 export type ParsedLink = { isValid: true; target: LinkTarget | null } | { isValid: false };
@@ -51,12 +58,6 @@ export function parseAppLink(url: string): ParsedLink {
     : { isValid: false };
 }
 
-const LIST_SCREENS: Partial<Record<LinkTarget['screen'], CompanyScreen>> = {
-  todo: 'todos',
-  transaction: 'transactions',
-  document: 'documents',
-};
-
 /** Returns the narrowest screen that leads to all of `targets`, or null if they span several companies. */
 export function findCommonTarget(targets: LinkTarget[]): LinkTarget | null {
   const [first] = targets;
@@ -66,6 +67,6 @@ export function findCommonTarget(targets: LinkTarget[]): LinkTarget | null {
   if (targets.every(({ screen, recordId }) => screen === first.screen && recordId === first.recordId)) {
     return first;
   }
-  const listScreen = targets.every(({ screen }) => screen === first.screen) && LIST_SCREENS[first.screen];
-  return { companyId: first.companyId, screen: listScreen || 'home' };
+  const isOneList = first.recordId !== undefined && targets.every(({ screen }) => screen === first.screen);
+  return { companyId: first.companyId, screen: isOneList ? RECORD_SCREEN_COLLECTIONS[first.screen] : 'home' };
 }

@@ -18,6 +18,8 @@ export interface Todo extends CompanyRecord, TodoFields {
   statusVersion: number;
   /** The repeating request that this to-do is a period of. Written only by the server. */
   recurrenceId: string | null;
+  /** The latest change of assignee, which notifies the new one. Absent until the server writes one. */
+  reassignment?: { actorUserId: string; occurredAt: EpochMs };
   createdBy: string;
   createdAt: EpochMs;
   completedAt: EpochMs | null;

@@ -9,7 +9,7 @@ const BATCH_SIZE = 500;
 const FORMER_MEMBER_NAME = 'a former member';
 
 /** The server's own collections that hold one document for a user, under the user's id. */
-const USER_STATE_COLLECTIONS = ['signInCodes'];
+const USER_STATE_COLLECTIONS = ['signInCodes', 'digestStates', 'reminderStates'];
 
 /** A system comment ends with its author's name, which is the address of a user who has entered none. */
 async function redactSystemComments({ id: userId, email }: User): Promise<void> {

@@ -63,8 +63,12 @@ export function buildSectionBlocks(sections: MailSection[]): MailBlock[] {
   ];
 }
 
-/** Returns the name of the only company, or the number of companies. */
-export function describeCompanies(sections: MailSection[]): string {
-  const [first] = sections;
-  return first && sections.length === 1 ? first.companyName : `${sections.length} companies`;
+/** For a subject line: the number of companies, or the only one with its first item. */
+export function summarizeSections(sections: MailSection[]): string {
+  const [section] = sections;
+  const [item, ...otherItems] = section?.items ?? [];
+  if (!section || !item || sections.length > 1) {
+    return `${sections.length} companies`;
+  }
+  return `${section.companyName}: ${item.text}${otherItems.length > 0 ? ', and more' : ''}`;
 }

@@ -23,8 +23,9 @@ export const summarizeMembershipChange = defineSummaryTrigger<Membership>('membe
   membership.removedAt,
 ]);
 
+// No summary depends on a reassignment, but digests find the changed companies through their recounts.
 export const summarizeTodoChange = defineSummaryTrigger<Todo>('todos', todo =>
-  todo.status === 'completed' ? null : [todo.status, todo.dueDate],
+  todo.status === 'completed' ? null : [todo.status, todo.dueDate, todo.reassignment],
 );
 
 export const summarizeCommentChange = defineSummaryTrigger<Comment>('comments', comment =>
