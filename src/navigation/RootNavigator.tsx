@@ -6,6 +6,7 @@ import { UserSessionContext } from '../hooks/useUserSession';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { selectUserId } from '../store/selectors/accountSelectors';
 import { AuthNavigator } from './AuthNavigator';
+import { useIncomingLink } from './links/useIncomingLink';
 import { SessionEffects } from './SessionEffects';
 import { SignedInNavigator } from './SignedInNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
   const isRestored = useStartup();
   const userId = useAppSelector(selectUserId);
   const session = useRuntime().sessions.currentSession;
+  const link = useIncomingLink();
 
   if (!isRestored) {
     return <LaunchScreen />;
@@ -24,7 +26,7 @@ export function RootNavigator(): ReactElement {
       {session?.userId === userId ? (
         <UserSessionContext value={session}>
           <SignedInNavigator />
-          <SessionEffects />
+          <SessionEffects link={link} />
         </UserSessionContext>
       ) : (
         <AuthNavigator />

@@ -1,8 +1,13 @@
 import { useLocalFileCleanup } from '../hooks/documents/useLocalFileCleanup';
+import { useActivityToasts } from '../hooks/notifications/useActivityToasts';
 import { useWarningToasts } from '../hooks/useWarningToasts';
+import type { IncomingLink } from './links/useIncomingLink';
+import { useLinkNavigation } from './links/useLinkNavigation';
 
 /** Runs the hooks that last as long as a session. As a leaf, it keeps their renders out of the navigator. */
-export function SessionEffects(): null {
+export function SessionEffects({ link }: { link: IncomingLink | null }): null {
+  useLinkNavigation(link);
+  useActivityToasts();
   useWarningToasts();
   useLocalFileCleanup();
   return null;

@@ -6,6 +6,7 @@ import { adminRoutes } from './routes/adminRoutes';
 import { documentRoutes } from './routes/documentRoutes';
 import { ledgerRoutes } from './routes/ledgerRoutes';
 import { messageRoutes } from './routes/messageRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { outboxRoutes } from './routes/outboxRoutes';
 import type { RouteDefinition, RouteTable } from './routes/RouteTable';
 import { staffRoutes } from './routes/staffRoutes';
@@ -23,6 +24,7 @@ const ROUTES: RouteTable<StackParams> = {
   ...documentRoutes,
   ...messageRoutes,
   ...ledgerRoutes,
+  ...notificationRoutes,
   ...outboxRoutes,
   ...accountRoutes,
   ...staffRoutes,

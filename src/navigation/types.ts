@@ -6,6 +6,7 @@ import type { AdminRouteParams } from './routes/adminRoutes';
 import type { DocumentRouteParams } from './routes/documentRoutes';
 import type { LedgerRouteParams } from './routes/ledgerRoutes';
 import type { MessageRouteParams } from './routes/messageRoutes';
+import type { NotificationRouteParams } from './routes/notificationRoutes';
 import type { OutboxRouteParams } from './routes/outboxRoutes';
 import type { StaffRouteParams } from './routes/staffRoutes';
 import type { TodoRouteParams } from './routes/todoRoutes';
@@ -23,6 +24,7 @@ export type StackParams = { Main: NavigatorScreenParams<TabParams> | undefined }
   DocumentRouteParams &
   MessageRouteParams &
   LedgerRouteParams &
+  NotificationRouteParams &
   OutboxRouteParams &
   AccountRouteParams &
   StaffRouteParams &

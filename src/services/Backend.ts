@@ -29,6 +29,7 @@ export interface AccountService {
   subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
   subscribeToSummaries(userId: string, observer: Observer<CompanySummary[]>): Unsubscribe;
   subscribeToTemplates(observer: Observer<(TodoTemplate | TodoTemplateTombstone)[]>): Unsubscribe;
+  subscribeToRecord(key: RecordKey, observer: Observer<CompanyRecord | null>): Unsubscribe;
   updateProfile(userId: string, changes: ProfileChanges): Promise<void>;
 }
 

@@ -18,6 +18,9 @@ export function createAccountService(connection: ServerConnection): AccountServi
     subscribeToTemplates: observer =>
       subscribeToQuery(collection(connection.getFirebase().firestore, 'todoTemplates'), observer),
 
+    subscribeToRecord: (key, observer) =>
+      subscribeToDocument(doc(connection.getFirebase().firestore, key.collection, key.id), observer),
+
     async updateProfile(userId, changes) {
       requireNetwork(connection);
       const reference = doc(connection.getFirebase().firestore, 'users', userId);
