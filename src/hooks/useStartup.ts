@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { restorePreferences } from '../sync/preferences';
+import { scheduleAfterPaint } from '../utils/scheduleAfterPaint';
 import { useDependencies } from './useDependencies';
 import { useRuntime } from './useRuntime';
 
@@ -21,20 +22,10 @@ export function useStartup(): boolean {
     };
   }, [storage, store, sessions]);
 
-  useEffect(() => {
-    if (!isRestored) {
-      return undefined;
-    }
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // A frame callback runs before its frame is painted, and a timer that it sets runs after.
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => sessions.startSync(), 0);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [isRestored, sessions]);
+  useEffect(
+    () => (isRestored ? scheduleAfterPaint(() => sessions.startSync()) : undefined),
+    [isRestored, sessions],
+  );
 
   if (storageError) {
     throw storageError;

@@ -128,7 +128,8 @@ export class UserSession {
       throw new DomainError('session-expired', `The session of userId=${this.userId} has stopped`);
     }
     await this.outbox.addItems(mutations);
-    this.processor.sendReadyItems();
+    // The screen shows the items at the end of this task, which preparing their requests would delay.
+    setTimeout(() => this.processor.sendReadyItems(), 0);
   }
 
   retryItem(itemId: string): Promise<void> {

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CompanySummary } from '@footing/domain/companies/types';
+import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { createStyles } from '../../theme/createStyles';
 import { EmptyState } from '../common/EmptyState';
 import { GroupedCell } from '../common/GroupedCell';
@@ -32,6 +33,7 @@ export function CompanySummaryList({
 }: CompanySummaryListProps): ReactElement {
   const { t } = useTranslation(['common', 'staff']);
   const styles = useStyles();
+  const drawDistanceProps = useDrawDistance();
   const refreshControl = useRefreshControl();
   const items = useMemo(() => flattenSections(sections), [sections]);
 
@@ -47,6 +49,7 @@ export function CompanySummaryList({
 
   return (
     <FlashList
+      {...drawDistanceProps}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

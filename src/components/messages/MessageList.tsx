@@ -6,6 +6,7 @@ import type { Message } from '@footing/domain/messages/types';
 import { UNCONFIRMED_UPDATED_AT } from '@footing/domain/records/types';
 import { useUnreadMessages } from '../../hooks/messages/useUnreadMessages';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { selectRecords } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { Button } from '../common/Button';
@@ -19,6 +20,7 @@ const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 export function MessageList(): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
+  const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<Message>>(null);
   const messages = useAppSelector(state => selectRecords(state, 'messages'));
   const { dividerMessageId, unseenIdsBelow, onViewableItemsChanged } = useUnreadMessages();
@@ -70,6 +72,7 @@ export function MessageList(): ReactElement {
   return (
     <>
       <FlashList
+        {...drawDistanceProps}
         ref={listRef}
         data={messages}
         keyExtractor={getMessageId}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import type { Todo } from '@footing/domain/todos/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { useToday } from '../../hooks/useToday';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
@@ -20,6 +21,7 @@ interface TodoListProps {
 
 export function TodoList({ sections, emptyState }: TodoListProps): ReactElement {
   const styles = useStyles();
+  const drawDistanceProps = useDrawDistance();
   const today = useToday();
   const refreshControl = useRefreshControl();
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'todos'));
@@ -36,6 +38,7 @@ export function TodoList({ sections, emptyState }: TodoListProps): ReactElement 
   }
   return (
     <FlashList
+      {...drawDistanceProps}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Comment } from '@footing/domain/comments/types';
@@ -40,19 +40,25 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
     }
   }
 
+  // A new comment then renders only its row.
+  const header = useMemo(
+    () => (
+      <View style={styles.header}>
+        <TodoSummaryCard todo={todo} />
+        <TodoAttachments todoId={todo.id} />
+      </View>
+    ),
+    [todo, styles],
+  );
+
   return (
     <FlashList
       ref={listRef}
       data={comments}
       keyExtractor={comment => comment.id}
       getItemType={comment => comment.kind}
-      renderItem={({ item }) => <CommentRow comment={item} />}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <TodoSummaryCard todo={todo} />
-          <TodoAttachments todoId={todo.id} />
-        </View>
-      }
+      renderItem={renderComment}
+      ListHeaderComponent={header}
       onLoad={scrollToFirstUnread}
       // Anchoring on a comment would scroll the to-do away whenever an attachment is added above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -61,6 +67,10 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
       contentContainerStyle={styles.content}
     />
   );
+}
+
+function renderComment({ item }: { item: Comment }): ReactElement {
+  return <CommentRow comment={item} />;
 }
 
 const useStyles = createStyles(({ layout, spacing }) => ({

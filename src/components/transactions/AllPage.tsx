@@ -20,7 +20,8 @@ export const AllPage = memo(function AllPageView({
   const hasTransactions = useAppSelector(state => selectTransactions(state).length > 0);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   // The field shows a keystroke at once, and a newer one interrupts the rendering of the results.
-  const appliedFilter = useDeferredValue(filter);
+  const deferredFilter = useDeferredValue(filter);
+  const appliedFilter = filter.query === '' ? filter : deferredFilter;
 
   const changeFilter = useCallback(
     (change: Partial<TransactionFilter>) => setFilter(current => ({ ...current, ...change })),

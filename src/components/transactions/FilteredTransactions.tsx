@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { filterTransactions, type TransactionFilter } from '@footing/domain/transactions/search';
 import type { Transaction } from '@footing/domain/transactions/types';
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
@@ -23,7 +23,8 @@ export const FilteredTransactions = memo(function FilteredTransactionsView({
   onFilterChange,
 }: FilteredTransactionsProps): ReactElement {
   const { selectedIds, pressRow } = selection;
-  const transactions = useAppSelector(selectTransactions);
+  // An edit shows on the detail screen before this list, which is under it, renders.
+  const transactions = useDeferredValue(useAppSelector(selectTransactions));
   const hasReceipt = useAppSelector(selectReceiptPredicate);
   const results = useMemo(
     () => filterTransactions(transactions, filter, hasReceipt),

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { Transaction } from '@footing/domain/transactions/types';
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
+import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { createStyles } from '../../theme/createStyles';
 import { useRefreshControl } from '../sync/useRefreshControl';
 import { SelectionBar } from './SelectionBar';
@@ -34,6 +35,7 @@ export function TransactionList({
   resetKey,
 }: TransactionListProps): ReactElement {
   const styles = useStyles();
+  const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<Transaction>>(null);
   const refreshControl = useRefreshControl();
   const [prefix, setPrefix] = useState({ resetKey, rowCount: INITIAL_ROW_COUNT });
@@ -53,6 +55,7 @@ export function TransactionList({
   return (
     <>
       <FlashList
+        {...drawDistanceProps}
         ref={listRef}
         data={rows}
         renderItem={renderItem}

@@ -3,8 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -27,8 +26,7 @@ interface TabBarProps {
   onTabPress: (tab: keyof TabParams) => void;
 }
 
-export function TabBar({ activeTab, onTabPress }: TabBarProps): ReactElement {
-  const { t } = useTranslation('navigation');
+export const TabBar = memo(function TabBarView({ activeTab, onTabPress }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { spacing } = useTheme();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.xs);
@@ -37,11 +35,11 @@ export function TabBar({ activeTab, onTabPress }: TabBarProps): ReactElement {
   function renderTab(tab: keyof TabParams): ReactElement {
     return (
       <TabButton
-        label={t(`tabs.${tab}`)}
+        tab={tab}
         icon={TAB_ICONS[tab]}
         badgeCount={badgeCounts[tab] ?? 0}
         isActive={tab === activeTab}
-        onPress={() => onTabPress(tab)}
+        onPress={onTabPress}
       />
     );
   }
@@ -55,7 +53,7 @@ export function TabBar({ activeTab, onTabPress }: TabBarProps): ReactElement {
       {renderTab('Messages')}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   bar: {

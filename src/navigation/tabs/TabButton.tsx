@@ -1,21 +1,29 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../components/common/CountBadge';
 import { Icon } from '../../components/common/Icon';
+import type { TabParams } from '../types';
 import { TabBarItem } from './TabBarItem';
 
 interface TabButtonProps {
-  label: string;
+  tab: keyof TabParams;
   icon: LucideIcon;
   badgeCount: number;
   isActive: boolean;
-  onPress: () => void;
+  onPress: (tab: keyof TabParams) => void;
 }
 
-export function TabButton({ label, icon, badgeCount, isActive, onPress }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButtonView({
+  tab,
+  icon,
+  badgeCount,
+  isActive,
+  onPress,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation('navigation');
+  const label = t(`tabs.${tab}`);
 
   return (
     <TabBarItem
@@ -23,7 +31,7 @@ export function TabButton({ label, icon, badgeCount, isActive, onPress }: TabBut
       label={label}
       aria-label={badgeCount > 0 ? t('tabWithBadge', { label, count: badgeCount }) : label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onPress(tab)}
     >
       <View>
         <Icon icon={icon} size={24} color={isActive ? 'primary' : 'textSecondary'} />
@@ -33,7 +41,7 @@ export function TabButton({ label, icon, badgeCount, isActive, onPress }: TabBut
       </View>
     </TabBarItem>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badgeAnchor: { position: 'absolute', top: -5, left: 16, width: 40, alignItems: 'flex-start' },

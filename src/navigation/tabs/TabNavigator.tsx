@@ -1,5 +1,5 @@
 import { TabActions, TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TabParams } from '../types';
 import { TabBar } from './TabBar';
@@ -16,10 +16,13 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactElemen
     setVisitedTabs([...visitedTabs, activeTab]);
   }
 
-  function openTab(name: keyof TabParams): void {
-    Keyboard.dismiss();
-    navigation.dispatch({ ...TabActions.jumpTo(name), target: state.key });
-  }
+  const openTab = useCallback(
+    (name: keyof TabParams) => {
+      Keyboard.dismiss();
+      navigation.dispatch({ ...TabActions.jumpTo(name), target: state.key });
+    },
+    [navigation, state.key],
+  );
 
   return (
     <NavigationContent>

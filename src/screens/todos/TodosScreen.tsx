@@ -11,6 +11,7 @@ import { CompletedTodosPage } from '../../components/todos/CompletedTodosPage';
 import { OpenTodosPage } from '../../components/todos/OpenTodosPage';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useValueChange } from '../../hooks/useValueChange';
 import type { TabRouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -33,6 +34,7 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
   const companyId = useAppSelector(selectActiveCompanyId);
   const openCount = useAppSelector(state => selectOpenTodos(state).length);
   const canCreate = useAppSelector(state => selectIsStaff(state) && !selectIsReadOnly(state));
+  const hasPainted = useHasPainted();
   const [pageIndex, setPageIndex] = useState(OPEN_PAGE_INDEX);
   const [filter, setFilter] = useState<TodoFilter | null>(route.params?.filter ?? null);
 
@@ -79,7 +81,7 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
           />
         </View>
         <View key="completed" aria-hidden={pageIndex !== COMPLETED_PAGE_INDEX} style={styles.page}>
-          <CompletedTodosPage onShowOpen={() => setPageIndex(OPEN_PAGE_INDEX)} />
+          {hasPainted && <CompletedTodosPage onShowOpen={() => setPageIndex(OPEN_PAGE_INDEX)} />}
         </View>
       </Pager>
     </Screen>

@@ -74,6 +74,12 @@ const selectLocalCounts = createAppSelector(
   },
 );
 
+/** Returns `summary` itself if it already has these counts, so that a company switch renders no queue row. */
+function applyCounts(summary: CompanySummary, counts: Partial<CompanySummary>): CompanySummary {
+  const names = Object.keys(counts) as (keyof CompanySummary)[];
+  return names.every(name => shallowEqual(summary[name], counts[name])) ? summary : { ...summary, ...counts };
+}
+
 /**
  * The active company's summary, recounted from the replica with the outbox applied. Every count on screen
  * comes from here, so Home, the tab badges and the company picker agree, also offline.
@@ -81,13 +87,14 @@ const selectLocalCounts = createAppSelector(
 export const selectCurrentSummary = createAppSelector(
   [selectActiveSummary, selectCountsLoadStatus, selectLocalCounts],
   (summary, loadStatus, localCounts) =>
-    summary && loadStatus === 'complete' ? { ...summary, ...localCounts } : summary,
+    summary && loadStatus === 'complete' ? applyCounts(summary, localCounts) : summary,
 );
 
 /** Every company's summary, with `selectCurrentSummary` for the active one. */
 export const selectCurrentSummaries = createAppSelector(
   [selectSummaries, selectCurrentSummary],
   (summaries, current) => summaries.map(summary => (summary.id === current?.id ? current : summary)),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Each badge counts what waits on this user. The Messages tab of staff covers all of their companies. */

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { isUnreadBy } from '@footing/domain/comments/readMarkers';
 import type { Comment } from '@footing/domain/comments/types';
 import { hasClientActivity } from '@footing/domain/todos/hasClientActivity';
@@ -52,6 +53,7 @@ export const selectUnreadComments = createAppSelector(
   [state => selectRecords(state, 'comments'), selectOwnMembership],
   (comments, member) =>
     member ? comments.filter(comment => comment.kind === 'user' && isUnreadBy(comment, member)) : NO_COMMENTS,
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export function selectHasUnreadComments(state: RootState, todoId: string): boolean {

@@ -9,23 +9,40 @@ export interface RecordSet {
   deletionTimes: Record<string, EpochMs>;
 }
 
+function findInsertionIndex<Value>(
+  sortedValues: Value[],
+  value: Value,
+  compareValues: Comparator<Value>,
+): number {
+  let lowIndex = 0;
+  let highIndex = sortedValues.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (compareValues(value, sortedValues[middleIndex] as Value) < 0) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return lowIndex;
+}
+
+/** A binary search finds each position, because `newValues` is usually one record and `oldValues` thousands. */
 function mergeSortedLists<Value>(
-  leftValues: Value[],
-  rightValues: Value[],
+  oldValues: Value[],
+  newValues: Value[],
   compareValues: Comparator<Value>,
 ): Value[] {
   const mergedValues: Value[] = [];
-  let rightIndex = 0;
-  for (const leftValue of leftValues) {
-    let rightValue = rightValues[rightIndex];
-    while (rightValue !== undefined && compareValues(rightValue, leftValue) < 0) {
-      mergedValues.push(rightValue);
-      rightIndex += 1;
-      rightValue = rightValues[rightIndex];
+  let oldIndex = 0;
+  for (const newValue of newValues) {
+    const insertionIndex = findInsertionIndex(oldValues, newValue, compareValues);
+    for (; oldIndex < insertionIndex; oldIndex++) {
+      mergedValues.push(oldValues[oldIndex] as Value);
     }
-    mergedValues.push(leftValue);
+    mergedValues.push(newValue);
   }
-  return mergedValues.concat(rightValues.slice(rightIndex));
+  return mergedValues.concat(oldValues.slice(oldIndex));
 }
 
 /** Puts `newVersions` (distinct ids) into the sorted `records` in linear time. A tombstone removes its record. */

@@ -1,5 +1,6 @@
 import type { CollectionName, RecordsByCollection } from '@footing/domain/records/collections';
 import { UNCONFIRMED_UPDATED_AT, type CompanyRecord, type EpochMs } from '@footing/domain/records/types';
+import { normalizeSearchText } from '@footing/domain/searchText';
 
 export type Comparator<Value> = (left: Value, right: Value) => number;
 
@@ -24,8 +25,9 @@ function compareThreadPositions(left: ThreadRecord, right: ThreadRecord): number
   return Number(isLeftUnconfirmed) - Number(isRightUnconfirmed) || compareCreationTimes(left, right);
 }
 
+/** Ignores case and accents. `localeCompare` would load a collator before Home's first paint. */
 function compareNames(left: { name: string }, right: { name: string }): number {
-  return left.name.localeCompare(right.name);
+  return compareStrings(normalizeSearchText(left.name), normalizeSearchText(right.name));
 }
 
 const COMPARATORS: { [Name in CollectionName]: Comparator<RecordsByCollection[Name]> } = {
