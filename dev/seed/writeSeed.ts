@@ -69,11 +69,18 @@ async function callHub(addresses: ServiceAddresses, path: string): Promise<void>
 }
 
 /** For bulk data: triggers would run once for each record, and send mail about it. */
-export async function writeSeedWithoutTriggers(addresses: ServiceAddresses, seed: Seed): Promise<void> {
+export async function runWithoutTriggers<Result>(
+  addresses: ServiceAddresses,
+  task: () => Promise<Result>,
+): Promise<Result> {
   await callHub(addresses, '/functions/disableBackgroundTriggers');
   try {
-    await writeSeed(seed);
+    return await task();
   } finally {
     await callHub(addresses, '/functions/enableBackgroundTriggers');
   }
+}
+
+export function writeSeedWithoutTriggers(addresses: ServiceAddresses, seed: Seed): Promise<void> {
+  return runWithoutTriggers(addresses, () => writeSeed(seed));
 }
