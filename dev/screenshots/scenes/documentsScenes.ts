@@ -1,6 +1,3 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { generatePdfBytes } from '../../fixtures/fileContents';
 import { drawPdf, drawReceipt, type SampleFile } from '../../seed/sampleFiles';
@@ -59,22 +56,15 @@ export const scenes: Scene[] = [
       await device.pressControl('Upload bill');
       await device.waitForText('Open Settings');
       await capture('camera-denied');
-      const sentFiles = demo.northwind.files.filter(({ document }) => document.kind === 'bill');
-      await device.pickFiles(
-        'Files',
-        sentFiles.map(({ document, content }) => ({
+      const sentBills = demo.northwind.files
+        .filter(({ document }) => document.kind === 'bill')
+        .map(({ content }) => ({
           name: 'Rent.pdf',
-          mimeType: document.mimeType,
-          buffer: content,
-        })),
-      );
+          mimeType: 'application/pdf',
+          buffer: Buffer.from(content),
+        }));
+      await device.pickFiles('Files', [buildLargePdf('Vendor archive.pdf', 30), ...sentBills]);
       await device.waitForText('Use the existing one');
-      const directory = await mkdtemp(join(tmpdir(), 'footing-scene-'));
-      const oversizedPath = join(directory, 'Vendor archive.pdf');
-      await writeFile(oversizedPath, generatePdfBytes(30 * MEGABYTE));
-      await device.pickFiles('Files', oversizedPath);
-      await device.waitForText(/^The limit is/);
-      await rm(directory, { recursive: true });
       await capture('refusals');
       await device.fillField('Amount', '32.0.0');
       await device.pressControl('Upload bill');
