@@ -3,7 +3,7 @@ import type { DeviceSettings } from '../preview/deviceSettings';
 import { getFunctionUrl, getServiceUrl, type ServiceAddresses } from '../services/ServiceAddresses';
 import { waitForStablePage } from './waitForStablePage';
 
-const CONTROL_ROLES = [
+export const CONTROL_ROLES = [
   'button',
   'tab',
   'link',

@@ -3,6 +3,7 @@ import type { PreviewDevice } from '../browser/PreviewDevice';
 import type { PreviewBrowser } from '../browser/startPreviewBrowser';
 import { cloneDemoData, type DemoData } from '../seed/buildDemoData';
 import { writeSeed } from '../seed/writeSeed';
+import { auditControls } from './auditControls';
 import { getOutputPath } from './outputPaths';
 import { removeSavedRecords } from './prepareDeviceState';
 import { reportFailure } from './reportFailure';
@@ -45,7 +46,7 @@ async function captureVariants(device: PreviewDevice, name: string, run: SceneRu
   await applyVariant(device, DEFAULT_VARIANT);
 }
 
-/** Resolves whether the scene ran to its end without an uncaught error in the app. */
+/** Resolves whether the scene ran to its end without an uncaught error or an inaccessible control. */
 export async function runScene(run: SceneRun): Promise<boolean> {
   const { scene, state } = run;
   const sceneId = `${run.area}-${scene.name}`;
@@ -54,6 +55,15 @@ export async function runScene(run: SceneRun): Promise<boolean> {
     state: state && scene.firstLoad ? removeSavedRecords(state, demo) : state,
     settings: { isOffline: scene.firstLoad === 'offline', ...scene.settings },
   });
+  const auditErrors = new Set<string>();
+  const auditWarnings = new Set<string>();
+  async function capture(captureName?: string): Promise<void> {
+    await captureVariants(device, captureName ? `${sceneId}-${captureName}` : sceneId, run);
+    const { errors, warnings } = await auditControls(device.page);
+    errors.forEach(error => auditErrors.add(error));
+    warnings.forEach(warning => auditWarnings.add(warning));
+  }
+
   try {
     if (scene.changeData) {
       await scene.changeData(demo);
@@ -63,14 +73,13 @@ export async function runScene(run: SceneRun): Promise<boolean> {
       await device.holdRequests('firestore');
     }
     await device.launchApp();
-    await scene.run({
-      device,
-      demo,
-      capture: captureName =>
-        captureVariants(device, captureName ? `${sceneId}-${captureName}` : sceneId, run),
-    });
+    await scene.run({ device, demo, capture });
+    auditWarnings.forEach(warning => console.warn(`warning ${sceneId}: ${warning}`));
     if (device.uncaughtErrors.length > 0) {
       throw device.uncaughtErrors[0];
+    }
+    if (auditErrors.size > 0) {
+      throw new Error(['Inaccessible controls:', ...auditErrors].join('\n  '));
     }
     console.log(`ok ${sceneId}`);
     return true;

@@ -1,0 +1,50 @@
+import type { Locator, Page } from 'playwright-core';
+import { CONTROL_ROLES } from '../browser/PreviewDevice';
+import { measureTouchTargets } from './measureTouchTargets';
+
+const MIN_TARGET_SIZE = 44;
+const AUDITED_ROLES = [...CONTROL_ROLES, 'textbox', 'searchbox'] as const;
+
+// react-native-web gives every enabled Pressable a tab index, whether or not it has a role.
+const PRESSABLE_WITHOUT_ROLE = 'div[tabindex="0"]:not([role]):visible';
+const HIDDEN_OR_GROUPED = '[aria-hidden="true"], [aria-hidden="true"] *, [role="group"][aria-label] *';
+
+export interface ControlAudit {
+  /** Controls without a role or an accessible name. */
+  errors: string[];
+  /** Controls whose touch target, with its `hitSlop`, is smaller than 44 points. */
+  warnings: string[];
+}
+
+function findByRoles(page: Page, roles: readonly (typeof AUDITED_ROLES)[number][], name?: RegExp): Locator {
+  const locators = roles.map(role => page.getByRole(role, { name }));
+  return locators.reduce((union, locator) => union.or(locator));
+}
+
+function describeElements(locator: Locator): Promise<string[]> {
+  return locator.evaluateAll(elements =>
+    elements.map(element => {
+      const { x, y } = element.getBoundingClientRect();
+      const text = element.ariaLabel ?? element.textContent.slice(0, 60);
+      return `<${element.localName}> "${text}" at x=${Math.round(x)}, y=${Math.round(y)}`;
+    }),
+  );
+}
+
+/** Checks the controls that are exposed to a screen reader. */
+export async function auditControls(page: Page): Promise<ControlAudit> {
+  const [withoutRole, withoutName, targets] = await Promise.all([
+    describeElements(page.locator(`${PRESSABLE_WITHOUT_ROLE}:not(${HIDDEN_OR_GROUPED})`)),
+    describeElements(findByRoles(page, AUDITED_ROLES, /^$/)),
+    findByRoles(page, CONTROL_ROLES).evaluateAll(measureTouchTargets),
+  ]);
+  return {
+    errors: [
+      ...withoutRole.map(description => `${description} has no role`),
+      ...withoutName.map(description => `${description} has no accessible name`),
+    ],
+    warnings: targets
+      .filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE)
+      .map(({ name, width, height }) => `"${name}" has a touch target of ${width}x${height}`),
+  };
+}
