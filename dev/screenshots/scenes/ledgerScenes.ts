@@ -36,8 +36,9 @@ const CARD_LINES = [
 ];
 
 async function openScreen(device: PreviewDevice, actionName: string): Promise<void> {
-  await device.pressText('Northwind Labs');
   await device.pressTab('Transactions');
+  await device.pressControl(/switch company$/);
+  await device.pressControl('Northwind Labs');
   await device.pressControl('More actions');
   await device.pressControl(actionName);
 }
@@ -112,6 +113,7 @@ export const scenes: Scene[] = [
       await device.pressControl('Payee');
       await capture('column');
       await device.pressControl('Column 2');
+      await device.pressControl('Company card');
       await device.waitForText('Which date is this?');
       await capture('date');
       await device.pressControl('Nov 2');

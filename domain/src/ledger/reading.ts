@@ -110,6 +110,7 @@ export type RowErrorCause =
   | 'splitAmount'
   | 'unknownDirection'
   | 'invalidCurrency'
+  | 'undecodableText'
   | 'externalIdTooLong'
   | 'repeatedExternalId'
   | 'repeatedRow'

@@ -70,5 +70,5 @@ export function FileSummaryCard({ fileName, preview }: FileSummaryCardProps): Re
 
 const useStyles = createStyles(({ spacing }) => ({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
-  count: { flexGrow: 1, alignItems: 'center', minWidth: 56 },
+  count: { flexGrow: 1, alignItems: 'center' },
 }));

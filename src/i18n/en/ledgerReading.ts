@@ -146,6 +146,7 @@ export const ledgerReading = {
     splitAmount: 'Its amount, "{{text}}", is split across two columns.',
     unknownDirection: 'Its type, "{{text}}", does not say whether money came in or went out.',
     invalidCurrency: 'Its currency, "{{text}}", is not a three-letter code.',
+    undecodableText: 'Its text, "{{text}}", has a damaged character. Export the file again as UTF-8 or XLSX.',
     externalIdTooLong: 'Its ID is too long.',
     repeatedExternalId: 'A later row has the same ID, "{{text}}".',
     repeatedRow: 'It repeats an earlier row with the ID "{{text}}".',

@@ -43,9 +43,9 @@ describe('importing a ledger file', () => {
     const seeded = await seedCompany();
     await pickFile(seeded, buildCsv(HEADER, '03/04/2026,Cafe,-4.50', '04/04/2026,Bank,see memo'));
 
-    await pressByRole('radio', /Apr 3, 2026/);
     await typeText('Account name', 'Operating checking');
     await pressButton('Use this name');
+    await pressByRole('radio', /Apr 3, 2026/);
     await screen.findByText('Row 3 will be left out.');
     await pressButton('Import 1 transaction');
 

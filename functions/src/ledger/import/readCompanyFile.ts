@@ -1,5 +1,5 @@
 import type { LedgerFileRequest } from '@footing/domain/ledger/contracts';
-import type { LedgerOptions, LedgerQuestion } from '@footing/domain/ledger/reading';
+import type { LedgerOptions, LedgerQuestion, QuestionKind } from '@footing/domain/ledger/reading';
 import { readTable, type LedgerReading } from '../reader/readLedger';
 import {
   getRememberedOptions,
@@ -7,6 +7,8 @@ import {
   readRememberedMapping,
   type RememberedMapping,
 } from './rememberedMappings';
+
+const LAYOUT_QUESTION_KINDS: QuestionKind[] = ['sheet', 'noHeader', 'columnMapping'];
 
 export interface CompanyFile {
   reading: LedgerReading;
@@ -48,7 +50,9 @@ export async function readCompanyFile(request: LedgerFileRequest): Promise<Compa
     question.kind === 'accountSelection' && isSelectionOutdated ? { ...question, isOpen: true } : question,
   );
   if (reading.rows.some(row => row.account === (options.accountName ?? ''))) {
-    questions.push(buildAccountNameQuestion(rememberedMapping, options.accountName));
+    // It follows the questions about the layout and precedes the rest, which the account's answers can settle.
+    const index = questions.filter(question => LAYOUT_QUESTION_KINDS.includes(question.kind)).length;
+    questions.splice(index, 0, buildAccountNameQuestion(rememberedMapping, options.accountName));
   }
   return { reading: { ...reading, questions }, options, rememberedMapping };
 }

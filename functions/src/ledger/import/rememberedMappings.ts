@@ -48,11 +48,9 @@ export function getRememberedOptions({ optionSets }: RememberedMapping, accountN
   if (matchingOptions) {
     return matchingOptions;
   }
-  const layoutOptions = { ...optionSets[0] };
-  delete layoutOptions.accountName;
-  delete layoutOptions.signConvention;
-  delete layoutOptions.currency;
-  return layoutOptions;
+  // Two banks can use the same headers, so only the columns carry over to another account.
+  const columns = optionSets[0]?.columns;
+  return columns ? { columns } : {};
 }
 
 export function listSelectableAccounts({ questions }: Pick<LedgerReading, 'questions'>): string[] {

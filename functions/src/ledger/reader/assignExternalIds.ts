@@ -6,7 +6,7 @@ import type { LedgerRow } from './types';
 
 /** The prefix keeps a spreadsheet from reading an id as a number. */
 const DERIVED_ID_PREFIX = 'L-';
-const DIGEST_LENGTH = 24;
+const DIGEST_BYTE_COUNT = 12;
 
 export interface IdentifiedRows {
   rows: LedgerRow[];
@@ -21,8 +21,8 @@ function getIdentityKey({ account, bankId, payee, date, amountCents }: LedgerRow
 }
 
 function deriveExternalId(identityKey: string, occurrenceIndex: number): string {
-  const digest = createHash('sha256').update(`${identityKey}${occurrenceIndex}`).digest('hex');
-  return DERIVED_ID_PREFIX + digest.slice(0, DIGEST_LENGTH);
+  const digest = createHash('sha256').update(`${identityKey}${occurrenceIndex}`).digest();
+  return DERIVED_ID_PREFIX + digest.toString('hex', 0, DIGEST_BYTE_COUNT);
 }
 
 function buildRepeatQuestion(row: LedgerRow, option: LedgerOptions['repeatedRows']): LedgerQuestion {

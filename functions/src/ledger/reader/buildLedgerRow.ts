@@ -6,6 +6,7 @@ import { readTextField } from './readTextField';
 import type { LedgerRow, ParsedLine, Row } from './types';
 
 const MISSING_PAYEE = '(no payee)';
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface RowFormat {
   mapping: ColumnMapping;
@@ -33,6 +34,12 @@ export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow |
   const columnCurrency = currencyText.length === 3 ? currencyText.toUpperCase() : findCurrency(currencyText);
   const description = readTextField(line, mapping, 'description');
   const payee = readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
+  const undecodableText = [payee, description, line.account, externalId].find(text =>
+    text.includes(REPLACEMENT_CHARACTER),
+  );
+  if (undecodableText) {
+    return buildRowError(line, 'undecodableText', undecodableText);
+  }
   const sign = format.reversedAccounts.has(line.account) ? -1 : 1;
   return {
     rowNumber: line.rowNumber,

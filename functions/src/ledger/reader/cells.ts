@@ -2,6 +2,8 @@ import type { RowError, RowErrorCause, RowExample } from '@footing/domain/ledger
 import { unescapeFormula } from '../spreadsheetText';
 import type { Cell, Row } from './types';
 
+/** Longer than any stored field. Cutting cells here bounds the time that patterns take on them. */
+export const MAX_CELL_LENGTH = 4000;
 const MAX_EXAMPLE_LENGTH = 120;
 const SAMPLE_CELL_COUNT = 200;
 

@@ -60,16 +60,25 @@ function classifyUndatedRow(row: Row, mapping: ColumnMapping): RowKind {
   if (filledCells.length === 1) {
     return UNSPLIT_ROW_PATTERN.test(String(filledCells[0])) ? 'transaction' : 'heading';
   }
-  return hasDigit(dateCell) || hasAmount(row, mapping) ? 'transaction' : 'note';
+  const fillsMainColumns = [mapping.date, mapping.payee, mapping.amount].every(
+    index => getCell(row, index) !== '',
+  );
+  return hasDigit(dateCell) || hasAmount(row, mapping) || fillsMainColumns ? 'transaction' : 'note';
 }
 
-function classifyRow(row: Row, mapping: ColumnMapping): ClassifiedRow {
-  const dateReadings = parseDate(getCell(row, mapping.date));
+function classifyRow(row: Row, mapping: ColumnMapping, dateReadings: DateReadings | null): ClassifiedRow {
   if (!dateReadings) {
     return { row, dateReadings, kind: classifyUndatedRow(row, mapping) };
   }
   const isBalance = !hasAmount(row, mapping) && row.cells.some(isBalanceLabel);
   return { row, dateReadings, kind: isBalance ? 'summary' : 'transaction' };
+}
+
+/** Many rows share a date, so each distinct date is parsed and held in memory once. */
+function classifyRows(rows: Row[], mapping: ColumnMapping): ClassifiedRow[] {
+  const dateCells = new Set(rows.map(row => getCell(row, mapping.date)));
+  const readingsByCell = new Map([...dateCells].map(cell => [cell, parseDate(cell)]));
+  return rows.map(row => classifyRow(row, mapping, readingsByCell.get(getCell(row, mapping.date)) ?? null));
 }
 
 function getLabel(row: Row): string {
@@ -98,7 +107,7 @@ function isJournal(rows: ClassifiedRow[], mapping: ColumnMapping): boolean {
 
 /** Drops titles, headings, balances and totals, and gives each remaining row its date and account. */
 export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLines {
-  const rows = table.rows.map(row => classifyRow(row, mapping));
+  const rows = classifyRows(table.rows, mapping);
   const hasSections = hasAccountSections(rows);
   const hasEntries = isJournal(rows, mapping);
   const lines: Line[] = [];

@@ -1,7 +1,11 @@
-import { detect } from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { DomainError } from '@footing/domain/errors';
-import { requireLedgerFileSize } from '@footing/domain/ledger/limits';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_LEDGER_FILE_MEGABYTES,
+  requireLedgerFileSize,
+} from '@footing/domain/ledger/limits';
 import { findTable } from './findTable';
 import { readCsvRows } from './readCsvRows';
 import { isOfxText, readOfxTable } from './readOfxTable';
@@ -12,6 +16,20 @@ const ZIP_SIGNATURE = '504b0304';
 const PDF_SIGNATURE = '25504446';
 /** An .xls file, or an .xlsx file with a password. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+/** Each further legacy encoding makes the detector misread more Windows-1252 files. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252', 'windows-1250'];
+
+/** Throws for binary content, which has no encoding. */
+function decodeText(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    // The first accent can be anywhere in the file.
+    maxBytes: MAX_LEDGER_FILE_MEGABYTES * BYTES_PER_MEGABYTE,
+  });
+  // iconv-lite removes a byte order mark by itself, and has no separate name for UTF-8 with one.
+  return iconv.decode(bytes, String(encoding).replace(/-sig$/i, ''));
+}
 
 function chooseSheet(sheets: Sheet[], sheetName: string | undefined): Decision<Table> | null {
   const candidates = sheets.flatMap(({ name, rows }) => {
@@ -46,7 +64,7 @@ async function parseFile(bytes: Buffer, sheetName: string | undefined): Promise<
     case PDF_SIGNATURE:
       throw new DomainError('ledger-unreadable', 'The file is a PDF; expected CSV, XLSX, OFX, QFX or QBO');
     default: {
-      const text = iconv.decode(bytes, detect(bytes) as string);
+      const text = decodeText(bytes);
       const table = isOfxText(text) ? readOfxTable(text) : findTable(readCsvRows(text));
       return table && { value: table, question: null };
     }

@@ -86,9 +86,12 @@ function mapByHeader(columns: SampledColumn[]): ColumnMapping {
 
 function findAmountColumn(columns: SampledColumn[]): SampledColumn | undefined {
   const numericColumns = columns.filter(({ cells }) => isMajority(cells, isAmountCell));
-  // Check and account numbers have neither decimals nor signs.
-  const hasSignOrDecimals = (cell: Cell): boolean => /^[-(]|[.,]\d{1,2}(?!\d)/.test(String(cell));
-  return numericColumns.find(({ cells }) => cells.some(hasSignOrDecimals)) ?? numericColumns[0];
+  const hasMatch = ({ cells }: SampledColumn, pattern: RegExp): boolean =>
+    cells.some(cell => pattern.test(String(cell)));
+  // Check and account numbers have no decimals, and a balance is rarely negative.
+  const decimalColumns = numericColumns.filter(column => hasMatch(column, /[.,]\d{1,2}(?!\d)/));
+  const candidates = decimalColumns.length > 0 ? decimalColumns : numericColumns;
+  return candidates.find(column => hasMatch(column, /[-(]/)) ?? candidates[0];
 }
 
 /** The payee is the column with the most distinct text. */

@@ -86,12 +86,18 @@ export function parseLine(line: Line, format: LineFormat): ParsedLine | RowError
   const date = line.dateReadings?.[format.dateOrder];
   if (!date) {
     const dateCell = getCell(line.entryRow, mapping.date);
-    return buildRowError(line, dateCell === '' ? 'missingDate' : 'invalidDate', dateCell);
+    // Some banks write "Pending" instead of a date.
+    const cause = getStatusCause(String(dateCell)) ?? (dateCell === '' ? 'missingDate' : 'invalidDate');
+    return buildRowError(line, cause, dateCell);
   }
   const payee = getCell(line, mapping.payee);
   if (!isMapped(mapping.externalId) && isBalanceLabel(payee)) {
     return buildRowError(line, 'balanceRow', payee);
   }
   const amountCents = readAmount(line, format);
-  return typeof amountCents === 'number' ? { ...line, date, amountCents } : amountCents;
+  if (typeof amountCents !== 'number') {
+    return amountCents;
+  }
+  const { rowNumber, cells, entryRow, account } = line;
+  return { rowNumber, cells, entryRow, account, date, amountCents };
 }

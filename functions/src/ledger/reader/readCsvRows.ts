@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { DomainError } from '@footing/domain/errors';
 import { MAX_LEDGER_COLUMN_COUNT, requireLedgerRowCount } from '@footing/domain/ledger/limits';
+import { MAX_CELL_LENGTH } from './cells';
 import { hasDateAndAmount, MAX_LEADING_ROW_COUNT } from './findTable';
 import { isKnownHeaderRow } from './headerNames';
 import type { Row } from './types';
@@ -15,7 +16,12 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 
 /** Some banks write `="0012"` to keep Excel from converting a value. */
 function toCells(fields: string[]): string[] {
-  return fields.slice(0, MAX_LEDGER_COLUMN_COUNT).map(field => field.trim().replace(/^="([^"]*)"$/, '$1'));
+  return fields.slice(0, MAX_LEDGER_COLUMN_COUNT).map(field =>
+    field
+      .trim()
+      .slice(0, MAX_CELL_LENGTH)
+      .replace(/^="([^"]*)"$/, '$1'),
+  );
 }
 
 /** Papa Parse's own guess counts fields, which title rows and decimal commas mislead. */

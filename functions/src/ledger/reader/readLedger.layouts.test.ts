@@ -104,6 +104,17 @@ describe('a file as people save it', () => {
     expect(await summarizeFile(bytes)).toEqual(await summarizeFile(buildCsv(CLEAN_TEXT)));
   });
 
+  it.each(['utf-8', 'windows-1252'])(
+    'decodes a %s file whose first accent comes after 400 KB',
+    async encoding => {
+      const asciiRows = `2026-03-14,${'Shop '.repeat(80)},-1.00\n`.repeat(1000);
+
+      const { rows } = await readLedger(iconv.encode(`${HEADER}\n${asciiRows}${PURCHASE}`, encoding));
+
+      expect(rows.at(-1).payee).toBe('Café Léon');
+    },
+  );
+
   it('keeps the first row of a file with no header row', async () => {
     const { rows } = await readLedger(buildCsv(PURCHASE, DEPOSIT));
 
@@ -157,6 +168,9 @@ describe('a row that is left out', () => {
     ['2026-03-16;;Shop;-1.00', 'invalidDate', '2026-03-16;;Shop;-1.00'],
     [',,Total Wine,-1.00', 'missingDate', ''],
     ['2026-03-16,PENDING,Shop,-1.00', 'pending', 'PENDING'],
+    ['2026-03-16,,Caf\ufffd,-1.00', 'undecodableText', 'Caf\ufffd'],
+    ['Pending,,Shop,-1.00', 'pending', 'Pending'],
+    ['n/a,,Shop,n/a', 'invalidDate', 'n/a'],
     ['2026-03-16,Declined,Shop,-1.00', 'failed', 'Declined'],
     ['2026-03-31,,Closing balance,95.50', 'balanceRow', 'Closing balance'],
   ])('lists %p with its number and the cause %s', async (line, cause, text) => {

@@ -17,7 +17,7 @@ import { loadTable } from './loadTable';
 import { isMappingComplete, mapColumns, sampleColumns } from './mapColumns';
 import { parseLine, type LineFormat } from './parseLine';
 import { detectSource, selectAccounts } from './selectAccounts';
-import type { Decision, LedgerRow, Table } from './types';
+import type { Decision, LedgerRow, Line, Table } from './types';
 
 export interface LedgerReading {
   columns: LedgerColumn[];
@@ -40,6 +40,13 @@ function separateErrors<Value extends object>(results: (Value | RowError)[]): [V
   ];
 }
 
+/** Some banks end every row, but not the header, with a separator. */
+function getColumnCount({ header }: Table, lines: Line[]): number {
+  const minCellCount = lines.reduce((count, line) => Math.min(count, line.cells.length), Infinity);
+  const hasTrailingSeparators = lines.every(line => line.cells.at(-1) === '');
+  return header && !hasTrailingSeparators ? header.length : minCellCount;
+}
+
 function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions): RowsReading {
   const extractedLines = extractLines(table, mapping);
   const { lines, rowErrors: layoutErrors, hasSections } = extractedLines;
@@ -49,7 +56,7 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
     ...amounts.format,
     mapping,
     dateOrder: dateOrder.value ?? 'year-first',
-    columnCount: (table.header ?? lines[0]?.cells ?? []).length,
+    columnCount: getColumnCount(table, lines),
   };
   const [parsedLines, lineErrors] = separateErrors(lines.map(line => parseLine(line, lineFormat)));
 

@@ -1,5 +1,6 @@
 import readWorkbook from 'read-excel-file/node';
 import { MAX_LEDGER_COLUMN_COUNT } from '@footing/domain/ledger/limits';
+import { MAX_CELL_LENGTH } from './cells';
 import { requireWorkbookSize } from './requireWorkbookSize';
 import type { Cell, Sheet } from './types';
 
@@ -8,7 +9,7 @@ function toCell(value: unknown): Cell {
     // The parser returns the written day and time as UTC.
     return value.toJSON()?.slice(0, 'YYYY-MM-DD'.length) ?? '';
   }
-  return typeof value === 'number' ? value : String(value ?? '');
+  return typeof value === 'number' ? value : String(value ?? '').slice(0, MAX_CELL_LENGTH);
 }
 
 export async function readWorkbookSheets(bytes: Buffer): Promise<Sheet[]> {

@@ -1,10 +1,10 @@
 import type { LedgerQuestion, QuestionChoice } from '@footing/domain/ledger/reading';
 import { buildExample } from './cells';
-import type { FileSource, Line, ParsedLine } from './types';
+import type { FileSource, ParsedLine } from './types';
 import { isBankOrCardAccount, isNominalAccount } from './vocabulary';
 
 /** Returns one choice for each account, in the file's order. */
-export function listAccountChoices(lines: Line[]): QuestionChoice[] {
+export function listAccountChoices(lines: ParsedLine[]): QuestionChoice[] {
   const rowCounts = new Map<string, number>();
   for (const { account } of lines) {
     rowCounts.set(account, (rowCounts.get(account) ?? 0) + 1);
@@ -24,7 +24,7 @@ export function detectSource(lines: ParsedLine[], hasSections: boolean): FileSou
 
 /** Of a ledger, only the lines of bank and card accounts are transactions. A bank's file is read in full. */
 export function selectAccounts(
-  lines: Line[],
+  lines: ParsedLine[],
   source: FileSource,
   option: string[] | undefined,
 ): { excludedAccounts: Set<string>; question: LedgerQuestion | null } {

@@ -35,7 +35,7 @@ export interface Line extends Row {
   status: string;
 }
 
-export interface ParsedLine extends Line {
+export interface ParsedLine extends Omit<Line, 'dateReadings' | 'status'> {
   date: CalendarDate;
   /** Before the sign convention is applied: a credit is positive. */
   amountCents: number;
