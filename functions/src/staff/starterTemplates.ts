@@ -21,7 +21,7 @@ export const STARTER_TEMPLATES: Omit<TodoTemplate, 'updatedAt'>[] = [
     name: 'Payroll report',
     title: 'Upload your latest payroll summary',
     description: 'We need gross wages, taxes and benefits for every pay run of the period.',
-    nextStep: 'Export the summary from your payroll provider and attach it',
+    nextStep: 'Attach the report from your provider',
   },
   {
     id: 'starter-w9',
@@ -35,14 +35,14 @@ export const STARTER_TEMPLATES: Omit<TodoTemplate, 'updatedAt'>[] = [
     name: 'Cap table',
     title: 'Confirm your cap table',
     description: 'We need current ownership, with any new shares, options, SAFEs and convertible notes.',
-    nextStep: 'Attach the latest export, or comment that nothing changed',
+    nextStep: 'Attach the latest export',
   },
   {
     id: 'starter-sales-tax',
     name: 'Sales tax',
     title: 'Upload your sales report by state',
     description: 'We need total sales, taxable sales and tax collected in each state to file your returns.',
-    nextStep: 'Export the report from your billing system and attach it',
+    nextStep: 'Attach the export of your billing system',
   },
   {
     id: 'starter-estimated-tax',

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildTodoFormSchema } from '@footing/domain/staff/schemas';
 import { EMPTY_TODO_TEXT, getTodoText } from '@footing/domain/staff/todoText';
@@ -15,6 +16,7 @@ import { useEnqueue } from '../useEnqueue';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { useFeedback } from '../useFeedback';
 import { useToday } from '../useToday';
+import { useValidationMessage } from '../useValidationMessage';
 
 const EMPTY_FIELDS: TodoFields = { ...EMPTY_TODO_TEXT, dueDate: null, assigneeUserId: null };
 
@@ -31,12 +33,13 @@ export function useTodoForm(companyId: string, todo: Todo | undefined): TodoForm
   const { t } = useTranslation('todos');
   const navigation = useAppNavigation();
   const enqueueMutations = useEnqueue();
-  const { showSuccess } = useFeedback();
+  const { showSuccess, showError } = useFeedback();
+  const getValidationMessage = useValidationMessage();
   const today = useToday();
-  const frequency = useAppSelector(state => selectActiveRecurrence(state, todo)?.frequency ?? null);
+  const storedFrequency = useAppSelector(state => selectActiveRecurrence(state, todo)?.frequency ?? null);
   const draftForm = useDraftForm<TodoFormValues>({
     draftKey: `todoForm/${todo?.id ?? companyId}`,
-    initialValues: { ...(todo ? getTodoFields(todo) : EMPTY_FIELDS), frequency },
+    initialValues: { ...(todo ? getTodoFields(todo) : EMPTY_FIELDS), frequency: storedFrequency },
     resolver: yupResolver(buildTodoFormSchema(todo ? todoFieldsSchema : buildNewTodoSchema(today))),
   });
 
@@ -52,8 +55,16 @@ export function useTodoForm(companyId: string, todo: Todo | undefined): TodoForm
     }
   }
 
+  /** An invalid text field is focused and so scrolled to. A picker takes no focus, and can be out of view. */
+  function reportPickerError({ dueDate, frequency, ...textErrors }: FieldErrors<TodoFormValues>): void {
+    const message = getValidationMessage((dueDate ?? frequency)?.message);
+    if (message && Object.keys(textErrors).length === 0) {
+      showError(message);
+    }
+  }
+
   const submitForm = useExclusiveAction(async () => {
-    await draftForm.form.handleSubmit(saveValues)();
+    await draftForm.form.handleSubmit(saveValues, reportPickerError)();
   });
   return { ...draftForm, submitForm };
 }

@@ -178,9 +178,9 @@ describe('a repeating to-do', () => {
     await chooseFrequency('Every month');
 
     await pressButton('Create to-do');
-    await screen.findByText('Choose a due date to repeat from.');
+    await screen.findAllByText('Choose a due date to repeat from.');
     await chooseDueDate('2099-01-31');
-    await waitUntil(() => !screen.queryByText('Choose a due date to repeat from.'));
+    await screen.findByText('The client gets each new one 10 days before it is due.');
     await pressButton('Create to-do');
     await pressButton(/^Send the lease/);
 
