@@ -96,7 +96,7 @@ export function OpenTodosPage({ filter, onFilterChange, emptyAction }: OpenTodos
           />
         </View>
       ) : null}
-      <TodoList sections={sections} emptyState={emptyState} />
+      <TodoList sections={sections} emptyState={emptyState} resetKey={filter} />
     </>
   );
 }

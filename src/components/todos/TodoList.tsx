@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { Todo } from '@footing/domain/todos/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { useToday } from '../../hooks/useToday';
+import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { ScreenScrollView } from '../common/ScreenScrollView';
-import { flattenSections, type ListSection } from '../common/sectionItems';
+import { flattenSections, type ListSection, type SectionItem } from '../common/sectionItems';
 import { SectionLabel } from '../common/SectionLabel';
 import { SkeletonList } from '../common/SkeletonList';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
@@ -17,15 +18,23 @@ import { TodoRow } from './TodoRow';
 interface TodoListProps {
   sections: ListSection<Todo>[];
   emptyState: ReactElement;
+  /** The list returns to its start when this value or the company changes. */
+  resetKey?: unknown;
 }
 
-export function TodoList({ sections, emptyState }: TodoListProps): ReactElement {
+export function TodoList({ sections, emptyState, resetKey }: TodoListProps): ReactElement {
   const styles = useStyles();
   const drawDistanceProps = useDrawDistance();
   const today = useToday();
   const refreshControl = useRefreshControl();
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'todos'));
   const items = useMemo(() => flattenSections(sections), [sections]);
+  const companyId = useAppSelector(selectActiveCompanyId);
+  const listRef = useRef<FlashListRef<SectionItem<Todo>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [companyId, resetKey]);
 
   if (items.length === 0) {
     return (
@@ -39,6 +48,7 @@ export function TodoList({ sections, emptyState }: TodoListProps): ReactElement 
   return (
     <FlashList
       {...drawDistanceProps}
+      ref={listRef}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
