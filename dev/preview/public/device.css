@@ -57,6 +57,16 @@ textarea {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/* A phone keeps the layout of a covered screen. Without one, its list would draw every row to fill the view. */
+#root [style='display: none;'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+[style*='visibility: visible'] {
+  visibility: inherit !important;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

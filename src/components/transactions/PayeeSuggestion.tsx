@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickChangedFields } from '@footing/domain/pickChangedFields';
@@ -20,11 +20,13 @@ interface PayeeSuggestionProps {
 export function PayeeSuggestion({ transaction, onApply }: PayeeSuggestionProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation('transactions');
-  const transactions = useAppSelector(selectTransactions);
+  // An edit shows before the history is searched again.
+  const transactions = useDeferredValue(useAppSelector(selectTransactions));
+  const deferredTransaction = useDeferredValue(transaction);
   const classifications = useAppSelector(selectClassifications);
   const suggestion = useMemo(
-    () => suggestClassification(transaction, transactions, classifications),
-    [transaction, transactions, classifications],
+    () => suggestClassification(deferredTransaction, transactions, classifications),
+    [deferredTransaction, transactions, classifications],
   );
   const fields = suggestion ? pickChangedFields(transaction, getSuggestedFields(suggestion)) : {};
 
