@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectCurrentSummary } from '../../store/selectors/summarySelectors';
 import { createStyles } from '../../theme/createStyles';
@@ -16,7 +17,6 @@ import { IconTile } from '../common/IconTile';
 
 /** Fits the longest label word at the default text size. With larger text, the tiles wrap. */
 const MIN_TILE_WIDTH = 88;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function CountTiles(): ReactElement {
   const { t } = useTranslation('home');
@@ -62,8 +62,8 @@ interface CountTileProps {
 function CountTile({ icon, tone, label, count, onPress }: CountTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card

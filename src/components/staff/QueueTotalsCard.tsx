@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import type { CalendarDate } from '@footing/domain/records/types';
 import { QUEUE_FILTERS, sumQueueCounts, type QueueFilter } from '@footing/domain/staff/workQueue';
-import { useIsNarrowLayout } from '../../hooks/staff/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
@@ -79,7 +79,8 @@ const useStyles = createStyles(({ colors, layout, radius }) => ({
     backgroundColor: colors.gradientTile,
   },
   narrowTile: {
-    flexBasis: '40%',
+    flexBasis: 'auto',
+    minWidth: '48%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDependencies } from '../../hooks/useDependencies';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { ColorName } from '../../theme/colors';
 import { splitIntoLinks } from '../../utils/splitIntoLinks';
 import { AppText } from '../common/AppText';
@@ -33,17 +31,10 @@ export const LinkedText = memo(function LinkedTextView({
 });
 
 function Link({ text, url, color }: { text: string; url: string; color: ColorName }): ReactElement {
-  const { t } = useTranslation();
-  const { links } = useDependencies();
-  const { showError } = useFeedback();
+  const openLink = useOpenLink(url);
 
   return (
-    <AppText
-      role="link"
-      color={color}
-      onPress={() => links.openUrl(url).catch(() => showError(t('linkFailed')))}
-      style={styles.link}
-    >
+    <AppText role="link" color={color} onPress={openLink} style={styles.link}>
       {text}
     </AppText>
   );

@@ -1,13 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../useDependencies';
-import { useFeedback } from '../useFeedback';
+import { useOpenLink } from '../useOpenLink';
 
 /** Returns a function that opens the firm's privacy policy in the browser. */
 export function usePrivacyPolicyLink(): () => Promise<void> {
-  const { t } = useTranslation('auth');
-  const { config, links } = useDependencies();
-  const { showError } = useFeedback();
-  const url = config.privacyPolicyUrl;
-
-  return () => links.openUrl(url).catch(() => showError(t('privacyPolicyFailed', { url })));
+  return useOpenLink(useDependencies().config.privacyPolicyUrl);
 }

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Mutation } from '@footing/domain/mutations';
 import type { Todo, TodoStatus } from '@footing/domain/todos/types';
 import { buildRecurrenceStop } from '../../sync/mutations/buildTodoMutations';
-import { useEnqueue } from '../useEnqueue';
-import { useFeedback } from '../useFeedback';
+import { useEnqueueWithToast } from '../useEnqueueWithToast';
 
 /** Each action resolves false when the phone could not save it. */
 interface TodoActions {
@@ -16,16 +14,7 @@ interface TodoActions {
 
 export function useTodoActions({ id: todoId, statusVersion }: Todo): TodoActions {
   const { t } = useTranslation(['todos', 'staff']);
-  const enqueueMutations = useEnqueue();
-  const { showSuccess } = useFeedback();
-
-  async function enqueueWithToast(mutations: Mutation[], toastText: string): Promise<boolean> {
-    const isSaved = await enqueueMutations(mutations);
-    if (isSaved) {
-      showSuccess(toastText);
-    }
-    return isSaved;
-  }
+  const enqueueWithToast = useEnqueueWithToast();
 
   return {
     changeStatus: (toStatus, nextStep) =>

@@ -8,7 +8,7 @@ import { MAX_FLAG_TARGET_COUNT } from '@footing/domain/transactions/limits';
 import { getReplyEdits, type FlagReply } from '@footing/domain/transactions/suggestions';
 import type { EditableFields, Transaction } from '@footing/domain/transactions/types';
 import { useEnqueue } from '../useEnqueue';
-import { useFeedback } from '../useFeedback';
+import { useEnqueueWithToast } from '../useEnqueueWithToast';
 import { useUserSession } from '../useUserSession';
 
 /** Each action resolves false if the phone could not save it. */
@@ -30,7 +30,7 @@ export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation('transactions');
   const session = useUserSession();
   const enqueueMutations = useEnqueue();
-  const { showSuccess } = useFeedback();
+  const enqueueWithToast = useEnqueueWithToast();
 
   /** Returns no mutation if no field changes. */
   function buildEditMutations(transaction: Transaction, newFields: Partial<EditableFields>): Mutation[] {
@@ -39,14 +39,6 @@ export function useTransactionActions(): TransactionActions {
     return Object.keys(fields).length > 0
       ? [{ type: 'editTransaction', payload: { transactionId: transaction.id, fields, editedAt } }]
       : [];
-  }
-
-  async function enqueueWithToast(mutations: Mutation[], toastText: string): Promise<boolean> {
-    const isSaved = await enqueueMutations(mutations);
-    if (isSaved) {
-      showSuccess(toastText);
-    }
-    return isSaved;
   }
 
   return {

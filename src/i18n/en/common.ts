@@ -40,7 +40,7 @@ export const common = {
   keepDraft: 'Keep draft',
   discardDraft: 'Discard draft',
 
-  linkFailed: "We couldn't open that link.",
+  linkFailed: "We couldn't open {{url}}",
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
   switchCompany: '{{companyName}}, switch company',

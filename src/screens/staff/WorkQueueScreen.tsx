@@ -14,7 +14,7 @@ import { QueueToolbar } from '../../components/staff/QueueToolbar';
 import { QueueTotalsCard } from '../../components/staff/QueueTotalsCard';
 import { useCompanySearch } from '../../hooks/company/useCompanySearch';
 import { useGreeting } from '../../hooks/home/useGreeting';
-import { useIsNarrowLayout } from '../../hooks/staff/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOpenQueueList } from '../../hooks/staff/useOpenQueueList';
 import { useReminders } from '../../hooks/staff/useReminders';
 import { useAppSelector } from '../../hooks/useAppSelector';
