@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@footing/domain/auth/signInCode';
 import { createStyles } from '../../theme/createStyles';
@@ -27,28 +28,31 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
     onChange(digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH));
   }
 
+  // The library makes each cell an unlabelled control, so the group presents them as one.
   return (
-    <OtpInput
-      ref={inputRef}
-      numberOfDigits={SIGN_IN_CODE_LENGTH}
-      hideStick
-      textInputProps={{
-        'aria-label': t('codeLabel'),
-        value: code,
-        onChangeText: handleTextChange,
-        // The default limit would cut "012 345" before its space is removed.
-        maxLength: undefined,
-        caretHidden: true,
-        keyboardAppearance: isDark ? 'dark' : 'light',
-        style: styles.input,
-      }}
-      theme={{
-        containerStyle: styles.cells,
-        pinCodeContainerStyle: styles.cell,
-        focusedPinCodeContainerStyle: styles.focusedCell,
-        pinCodeTextStyle: styles.digit,
-      }}
-    />
+    <View accessible role="group" aria-label={t('codeDigits', { digits: [...code].join(' ') })}>
+      <OtpInput
+        ref={inputRef}
+        numberOfDigits={SIGN_IN_CODE_LENGTH}
+        hideStick
+        textInputProps={{
+          'aria-label': t('codeLabel'),
+          value: code,
+          onChangeText: handleTextChange,
+          // The default limit would cut "012 345" before its space is removed.
+          maxLength: undefined,
+          caretHidden: true,
+          keyboardAppearance: isDark ? 'dark' : 'light',
+          style: styles.input,
+        }}
+        theme={{
+          containerStyle: styles.cells,
+          pinCodeContainerStyle: styles.cell,
+          focusedPinCodeContainerStyle: styles.focusedCell,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+    </View>
   );
 }
 

@@ -56,12 +56,13 @@ export function ListRow({
   isChecked,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = PixelRatio.getFontScale() >= STACKED_FONT_SCALE;
   const rowStyle = [
     styles.row,
     Boolean(trailingControl) && styles.rowBeforeControl,
+    isStacked && styles.stackedRow,
     isDisabled && styles.disabled,
   ];
-  const isStacked = PixelRatio.getFontScale() >= STACKED_FONT_SCALE;
 
   const details = (
     <>
@@ -78,7 +79,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <AppText variant="label" color={titleColor} numberOfLines={titleLines}>
+        <AppText variant="label" color={titleColor} numberOfLines={isStacked ? titleLines * 2 : titleLines}>
           {title}
         </AppText>
         {subtitle ? (
@@ -112,7 +113,7 @@ export function ListRow({
   );
 
   return trailingControl ? (
-    <View style={styles.controlContainer}>
+    <View style={[styles.controlContainer, isStacked && styles.stackedControlContainer]}>
       {row}
       {trailingControl}
     </View>
@@ -134,6 +135,9 @@ const useStyles = createStyles(({ layout, spacing }) => ({
   controlContainer: { flexDirection: 'row', alignItems: 'center', paddingRight: layout.cardPadding },
   body: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
+  // Leaves room for an icon button. A wider control wraps below the row.
+  stackedRow: { minWidth: '75%' },
+  stackedControlContainer: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.md },
   stackedDetails: { alignItems: 'flex-start', paddingTop: spacing.xs },
   disabled: { opacity: 0.5 },
 }));

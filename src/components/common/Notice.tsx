@@ -36,6 +36,7 @@ interface NoticeProps {
   onPress?: () => void;
   /** Controls under the message. */
   children?: ReactNode;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -49,11 +50,13 @@ export function Notice({
   action,
   onPress,
   children,
+  maxFontSizeMultiplier,
   style,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const textProps = { color: foreground, maxFontSizeMultiplier };
   useAnnouncement([title, text].filter(Boolean).join('\n'));
 
   const message = (
@@ -62,15 +65,15 @@ export function Notice({
         <Icon icon={icon} size={18} color={foreground} />
         <View style={styles.text}>
           {title ? (
-            <AppText variant="caption" color={foreground}>
-              <AppText variant="captionStrong" color={foreground}>
+            <AppText {...textProps} variant="caption">
+              <AppText {...textProps} variant="captionStrong">
                 {title}
               </AppText>
               {titleDetail ? ` · ${titleDetail}` : null}
             </AppText>
           ) : null}
           {text ? (
-            <AppText variant="caption" color={foreground}>
+            <AppText {...textProps} variant="caption">
               {text}
             </AppText>
           ) : null}

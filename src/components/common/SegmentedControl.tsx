@@ -7,6 +7,8 @@ import { PressableScale } from './PressableScale';
 import type { FilterOption } from './types';
 
 const TRACK_PADDING = 3;
+/** With larger text, a label would break inside a word on a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value> {
   options: readonly FilterOption<Value>[];
@@ -41,6 +43,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? 'text' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               style={styles.label}
             >
               {count ? t('labelWithCount', { label, count }) : label}

@@ -35,7 +35,13 @@ export function TabHeader({
   const { t } = useTranslation();
 
   const companyText = (
-    <AppText variant="captionStrong" color="primary" numberOfLines={1} style={styles.companyName}>
+    <AppText
+      variant="captionStrong"
+      color="primary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      style={styles.companyName}
+    >
       {companyName}
     </AppText>
   );

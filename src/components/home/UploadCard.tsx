@@ -47,7 +47,7 @@ export function UploadCard(): ReactElement {
     <GradientCard>
       <View>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="section" color="onPrimary">
+          <AppText role="heading" variant="section" color="onPrimary" style={styles.title}>
             {t('upload.title')}
           </AppText>
           <PressableScale onPress={openDocuments} style={styles.link}>
@@ -105,6 +105,7 @@ const useStyles = createStyles(({ colors, layout, radius, spacing }) => ({
     justifyContent: 'space-between',
     marginVertical: -10,
   },
+  title: { paddingVertical: 10, paddingRight: spacing.sm },
   link: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: layout.touchTarget },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: {

@@ -12,10 +12,10 @@ export const auth = {
   sendCodeHint: "We'll e-mail you a 6-digit code. No password.",
   audienceNote: 'Footing is for clients of your accounting firm.',
   privacyPolicy: 'Privacy policy',
-  privacyPolicyFailed: "We couldn't open the privacy policy. Read it at {{url}}",
 
   codeTitle: 'Check your e-mail',
   codeText: 'Enter the 6-digit code we sent to',
+  codeDigits: 'Six-digit code {{digits}}',
   codeLabel: 'Sign-in code',
   signingIn: 'Signing you in…',
   resendCountdown: 'Resend code in {{time}}',

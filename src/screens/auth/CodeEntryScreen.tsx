@@ -12,6 +12,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useCodeVerification } from '../../hooks/auth/useCodeVerification';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { AuthScreenProps } from '../../navigation/routes/authRoutes';
 import { createStyles } from '../../theme/createStyles';
@@ -28,6 +29,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
     navigation.setParams(sentCode);
     showSuccess(t('codeResent'));
   });
+  useAnnouncement(isVerifying ? t('signingIn') : null);
 
   function handleCodeChange(enteredCode: string): void {
     resend.clearError();

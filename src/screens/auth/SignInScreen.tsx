@@ -10,6 +10,7 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { usePrivacyPolicyLink } from '../../hooks/auth/usePrivacyPolicyLink';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import type { AuthScreenProps } from '../../navigation/routes/authRoutes';
 import { createStyles } from '../../theme/createStyles';
@@ -20,13 +21,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   const openPrivacyPolicy = usePrivacyPolicyLink();
   const hasSessionExpired = useAppSelector(state => state.session.hasExpired);
   const isKeyboardVisible = useKeyboardVisible();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Screen>
-      <AuthScrollView contentStyle={styles.content}>
+      <AuthScrollView contentStyle={isNarrow ? styles.narrowContent : styles.content}>
         <Logo />
         <View style={styles.welcome}>
-          <AppText role="heading" variant="amount">
+          <AppText role="heading" variant={isNarrow ? 'title' : 'amount'}>
             {t('welcomeTitle')}
           </AppText>
           <AppText variant="section" color="textSecondary" style={styles.welcomeText}>
@@ -52,6 +54,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
 const useStyles = createStyles(({ spacing, typography }) => ({
   content: { gap: spacing.xxl, paddingTop: 56 },
+  narrowContent: { gap: spacing.lg, paddingTop: spacing.xxl },
   welcome: { gap: spacing.sm },
   welcomeText: { maxWidth: 324, fontWeight: typography.body.fontWeight, lineHeight: 24 },
   footer: { marginTop: 'auto', alignItems: 'center' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TodoFilter } from '@footing/domain/todos/todoFilters';
 import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
@@ -12,6 +13,7 @@ import { OpenTodosPage } from '../../components/todos/OpenTodosPage';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useHasPainted } from '../../hooks/useHasPainted';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useValueChange } from '../../hooks/useValueChange';
 import type { TabRouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -35,6 +37,7 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
   const openCount = useAppSelector(state => selectOpenTodos(state).length);
   const canCreate = useAppSelector(state => selectIsStaff(state) && !selectIsReadOnly(state));
   const hasPainted = useHasPainted();
+  const isNarrow = useIsNarrowLayout();
   const [pageIndex, setPageIndex] = useState(OPEN_PAGE_INDEX);
   const [filter, setFilter] = useState<TodoFilter | null>(route.params?.filter ?? null);
 
@@ -50,7 +53,9 @@ export function TodosScreen({ route }: TabRouteProps<'Todos'>): ReactElement {
     navigation.navigate('TodoForm', {});
   }
 
-  const newButton = (
+  const newButton = isNarrow ? (
+    <IconButton icon={Plus} variant="soft" accessibilityLabel={t('newTodo')} onPress={openForm} />
+  ) : (
     <Button icon={Plus} size="small" variant="soft" label={t('newTodo')} onPress={openForm} />
   );
 
