@@ -86,8 +86,14 @@ function applyCounts(summary: CompanySummary, counts: Partial<CompanySummary>): 
  */
 export const selectCurrentSummary = createAppSelector(
   [selectActiveSummary, selectCountsLoadStatus, selectLocalCounts],
-  (summary, loadStatus, localCounts) =>
-    summary && loadStatus === 'complete' ? applyCounts(summary, localCounts) : summary,
+  (summary, loadStatus, localCounts) => {
+    if (!summary) {
+      return summary;
+    }
+    // While the replica is incomplete, it can already hold a message that the server has not counted yet.
+    const unreadMessageCount = Math.max(summary.unreadMessageCount, localCounts.unreadMessageCount ?? 0);
+    return applyCounts(summary, loadStatus === 'complete' ? localCounts : { unreadMessageCount });
+  },
 );
 
 /** Every company's summary, with `selectCurrentSummary` for the active one. */
