@@ -6,7 +6,7 @@ import { useEnqueue } from './useEnqueue';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useUserSession } from './useUserSession';
 
-export interface ComposerOptions {
+interface ComposerOptions {
   draftKey: string;
   /** Set for a comment. */
   todoId?: string;
@@ -14,13 +14,18 @@ export interface ComposerOptions {
   buildMutation: (content: { id: string; body: string; attachmentIds: string[] }) => Mutation;
 }
 
-interface ComposerState {
+export interface ComposerState {
   text: string;
   setText: (text: string) => void;
   attachments: AttachmentDraft;
+  maxLength: number;
   /** Positive when the text is too long. It is never cut. */
   excessLength: number;
+  hasDraft: boolean;
   canSend: boolean;
+  /** Enqueues the draft, if there is one. Resolves false when the phone could not save it. */
+  flushDraft: () => Promise<boolean>;
+  /** `flushDraft` for the send button, which ignores a double tap. */
   sendDraft: () => Promise<void>;
 }
 
@@ -31,21 +36,31 @@ export function useComposer({ draftKey, todoId, maxLength, buildMutation }: Comp
   const attachments = useAttachmentDraft({ draftKey, todoId });
   const body = text.trim();
   const excessLength = body.length - maxLength;
+  const hasDraft = body !== '' || attachments.files.length > 0;
+  const canSend = hasDraft && excessLength <= 0;
 
   function setText(newText: string): void {
     setDraft(newText || undefined);
   }
 
-  const sendDraft = useExclusiveAction(async () => {
+  async function flushDraft(): Promise<boolean> {
+    if (!hasDraft) {
+      return true;
+    }
     const mutation = buildMutation({ id: createId(), body, attachmentIds: attachments.attachmentIds });
-    if (await enqueueMutations([...attachments.mutations, mutation])) {
+    const isSaved = await enqueueMutations([...attachments.mutations, mutation]);
+    if (isSaved) {
       // Keeps whatever was typed while the item was being saved.
       const currentText = drafts.getDraft<string>(draftKey) ?? '';
       setText(currentText.startsWith(text) ? currentText.slice(text.length) : currentText);
       attachments.clearFiles();
     }
+    return isSaved;
+  }
+
+  const sendDraft = useExclusiveAction(async () => {
+    await flushDraft();
   });
 
-  const canSend = excessLength <= 0 && (body !== '' || attachments.files.length > 0);
-  return { text, setText, attachments, excessLength, canSend, sendDraft };
+  return { text, setText, attachments, maxLength, excessLength, hasDraft, canSend, flushDraft, sendDraft };
 }

@@ -88,7 +88,7 @@ function addFranchiseTaxTodo(seed: CompanySeed): void {
 function addPayrollTodo(seed: CompanySeed): void {
   const todo = seed.addTodo({
     title: 'Quarterly payroll summary',
-    nextStep: 'Nothing more needed for now',
+    nextStep: 'Export it from your payroll service',
     dueDate: getRelativeDate(11),
   });
   seed.addDocument(

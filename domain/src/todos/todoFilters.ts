@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../records/types';
-import { isOverdue, isWaitingOnClient } from './todoStatus';
+import { isOverdue, isWaitingOnClient, isWaitingOnStaff } from './todoStatus';
 import type { Todo, TodoStatus } from './types';
 
 /** Each selects the to-dos behind one count of the staff work queue. */
@@ -28,7 +28,7 @@ export function matchesTodoFilter(
     case null:
       return todo.status !== 'completed';
     case 'ready':
-      return todo.status !== 'completed' && !isWaitingOnClient(todo);
+      return isWaitingOnStaff(todo);
     case 'waiting':
       return isWaitingOnClient(todo);
     case 'overdue':

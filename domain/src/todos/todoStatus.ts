@@ -57,6 +57,10 @@ export function isWaitingOnClient({ status }: Pick<Todo, 'status'>): boolean {
   return status === 'requested' || status === 'in_progress';
 }
 
+export function isWaitingOnStaff({ status }: Pick<Todo, 'status'>): boolean {
+  return status === 'submitted' || status === 'in_review';
+}
+
 export function isOverdue(
   { dueDate, status }: Pick<Todo, 'dueDate' | 'status'>,
   today: CalendarDate,

@@ -6,14 +6,17 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CollectionName } from '@footing/domain/records/collections';
 import { useItemProblem } from '../../hooks/outbox/useItemProblem';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectRecordOutboxItem } from '../../store/selectors/outboxSelectors';
+import { selectItemDescription, selectRecordOutboxItem } from '../../store/selectors/outboxSelectors';
 import type { OutboxItem } from '../../sync/outbox/OutboxItem';
+import { AppText } from '../common/AppText';
 import { OutboxItemButtons } from './OutboxItemButtons';
 import { StatusLine } from './StatusLine';
 
 interface ItemStatusProps {
   /** One word and no buttons, for a row that is itself a button. */
   isCompact?: boolean;
+  /** Names the refused change, where the record on screen does not show it. */
+  hasTitle?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,21 +41,30 @@ export function RecordSyncStatus({
 function ItemStatus({
   item,
   isCompact = false,
+  hasTitle = false,
   style,
 }: ItemStatusProps & { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'common']);
   const problem = useItemProblem(item);
+  const title = useAppSelector(state => (hasTitle ? selectItemDescription(state, item).title : null));
+  const isFailed = item.status === 'failed';
 
+  if (problem === null) {
+    return (
+      <View style={[styles.status, style]}>
+        <StatusLine icon={Clock} text={t('common:pending')} />
+      </View>
+    );
+  }
   return (
     <View style={[styles.status, style]}>
-      {problem === null ? (
-        <StatusLine icon={Clock} text={t('common:pending')} />
-      ) : (
-        <StatusLine icon={CircleAlert} color="danger" text={isCompact ? t('notSentShort') : problem} />
-      )}
-      {problem === null || isCompact ? null : (
-        <OutboxItemButtons itemId={item.id} canRetry={item.status === 'failed'} />
-      )}
+      {title ? <AppText variant="captionStrong">{title}</AppText> : null}
+      <StatusLine
+        icon={CircleAlert}
+        color={isFailed ? 'danger' : 'warning'}
+        text={isCompact ? t('notSentShort') : problem}
+      />
+      {isCompact ? null : <OutboxItemButtons itemId={item.id} canRetry={isFailed} />}
     </View>
   );
 }

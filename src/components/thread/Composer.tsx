@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useComposer, type ComposerOptions } from '../../hooks/useComposer';
+import type { ComposerState } from '../../hooks/useComposer';
 import { createStyles } from '../../theme/createStyles';
 import { AppTextInput } from '../common/AppTextInput';
 import { IconButton } from '../common/IconButton';
@@ -10,22 +10,23 @@ import { Notice } from '../common/Notice';
 import { AttachmentButton } from '../documents/AttachmentButton';
 import { AttachmentDraftList } from '../documents/AttachmentDraftList';
 
-interface ComposerProps extends ComposerOptions {
+interface ComposerProps {
+  composer: ComposerState;
   placeholder: string;
   sendLabel: string;
 }
 
 /** The input of a comment or a message. */
-export function Composer({ placeholder, sendLabel, ...options }: ComposerProps): ReactElement {
+export function Composer({ composer, placeholder, sendLabel }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { text, setText, attachments, excessLength, canSend, sendDraft } = useComposer(options);
+  const { text, setText, attachments, maxLength, excessLength, canSend, sendDraft } = composer;
 
   return (
     <>
       <AttachmentDraftList draft={attachments} />
       {excessLength > 0 ? (
-        <Notice tone="danger" text={t('overLimit', { count: excessLength, maxLength: options.maxLength })} />
+        <Notice tone="danger" text={t('overLimit', { count: excessLength, maxLength })} />
       ) : null}
       <View style={styles.row}>
         <AttachmentButton draft={attachments} />

@@ -78,7 +78,7 @@ export function ThreadBubble({ collection, record, timeText, sentStatus }: Threa
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   ownRow: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 10 },
-  ownStatus: { alignItems: 'flex-end' },
+  ownStatus: { maxWidth: '80%', alignItems: 'flex-end' },
   otherRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingTop: 10 },
   bubble: { maxWidth: '80%', gap: 2, paddingHorizontal: 13, paddingVertical: 9, borderRadius: radius.card },
   wideBubble: { width: '80%' },

@@ -12,12 +12,12 @@ import type { SheetProps } from '../common/types';
 
 interface NextStepSheetProps extends SheetProps {
   todo: Todo;
-  /** `sendBack` requires a new next step, and returns the to-do to the client with it. */
-  mode: 'edit' | 'sendBack';
+  /** `sendBack` and `reopen` return the to-do to the client with the next step. `sendBack` requires a new one. */
+  mode: 'edit' | 'sendBack' | 'reopen';
 }
 
 export function NextStepSheet({ todo, mode, ...sheetProps }: NextStepSheetProps): ReactElement {
-  const { t } = useTranslation(['todos', 'common', 'errors']);
+  const { t } = useTranslation(['todos', 'errors']);
   const { changeStatus, saveNextStep } = useTodoActions(todo);
   const [draft, setDraft] = useDraft<string>(`nextStep/${mode}/${todo.id}`);
   const [error, setError] = useState<string>();
@@ -30,7 +30,7 @@ export function NextStepSheet({ todo, mode, ...sheetProps }: NextStepSheetProps)
       setError('tooLong');
     } else if (isSendBack && !nextStep) {
       setError('required');
-    } else if (await (isSendBack ? changeStatus('requested', nextStep) : saveNextStep(nextStep))) {
+    } else if (await (mode === 'edit' ? saveNextStep(nextStep) : changeStatus('requested', nextStep))) {
       sheetProps.onClose();
       setDraft(undefined);
     } else {
@@ -46,11 +46,9 @@ export function NextStepSheet({ todo, mode, ...sheetProps }: NextStepSheetProps)
   return (
     <BottomSheet
       {...sheetProps}
-      title={t(isSendBack ? 'actions.sendBack' : 'actions.editNextStep')}
-      text={isSendBack ? t('actions.sendBackText') : undefined}
-      footer={
-        <Button label={t(isSendBack ? 'actions.sendBackConfirm' : 'common:save')} onPress={submitNextStep} />
-      }
+      title={t(`nextStepSheet.${mode}.title`)}
+      text={t(`nextStepSheet.${mode}.text`)}
+      footer={<Button label={t(`nextStepSheet.${mode}.confirm`)} onPress={submitNextStep} />}
     >
       <TextField
         label={t('nextStep')}

@@ -5,10 +5,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarDate } from '@footing/domain/records/types';
+import { isWaitingOnStaff } from '@footing/domain/todos/todoStatus';
 import type { Todo } from '@footing/domain/todos/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectIsStaff } from '../../store/selectors/accountSelectors';
 import { selectHasUnreadComments, selectUserCommentCount } from '../../store/selectors/todoSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
@@ -38,7 +40,9 @@ export const TodoRow = memo(function TodoRowView({
   const { formatDate } = useFormatters();
   const commentCount = useAppSelector(state => selectUserCommentCount(state, todo.id));
   const hasUnreadComments = useAppSelector(state => selectHasUnreadComments(state, todo.id));
-  const subtitle = todo.status === 'completed' ? todo.description : todo.nextStep || todo.description;
+  const isClientDone = useAppSelector(state => isWaitingOnStaff(todo) && !selectIsStaff(state));
+  const nextStep = isClientDone ? t('nothingNeeded') : todo.nextStep;
+  const subtitle = todo.status === 'completed' ? todo.description : nextStep || todo.description;
 
   return (
     <GroupedCell isFirst={isFirst} isLast={isLast}>

@@ -3,10 +3,9 @@ import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNextStatuses, isWaitingOnClient } from '@footing/domain/todos/todoStatus';
+import { getNextStatuses } from '@footing/domain/todos/todoStatus';
 import type { Todo } from '@footing/domain/todos/types';
 import { useTodoActions } from '../../hooks/todos/useTodoActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -20,9 +19,9 @@ import type { SheetProps } from '../common/types';
 import { NextStepSheet } from './NextStepSheet';
 import { TODO_STATUS_TONES } from './TodoStatusChips';
 
-type SheetName = 'sendBack' | 'editNextStep' | 'delete';
+type SheetName = 'editNextStep' | 'delete';
 
-/** The staff actions other than the screen's primary button. */
+/** The staff actions other than those of `TodoStatusButtons`. */
 export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo }): ReactElement {
   const { t } = useTranslation(['todos', 'staff']);
   const navigation = useAppNavigation();
@@ -51,14 +50,6 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
       tone: TODO_STATUS_TONES[status],
       onPress: () => changeStatus(status),
     }));
-  if (isOpen && !isWaitingOnClient(todo)) {
-    actions.push({
-      label: t('actions.sendBack'),
-      icon: Undo,
-      tone: 'warning',
-      onPress: () => setOpenSheet('sendBack'),
-    });
-  }
   if (isOpen) {
     actions.push({
       label: t('actions.editNextStep'),
@@ -83,7 +74,6 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
   return (
     <>
       <ActionSheet {...menuProps} actions={actions} />
-      <NextStepSheet {...getSheetProps('sendBack')} todo={todo} mode="sendBack" />
       <NextStepSheet {...getSheetProps('editNextStep')} todo={todo} mode="edit" />
       <ConfirmSheet
         {...getSheetProps('delete')}

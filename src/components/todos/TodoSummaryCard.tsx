@@ -1,20 +1,20 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Todo } from '@footing/domain/todos/types';
 import { useDueDateText } from '../../hooks/todos/useDueDateText';
+import { useStatusAnnouncement } from '../../hooks/todos/useStatusAnnouncement';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useToday } from '../../hooks/useToday';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { RecurrenceStatus } from '../staff/RecurrenceStatus';
 import { RecordSyncStatus } from '../sync/RecordSyncStatus';
 import { StatusLine } from '../sync/StatusLine';
+import { NextStepPanel } from './NextStepPanel';
 import { TodoProgressSteps } from './TodoProgressSteps';
 import { TodoStatusChips } from './TodoStatusChips';
 
@@ -24,6 +24,7 @@ export function TodoSummaryCard({ todo }: { todo: Todo }): ReactElement {
   const today = useToday();
   const dueDateText = useDueDateText(todo, today);
   const assigneeName = useMemberName(todo.assigneeUserId);
+  useStatusAnnouncement(todo.status);
 
   return (
     <Card>
@@ -44,27 +45,17 @@ export function TodoSummaryCard({ todo }: { todo: Todo }): ReactElement {
         ) : null}
       </View>
       <TodoProgressSteps status={todo.status} />
-      {todo.nextStep && todo.status !== 'completed' ? (
-        <View style={styles.nextStep}>
-          <Icon icon={CircleArrowRight} size={20} color="primary" />
-          <View style={styles.nextStepTexts}>
-            <AppText variant="captionStrong" color="primary">
-              {t('nextStep')}
-            </AppText>
-            <AppText selectable>{todo.nextStep}</AppText>
-          </View>
-        </View>
-      ) : null}
+      <NextStepPanel todo={todo} />
       {todo.assigneeUserId ? (
         <StatusLine icon={UserRound} text={t('detail.assignedTo', { name: assigneeName })} />
       ) : null}
       <RecurrenceStatus todo={todo} />
-      <RecordSyncStatus collection="todos" id={todo.id} />
+      <RecordSyncStatus collection="todos" id={todo.id} hasTitle />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -74,12 +65,4 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
   texts: { gap: spacing.xs },
-  nextStep: {
-    flexDirection: 'row',
-    gap: 10,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.primarySoft,
-  },
-  nextStepTexts: { flex: 1, gap: 2 },
 }));

@@ -16,6 +16,7 @@ export const todos = {
   noDueDate: 'No due date',
   newTodo: 'New to-do',
   nextStep: 'Next step',
+  nothingNeeded: 'Nothing more needed for now',
 
   list: {
     title: 'To-dos',
@@ -47,7 +48,9 @@ export const todos = {
     title: 'To-do',
     notFoundTitle: 'This to-do is no longer here',
     assignedTo: 'Assigned to {{name}}',
+    latestNote: 'Latest note: {{nextStep}}',
     progress: 'Progress',
+    statusAnnouncement: 'This to-do is now {{status}}',
     statusChanged: 'Status changed to {{status}} by {{name}}',
     commentPlaceholder: 'Add a comment',
     unsentComment: 'Your unsent comment',
@@ -57,17 +60,31 @@ export const todos = {
   actions: {
     more: 'More actions',
     submit: 'Mark as submitted',
+    submitWithComment: 'Send and mark as submitted',
     complete: 'Mark complete',
+    completeWithComment: 'Send and mark complete',
     reopen: 'Reopen',
     moveTo: 'Move to {{status}}',
-    sendBack: 'Send back to the client',
-    sendBackText: 'Say what you need from them next.',
-    sendBackConfirm: 'Send back',
+    sendBack: 'Send back',
     editNextStep: 'Edit next step',
     edit: 'Edit to-do',
     delete: 'Delete to-do',
     deleteTitle: 'Delete this to-do?',
     deleteText: 'It will be removed for everyone, with its comments. Attached files stay in Documents.',
+  },
+
+  nextStepSheet: {
+    edit: { title: 'Edit next step', text: 'The client sees this on the to-do.', confirm: 'Save' },
+    sendBack: {
+      title: 'Send back to the client',
+      text: 'Say what you need from them next.',
+      confirm: 'Send to the client',
+    },
+    reopen: {
+      title: 'Reopen this to-do?',
+      text: 'It goes back to the client with this next step.',
+      confirm: 'Reopen to-do',
+    },
   },
 
   toasts: {

@@ -2,16 +2,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_MESSAGE_LENGTH } from '@footing/domain/limits';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
 import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
 import { ConversationSkeleton } from '../../components/messages/ConversationSkeleton';
+import { MessageComposer } from '../../components/messages/MessageComposer';
 import { MessageList } from '../../components/messages/MessageList';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
-import { Composer } from '../../components/thread/Composer';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import {
@@ -33,28 +32,19 @@ export function ConversationScreen({ isTab = false }: { isTab?: boolean }): Reac
     state => state.replica.statuses.messages.isRestored && selectRecords(state, 'messages').length > 0,
   );
 
-  const footer = (
-    <>
-      <Composer
-        key={companyId}
-        draftKey={`message/${companyId}`}
-        placeholder={t(isStaff ? 'staffPlaceholder' : 'clientPlaceholder')}
-        sendLabel={t('send')}
-        maxLength={MAX_MESSAGE_LENGTH}
-        buildMutation={({ id, ...content }) => ({
-          type: 'createMessage',
-          payload: { messageId: id, ...content },
-        })}
-      />
-      {isTab && !isKeyboardVisible ? <View style={styles.raisedButtonClearance} /> : null}
-    </>
-  );
+  const footer =
+    isReadOnly || companyId === null ? null : (
+      <>
+        <MessageComposer key={companyId} companyId={companyId} />
+        {isTab && !isKeyboardVisible ? <View style={styles.raisedButtonClearance} /> : null}
+      </>
+    );
 
   return (
     <Screen
       hasTabBar={isTab}
       header={isTab ? <CompanyTabHeader title={t('title')} /> : <CompanyStackHeader title={t('title')} />}
-      footer={isReadOnly || companyId === null ? null : footer}
+      footer={footer}
     >
       {hasMessages ? (
         <MessageList key={companyId} />

@@ -8,11 +8,11 @@ import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
+import { getCommentDraftKey } from '../../components/todos/getCommentDraftKey';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDraft } from '../../hooks/useDraft';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
-import { getCommentDraftKey } from './getCommentDraftKey';
 
 /** Stands for a to-do that is still loading or no longer exists. A comment being typed stays copyable. */
 export function MissingTodoScreen({ todoId }: { todoId: string }): ReactElement {

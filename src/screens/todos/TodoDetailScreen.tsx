@@ -1,20 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_COMMENT_LENGTH } from '@footing/domain/limits';
-import type { Todo } from '@footing/domain/todos/types';
 import { Screen } from '../../components/common/Screen';
 import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
-import { Composer } from '../../components/thread/Composer';
-import { TodoPrimaryButton } from '../../components/todos/TodoPrimaryButton';
+import { TodoFooter } from '../../components/todos/TodoFooter';
 import { TodoStaffMenu } from '../../components/todos/TodoStaffMenu';
 import { TodoThread } from '../../components/todos/TodoThread';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
 import { selectRecord } from '../../store/selectors/recordSelectors';
-import { getCommentDraftKey } from './getCommentDraftKey';
 import { MissingTodoScreen } from './MissingTodoScreen';
 
 export function TodoDetailScreen({ route }: StackRouteProps<'TodoDetail'>): ReactElement {
@@ -40,28 +35,5 @@ export function TodoDetailScreen({ route }: StackRouteProps<'TodoDetail'>): Reac
         <TodoStaffMenu todo={todo} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
       ) : null}
     </Screen>
-  );
-}
-
-function TodoFooter({ todo }: { todo: Todo }): ReactElement {
-  const { t } = useTranslation('todos');
-  const isKeyboardVisible = useKeyboardVisible();
-
-  // While the user types a comment, the primary button would take the thread's room and invite a wrong tap.
-  return (
-    <>
-      <Composer
-        draftKey={getCommentDraftKey(todo.id)}
-        todoId={todo.id}
-        placeholder={t('detail.commentPlaceholder')}
-        sendLabel={t('detail.sendComment')}
-        maxLength={MAX_COMMENT_LENGTH}
-        buildMutation={({ id, ...content }) => ({
-          type: 'createComment',
-          payload: { commentId: id, todoId: todo.id, ...content },
-        })}
-      />
-      {isKeyboardVisible ? null : <TodoPrimaryButton todo={todo} />}
-    </>
   );
 }

@@ -144,14 +144,36 @@ describe('comments', () => {
   });
 });
 
+describe('submitting', () => {
+  it('sends the file that is still in the composer before the submission', async () => {
+    const { device, company, todo } = await openSeededTodo('client');
+    await pickPdf(device, 'Add attachment', 'lease.pdf');
+
+    await pressButton('Send and mark as submitted');
+
+    await waitForStoredTodo(todo, ({ status }) => status === 'submitted');
+    expect(await queryRecords('documents', { companyId: company.id })).toMatchObject([
+      { fileName: 'lease.pdf', status: 'uploaded' },
+    ]);
+  });
+
+  it('stops asking the client for the next step', async () => {
+    await openSeededTodo('client', { nextStep: 'Attach every page' });
+
+    await pressButton('Mark as submitted');
+
+    expect(await screen.findByText('Nothing more needed for now')).toBeOnTheScreen();
+    expect(screen.queryByText('Next step')).toBeNull();
+  });
+});
+
 describe('staff actions', () => {
   it('sends a submitted to-do back with a new next step', async () => {
     const { todo } = await openSeededTodo('accountant', { status: 'submitted' });
 
-    await pressButton('More actions');
-    await pressButton('Send back to the client');
-    await typeText('Next step', 'Page 4 is missing');
     await pressButton('Send back');
+    await typeText('Next step', 'Page 4 is missing');
+    await pressButton('Send to the client');
 
     expect(await waitForStoredTodo(todo, ({ status }) => status === 'requested')).toMatchObject({
       nextStep: 'Page 4 is missing',
@@ -164,6 +186,7 @@ describe('staff actions', () => {
 
     await pressButton('Mark complete');
     await pressButton('Reopen');
+    await pressButton('Reopen to-do');
     device.connectivity.setConnected(true);
 
     expect(await waitForStoredTodo(todo, ({ statusVersion }) => statusVersion === 4)).toMatchObject({
