@@ -57,7 +57,7 @@ export async function runScene(run: SceneRun): Promise<boolean> {
   });
   const auditErrors = new Set<string>();
   const auditWarnings = new Set<string>();
-  async function capture(captureName?: string): Promise<void> {
+  async function captureAndAudit(captureName?: string): Promise<void> {
     await captureVariants(device, captureName ? `${sceneId}-${captureName}` : sceneId, run);
     const { errors, warnings } = await auditControls(device.page);
     errors.forEach(error => auditErrors.add(error));
@@ -73,7 +73,7 @@ export async function runScene(run: SceneRun): Promise<boolean> {
       await device.holdRequests('firestore');
     }
     await device.launchApp();
-    await scene.run({ device, demo, capture });
+    await scene.run({ device, demo, capture: captureAndAudit });
     auditWarnings.forEach(warning => console.warn(`warning ${sceneId}: ${warning}`));
     if (device.uncaughtErrors.length > 0) {
       throw device.uncaughtErrors[0];

@@ -1,4 +1,6 @@
+import { signIn } from '../../browser/signIn';
 import { getRelativeDate } from '../../seed/relativeDates';
+import { TEST_LOGINS } from '../../seed/testLogins';
 import { LONG_TITLE } from '../longValues';
 import type { Scene } from '../Scene';
 
@@ -18,6 +20,27 @@ export const scenes: Scene[] = [
       await device.changeSettings({ isOffline: true });
       await device.waitForText(/^Offline/);
       await capture('offline');
+    },
+  },
+  {
+    name: 'company-picker',
+    login: 'signedOut',
+    async run({ device, capture }) {
+      await signIn(device, TEST_LOGINS.client.email);
+      await device.waitForText('Choose a company');
+      await capture();
+    },
+  },
+  {
+    name: 'crash',
+    login: 'client',
+    changeData({ northwind }) {
+      // Formatting an invalid date throws during the render.
+      northwind.addTodo({ dueDate: '2000-00-00' });
+    },
+    async run({ device, capture }) {
+      await device.waitForText('Something went wrong');
+      await capture();
     },
   },
   {

@@ -1,10 +1,11 @@
+import { refuseQueuedChanges } from '../refuseQueuedChanges';
 import type { Scene } from '../Scene';
 
 export const scenes: Scene[] = [
   {
     name: 'client',
     login: 'client',
-    async run({ device, capture }) {
+    async run({ device, demo, capture }) {
       await device.pressTab('Messages');
       await device.waitForText('New');
       await capture();
@@ -15,6 +16,8 @@ export const scenes: Scene[] = [
       );
       await device.pressControl('Send message');
       await capture('pending');
+      await refuseQueuedChanges(device, demo.northwind.company);
+      await capture('failed');
     },
   },
   {

@@ -1,6 +1,8 @@
 import type { PreviewDevice } from '../../browser/PreviewDevice';
+import { writeRecords } from '../../fixtures/writeRecords';
 import { getRelativeDate } from '../../seed/relativeDates';
 import { LONG_TITLE } from '../longValues';
+import { refuseQueuedChanges } from '../refuseQueuedChanges';
 import type { Scene } from '../Scene';
 
 async function openTodo(device: PreviewDevice, title: string): Promise<void> {
@@ -37,8 +39,7 @@ export const scenes: Scene[] = [
       await openTodo(device, 'Confirm year-end cap table');
       await device.changeSettings({ isOffline: true });
       await device.fillField('Add a comment', 'The November grants are in. Carta matches our records.');
-      await device.pressControl('Send comment');
-      await device.pressControl('Mark as submitted');
+      await device.pressControl('Send and mark as submitted');
       await capture('pending');
       await device.pressControl('Offline');
       await device.waitForText('Waiting to send');
@@ -65,9 +66,62 @@ export const scenes: Scene[] = [
       await capture('detail');
       await device.pressControl('More actions');
       await capture('actions');
-      await device.pressControl('Send back to the client');
+      await device.pressControl('Close');
+      await device.pressControl('Send back');
       await device.fillField('Next step', 'Add the December bonus run');
       await capture('send-back');
+    },
+  },
+  {
+    name: 'failed',
+    login: 'accountant',
+    async run({ device, demo, capture }) {
+      await openNorthwindTodos(device);
+      await device.waitForText('Quarterly payroll summary');
+      await device.changeSettings({ isOffline: true });
+      await device.pressControl('New to-do');
+      await device.fillField('Title', 'Send the office lease');
+      await device.pressControl('Create to-do');
+      await capture('created');
+      await openTodo(device, 'Send the office lease');
+      await device.fillField('Add a comment', 'We need it for the rent schedule.');
+      await device.pressControl('Send comment');
+      await refuseQueuedChanges(device, demo.northwind.company);
+      await capture('detail');
+      await device.pressControl(/couldn't be sent/);
+      await capture('outbox');
+      await device.pressControl('Discard');
+      await capture('discard');
+    },
+  },
+  {
+    name: 'not-found',
+    login: 'client',
+    changeData({ northwind }) {
+      northwind.addTodo({ title: 'Send the office lease', dueDate: getRelativeDate(-9) });
+    },
+    async run({ device, demo, capture }) {
+      await openTodo(device, 'Send the office lease');
+      await device.fillField('Add a comment', 'Do you need the parking addendum too?');
+      const deletedTodos = demo.northwind.todos.slice(-1).map(todo => ({ ...todo, deletedAt: Date.now() }));
+      await writeRecords({ todos: deletedTodos });
+      await device.waitForText('This to-do is no longer here');
+      await capture();
+    },
+  },
+  {
+    name: 'error',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      // The rules deny a query on an unknown collection.
+      await device.page.route('**/Listen/channel*', route =>
+        route.continue({ postData: route.request().postData()?.replaceAll('%22todos%22', '%22other%22') }),
+      );
+      await device.pressTab('To-dos');
+      await device.changeSettings({ isOffline: false });
+      await device.waitForText("We couldn't load this");
+      await capture();
     },
   },
   {
