@@ -19,12 +19,13 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
-    function hasUserRole(roles) {
-      return isSignedIn() && readDocument('users', request.auth.uid).role in roles;
+    function isAdmin() {
+      return isSignedIn() && readDocument('users', request.auth.uid).role == 'admin';
     }
 
-    function isAdmin() {
-      return hasUserRole(['admin']);
+    // A departed accountant keeps the role and can stay signed in.
+    function isCurrentStaff(user) {
+      return user.role == 'admin' || (user.role == 'accountant' && user.hasMembership);
     }
 
     // The membership is read on every request, because an ID token outlives a removal by up to an hour.
@@ -266,7 +267,7 @@ service cloud.firestore {
     }
 
     match /todoTemplates/{templateId} {
-      allow read: if hasUserRole(['accountant', 'admin']);
+      allow read: if isSignedIn() && isCurrentStaff(readDocument('users', request.auth.uid));
     }
 
     match /{collection}/{id} {

@@ -1,12 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getErrorDetails } from '@footing/domain/errors';
 import { emailSchema } from '@footing/domain/validation';
-import {
-  createUser,
-  findUserByEmail,
-  requireCompatibleRole,
-  setUserRole,
-} from '../functions/src/admin/users';
+import { createUser, requireCompatibleRole, setUserRole } from '../functions/src/admin/users';
+import { findUserByEmail } from '../functions/src/auth/findUserByEmail';
 import { getDatabase } from '../functions/src/core/firebase';
 
 const USAGE = 'Usage: GCLOUD_PROJECT=PROJECT_ID npm run admin:create -- EMAIL';

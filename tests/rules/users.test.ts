@@ -26,6 +26,7 @@ describe('updating a user', () => {
     ['role', { role: 'admin' }],
     ['role beside a valid name', { displayName: 'Maya', role: 'accountant' }],
     ['email', { email: 'other@footing.test' }],
+    ['hasMembership', { hasMembership: false }],
     ['firstSignedInAt', { firstSignedInAt: null }],
     ['a name that is too long', { displayName: 'x'.repeat(MAX_DISPLAY_NAME_LENGTH + 1) }],
     ['a name that is not a string', { displayName: ['Maya'] }],

@@ -16,6 +16,8 @@ export interface User {
   /** Empty until the user enters a name. */
   displayName: string;
   role: UserRole;
+  /** Whether any membership is current. It is stored for the rules, which cannot query. */
+  hasMembership: boolean;
   notificationSettings: NotificationSettings;
   firstSignedInAt: EpochMs | null;
   createdAt: EpochMs;

@@ -2,12 +2,12 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { object } from 'yup';
 import type { User } from '@footing/domain/users/types';
 import { endMemberships, listCurrentCompanyIds } from '../admin/memberships';
-import { updateRecord } from '../admin/updateRecord';
 import { requireRemainingAdmin } from '../admin/users';
 import { readUserMemberships } from '../auth/readUserMemberships';
 import { defineCallable } from '../core/defineCallable';
 import { getDatabase } from '../core/firebase';
 import { getReference, readDocument } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 import { purgeDeletedUser } from './purgeDeletedUser';
 
 /** Returns the deleted user, or null if an earlier call has deleted them. */

@@ -1,9 +1,9 @@
 import { splitIntoChunks } from '@footing/domain/arrays';
 import type { Comment } from '@footing/domain/comments/types';
 import type { User } from '@footing/domain/users/types';
-import { updateRecord } from '../admin/updateRecord';
 import { getAdminAuth, getDatabase } from '../core/firebase';
 import { decodeQuerySnapshot, getReference } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 
 const BATCH_SIZE = 500;
 const FORMER_MEMBER_NAME = 'a former member';

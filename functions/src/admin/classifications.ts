@@ -3,15 +3,15 @@ import type { ClassificationCollection } from '@footing/domain/admin/types';
 import { DomainError } from '@footing/domain/errors';
 import type { RecordsByCollection } from '@footing/domain/records/collections';
 import { encodeRecord } from '../core/encodeRecord';
-import { decodeQuerySnapshot, getReference, queryCompanyRecords, readDocument } from '../core/records';
+import { getReference, queryCompanyRecords, readDocument, readQuery } from '../core/records';
 import { requireActiveCompany } from './requireCompany';
 
-export async function readClassifications<Name extends ClassificationCollection>(
+export function listClassifications<Name extends ClassificationCollection>(
   collection: Name,
   companyId: string,
   transaction: Transaction,
 ): Promise<RecordsByCollection[Name][]> {
-  return decodeQuerySnapshot(await transaction.get(queryCompanyRecords(collection, companyId)));
+  return readQuery(queryCompanyRecords(collection, companyId), transaction);
 }
 
 /** Creates or replaces `record`, unless `requireUnique` throws for the company's other records. */
@@ -27,7 +27,7 @@ export async function saveClassification<Name extends ClassificationCollection>(
   if (storedRecord && storedRecord.companyId !== companyId) {
     throw new DomainError('invalid-request', `id=${id} does not belong to companyId=${companyId}`);
   }
-  const companyRecords = await readClassifications(collection, companyId, transaction);
+  const companyRecords = await listClassifications(collection, companyId, transaction);
   requireUnique(companyRecords.filter(companyRecord => companyRecord.id !== id));
 
   const newRecord = { ...record, archived: storedRecord?.archived ?? false };

@@ -5,11 +5,11 @@ import type { CategoryFields, DimensionFields } from '@footing/domain/admin/type
 import type { Company } from '@footing/domain/companies/types';
 import { encodeRecord } from '../core/encodeRecord';
 import { getReference, readDocument } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 import { defineAdminChange } from './adminTransaction';
-import { readClassifications } from './classifications';
+import { listClassifications } from './classifications';
 import { DEFAULT_CATEGORIES, DEFAULT_DIMENSIONS } from './defaultLists';
 import { requireCompany } from './requireCompany';
-import { updateRecord } from './updateRecord';
 
 interface StartingLists {
   categories: CategoryFields[];
@@ -24,8 +24,8 @@ async function readStartingLists(
     return { categories: DEFAULT_CATEGORIES, dimensions: DEFAULT_DIMENSIONS };
   }
   await requireCompany(sourceCompanyId, transaction);
-  const categories = await readClassifications('categories', sourceCompanyId, transaction);
-  const dimensions = await readClassifications('dimensions', sourceCompanyId, transaction);
+  const categories = await listClassifications('categories', sourceCompanyId, transaction);
+  const dimensions = await listClassifications('dimensions', sourceCompanyId, transaction);
   return {
     categories: categories.filter(category => !category.archived),
     dimensions: dimensions.filter(dimension => !dimension.archived),

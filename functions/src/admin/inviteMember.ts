@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { inviteMemberSchema } from '@footing/domain/admin/schemas';
 import type { InvitationFields } from '@footing/domain/admin/types';
 import type { Membership } from '@footing/domain/companies/types';
+import { findUserByEmail } from '../auth/findUserByEmail';
 import { defineCallable } from '../core/defineCallable';
 import { recomputeCompanySummaries } from '../summaries/recomputeCompanySummaries';
 import { runAdminTransaction } from './adminTransaction';
@@ -9,7 +10,7 @@ import { buildInvitationMail } from './invitationMail';
 import { findCurrentMembership, startMembership } from './memberships';
 import { requireActiveCompany } from './requireCompany';
 import { attemptInvitation } from './sendInvitation';
-import { createUser, findUserByEmail, requireCompatibleRole, setUserRole } from './users';
+import { createUser, requireCompatibleRole, setUserRole } from './users';
 
 async function findOrStartMembership(
   companyId: string,

@@ -3,10 +3,11 @@ import { getMembershipId } from '@footing/domain/companies/membership';
 import type { Membership } from '@footing/domain/companies/types';
 import type { Todo } from '@footing/domain/todos/types';
 import type { User } from '@footing/domain/users/types';
+import { readUserMemberships } from '../auth/readUserMemberships';
 import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
-import { decodeQuerySnapshot, getReference, readDocument } from '../core/records';
-import { updateRecord } from './updateRecord';
+import { getReference, readDocument, readQuery } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 
 export async function findCurrentMembership(
   companyId: string,
@@ -38,6 +39,9 @@ export function startMembership(companyId: string, user: User, transaction: Tran
     updatedAt: now,
   };
   transaction.set(getReference('memberships', membership.id), encodeRecord(membership));
+  if (!user.hasMembership) {
+    transaction.update(getReference('users', user.id), { hasMembership: true });
+  }
   return membership;
 }
 
@@ -50,11 +54,15 @@ export async function endMemberships(
   companyIds: string[],
   transaction: Transaction,
 ): Promise<void> {
-  const assignedTodos = decodeQuerySnapshot<Pick<Todo, 'id' | 'companyId'>>(
-    await transaction.get(
-      getDatabase().collection('todos').where('assigneeUserId', '==', userId).select('companyId'),
-    ),
+  const currentCompanyIds = listCurrentCompanyIds(await readUserMemberships(userId, transaction));
+  const assignedTodos = await readQuery<Pick<Todo, 'id' | 'companyId'>>(
+    getDatabase().collection('todos').where('assigneeUserId', '==', userId).select('companyId'),
+    transaction,
   );
+
+  if (currentCompanyIds.every(companyId => companyIds.includes(companyId))) {
+    transaction.update(getReference('users', userId), { hasMembership: false });
+  }
   for (const todo of assignedTodos.filter(({ companyId }) => companyIds.includes(companyId))) {
     updateRecord(transaction, 'todos', todo.id, { assigneeUserId: null });
   }

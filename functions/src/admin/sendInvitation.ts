@@ -1,8 +1,8 @@
 import { getErrorDetails } from '@footing/domain/errors';
 import { getDatabase } from '../core/firebase';
+import { updateRecord } from '../core/updateRecord';
 import { sendMail } from '../mail/sendMail';
 import type { MailContent, MailRecipient } from '../mail/types';
-import { updateRecord } from './updateRecord';
 
 export interface Invitation {
   recipient: MailRecipient;

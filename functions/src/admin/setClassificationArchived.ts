@@ -1,8 +1,8 @@
 import { setClassificationArchivedSchema } from '@footing/domain/admin/schemas';
 import { CompanyRecordReader } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 import { defineAdminChange } from './adminTransaction';
 import { requireActiveCompany } from './requireCompany';
-import { updateRecord } from './updateRecord';
 
 export const setClassificationArchived = defineAdminChange<'setClassificationArchived'>(
   setClassificationArchivedSchema,

@@ -1,7 +1,7 @@
 import { setCompanyStatusSchema } from '@footing/domain/admin/schemas';
+import { updateRecord } from '../core/updateRecord';
 import { defineAdminChange } from './adminTransaction';
 import { requireCompany } from './requireCompany';
-import { updateRecord } from './updateRecord';
 
 export const setCompanyStatus = defineAdminChange<'setCompanyStatus'>(
   setCompanyStatusSchema,

@@ -1,7 +1,7 @@
 import { updateCompanySchema } from '@footing/domain/admin/schemas';
+import { updateRecord } from '../core/updateRecord';
 import { defineAdminChange } from './adminTransaction';
 import { requireCompany } from './requireCompany';
-import { updateRecord } from './updateRecord';
 
 export const updateCompany = defineAdminChange<'updateCompany'>(
   updateCompanySchema,

@@ -6,12 +6,7 @@ import type { User, UserRole } from '@footing/domain/users/types';
 import { readUserMemberships } from '../auth/readUserMemberships';
 import { encodeFields } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
-import { decodeQuerySnapshot, getReference, readDocument } from '../core/records';
-
-export async function findUserByEmail(email: string, transaction: Transaction): Promise<User | undefined> {
-  const query = getDatabase().collection('users').where('email', '==', email).limit(1);
-  return decodeQuerySnapshot<User>(await transaction.get(query))[0];
-}
+import { getReference, readDocument } from '../core/records';
 
 /** Firebase creates the Auth user at the first sign-in. */
 export function createUser(email: string, role: UserRole, transaction: Transaction): User {
@@ -20,6 +15,7 @@ export function createUser(email: string, role: UserRole, transaction: Transacti
     email,
     displayName: '',
     role,
+    hasMembership: false,
     notificationSettings: {
       todos: true,
       transactionQuestions: true,

@@ -1,8 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import type { User } from '@footing/domain/users/types';
 import { getDatabase } from '../core/firebase';
-import { getReference, readDocument } from '../core/records';
+import { readDocument } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 import { readUserMemberships } from './readUserMemberships';
 
 const COPIED_FIELDS = ['displayName', 'email'] as const;
@@ -22,10 +22,9 @@ export const copyProfileToMemberships = onDocumentUpdated(
       }
       for (const membership of await readUserMemberships(userId, transaction)) {
         if (COPIED_FIELDS.some(field => membership[field] !== user[field])) {
-          transaction.update(getReference('memberships', membership.id), {
+          updateRecord(transaction, 'memberships', membership.id, {
             displayName: user.displayName,
             email: user.email,
-            updatedAt: FieldValue.serverTimestamp(),
           });
         }
       }

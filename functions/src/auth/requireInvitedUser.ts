@@ -1,7 +1,6 @@
 import { DomainError } from '@footing/domain/errors';
 import type { User } from '@footing/domain/users/types';
-import { getDatabase } from '../core/firebase';
-import { decodeQuerySnapshot } from '../core/records';
+import { findUserByEmail } from './findUserByEmail';
 import { readUserMemberships } from './readUserMemberships';
 
 async function hasCurrentMembership(userId: string): Promise<boolean> {
@@ -10,9 +9,7 @@ async function hasCurrentMembership(userId: string): Promise<boolean> {
 
 /** An admin needs no membership, because the first admin has no company yet. */
 export async function requireInvitedUser(email: string): Promise<User> {
-  const [user] = decodeQuerySnapshot<User>(
-    await getDatabase().collection('users').where('email', '==', email).limit(1).get(),
-  );
+  const user = await findUserByEmail(email);
   if (user && (user.role === 'admin' || (await hasCurrentMembership(user.id)))) {
     return user;
   }

@@ -43,6 +43,14 @@ export async function readDocument<Decoded extends { id: string }>(
   return decodeSnapshot<Decoded>(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/** Runs `query`, inside `transaction` if one is given. Leaves out tombstones. */
+export async function readQuery<Decoded extends { id: string }>(
+  query: Query,
+  transaction?: Transaction,
+): Promise<Decoded[]> {
+  return decodeQuerySnapshot<Decoded>(await (transaction ? transaction.get(query) : query.get()));
+}
+
 /** Reads the records of one company. A tombstone or another company's record counts as missing. */
 export class CompanyRecordReader {
   constructor(
@@ -84,12 +92,12 @@ export class CompanyRecordReader {
   }
 
   /** Returns the records whose `field` equals `value`. */
-  async queryRecords<Name extends CollectionName>(
+  queryRecords<Name extends CollectionName>(
     collection: Name,
     field: keyof RecordsByCollection[Name] & string,
     value: string,
   ): Promise<RecordsByCollection[Name][]> {
     const query = queryCompanyRecords(collection, this.companyId).where(field, '==', value);
-    return decodeQuerySnapshot(await (this.transaction ? this.transaction.get(query) : query.get()));
+    return readQuery(query, this.transaction);
   }
 }

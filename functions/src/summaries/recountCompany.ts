@@ -1,4 +1,5 @@
 import type { Query, Timestamp, Transaction } from 'firebase-admin/firestore';
+import { getMemberName } from '@footing/domain/companies/membership';
 import type { Company, CompanySummary, LastMessage, Membership } from '@footing/domain/companies/types';
 import type { Message } from '@footing/domain/messages/types';
 import type { Todo, TodoStatus } from '@footing/domain/todos/types';
@@ -77,7 +78,7 @@ async function readLastMessage(
   const author = memberships.find(membership => membership.userId === message.authorUserId);
   return {
     authorUserId: message.authorUserId,
-    authorName: author?.displayName || author?.email || '',
+    authorName: author ? getMemberName(author) : '',
     preview: await readPreview(message, transaction),
     createdAt: message.createdAt,
   };

@@ -1,4 +1,5 @@
 import type { CompanySummary } from '@footing/domain/companies/types';
+import { isCurrentStaff } from '@footing/domain/users/isCurrentStaff';
 import type { User } from '@footing/domain/users/types';
 import type { Unsubscribe } from '../../platform/device';
 import { accountUpdated, type AccountState } from '../../store/accountSlice';
@@ -69,11 +70,12 @@ export class AccountSync {
   }
 
   private applyUser(user: User): void {
-    this.updateAccount({ user });
-    if (user.role === 'client') {
-      this.templates.stopSync();
-    } else {
+    if (isCurrentStaff(user)) {
+      this.updateAccount({ user });
       this.templates.startSync();
+    } else {
+      this.updateAccount({ user, todoTemplates: null });
+      this.templates.stopSync();
     }
   }
 

@@ -25,6 +25,18 @@ describe('deleteAccount', () => {
     expect(await hasAuthUser(user)).toBe(false);
   });
 
+  it.each(['signInCodes', 'digestStates', 'reminderStates'])(
+    "deletes the user's document in %s",
+    async collection => {
+      const user = await seedUser();
+      await getReference(collection, user.id).set({});
+
+      await callAs(user, 'deleteAccount');
+
+      expect((await getReference(collection, user.id).get()).exists).toBe(false);
+    },
+  );
+
   it('ends every membership and keeps the name', async () => {
     const { client } = await seedCompany();
     await seedCompany({ client });

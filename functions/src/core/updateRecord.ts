@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Company } from '@footing/domain/companies/types';
 import type { RecordsByCollection } from '@footing/domain/records/collections';
-import { encodeRecord } from '../core/encodeRecord';
-import { getReference } from '../core/records';
+import { encodeRecord } from './encodeRecord';
+import { getReference } from './records';
 
 type UpdatableRecords = RecordsByCollection & { companies: Company };
 
