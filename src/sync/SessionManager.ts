@@ -2,8 +2,9 @@ import type { Unsubscribe } from '../platform/device';
 import type { AppStore } from '../store/createAppStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { SerialQueue } from './SerialQueue';
+import { removeUserCopies } from './serverCopies';
 import type { SyncDependencies } from './SessionContext';
-import { getUserDirectory, isServerCopyKey, SESSION_KEY } from './storage/storageKeys';
+import { getUserDirectory, SESSION_KEY } from './storage/storageKeys';
 import { readValue, removeMatchingValues, removeValues, writeValues } from './storage/storedValues';
 import { UserSession } from './UserSession';
 
@@ -45,11 +46,6 @@ export class SessionManager {
       const { backend, storage } = this.dependencies;
       const userId = await backend.auth.signIn(customToken);
       this.authUserId = userId;
-      // An earlier user whose session expired keeps only their unsent work on this phone.
-      await removeMatchingValues(
-        storage,
-        key => isServerCopyKey(key) && !key.startsWith(`${getUserDirectory(userId)}/`),
-      );
       await writeValues(storage, { [SESSION_KEY]: userId });
       const session = await this.openSession(userId);
       session.restoreHistory();
@@ -124,6 +120,9 @@ export class SessionManager {
     await session.stopSession();
     this.currentSession = null;
     this.store.dispatch(sessionEnded(reason));
+    // Firebase reports a deleted account like an expired credential, so no copy outlives its session.
+    // SESSION_KEY is removed afterwards, so that the next launch repeats an interrupted removal.
+    await removeUserCopies({ ...this.dependencies, userId: session.userId }).catch(() => undefined);
     await removeValues(this.dependencies.storage, [SESSION_KEY]);
     await this.dependencies.backend.auth.signOut();
   }

@@ -4,10 +4,11 @@ import { requireLedgerFileSize } from '@footing/domain/ledger/limits';
 import type { LedgerOptions } from '@footing/domain/ledger/reading';
 import type { Replacement } from '@footing/domain/ledger/types';
 import { createId } from '../../sync/createId';
+import { getImportDirectory } from '../../sync/storage/ledgerPaths';
 import { useDependencies } from '../useDependencies';
 import { useDraft } from '../useDraft';
 import { useExclusiveAction } from '../useExclusiveAction';
-import { useLedgerDirectory } from './useLedgerDirectory';
+import { useUserSession } from '../useUserSession';
 
 export interface ImportDraft {
   /** Changes with every edit, so that only an identical request counts as a repeat. */
@@ -30,7 +31,7 @@ export interface ImportDraftControls {
 /** The picked file and the answers about it. Both survive leaving the screen and restarting the app. */
 export function useImportDraft(companyId: string): ImportDraftControls {
   const { pickers, localFiles } = useDependencies();
-  const directory = `${useLedgerDirectory()}/imports/${companyId}`;
+  const directory = getImportDirectory(useUserSession().userId, companyId);
   const [draft, setDraft] = useDraft<ImportDraft>(`ledgerImport/${companyId}`);
   const [pickError, setPickError] = useState<ErrorDetails | null>(null);
 

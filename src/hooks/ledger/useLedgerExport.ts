@@ -10,10 +10,11 @@ import type { CallableResponse } from '@footing/domain/contracts';
 import type { EpochMs } from '@footing/domain/records/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createId } from '../../sync/createId';
+import { getExportsDirectory } from '../../sync/storage/ledgerPaths';
 import { useCallable } from '../useCallable';
 import { useDependencies } from '../useDependencies';
 import { useExclusiveAction } from '../useExclusiveAction';
-import { useLedgerDirectory } from './useLedgerDirectory';
+import { useUserSession } from '../useUserSession';
 
 const PAGE_CALL_OPTIONS = { timeoutMs: MINUTE_MS };
 const ARCHIVE_CALL_OPTIONS = { timeoutMs: 15 * MINUTE_MS };
@@ -53,7 +54,7 @@ export function useLedgerExport(companyId: string): LedgerExport {
   const { localFiles, sharing } = useDependencies();
   const navigation = useAppNavigation();
   const callFunction = useCallable();
-  const directory = `${useLedgerDirectory()}/exports`;
+  const directory = `${getExportsDirectory(useUserSession().userId)}/${companyId}`;
   const [state, setState] = useState<ExportState>({ status: 'idle' });
 
   async function writeTransactions(

@@ -12,6 +12,7 @@ const SUMMARIES_PER_CHUNK = 100;
 export class AccountStorage {
   private readonly writeQueue = new SerialQueue();
   private readonly keyPrefix: string;
+  private storedChunkCount = 0;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -27,7 +28,8 @@ export class AccountStorage {
       values[keys.indexOf(`${this.keyPrefix}${name}`)] as Value | undefined;
 
     const chunkCount = getValue<number>('summaryChunkCount');
-    const chunks = Array.from({ length: chunkCount ?? 0 }, (_, index) =>
+    this.storedChunkCount = chunkCount ?? 0;
+    const chunks = Array.from({ length: this.storedChunkCount }, (_, index) =>
       getValue<CompanySummary[]>(`summaries-${index}`),
     );
     const hasAllSummaries = chunkCount !== undefined && !chunks.includes(undefined);
@@ -47,7 +49,9 @@ export class AccountStorage {
     if (summaries) {
       const chunkCount = Math.ceil(summaries.length / SUMMARIES_PER_CHUNK);
       valuesByName.summaryChunkCount = chunkCount;
-      for (let index = 0; index < chunkCount; index += 1) {
+      // A chunk that is no longer needed is emptied, since it holds a former company's last message.
+      this.storedChunkCount = Math.max(this.storedChunkCount, chunkCount);
+      for (let index = 0; index < this.storedChunkCount; index += 1) {
         valuesByName[`summaries-${index}`] = summaries.slice(
           index * SUMMARIES_PER_CHUNK,
           (index + 1) * SUMMARIES_PER_CHUNK,

@@ -2,9 +2,9 @@ import type { RecordChange } from '@footing/domain/records/collections';
 import type { EpochMs } from '@footing/domain/records/types';
 import { companyActivated } from '../../store/replicaReducer';
 import { SerialQueue } from '../SerialQueue';
+import { removeCompanyCopies } from '../serverCopies';
 import type { SessionContext } from '../SessionContext';
 import { getReplicasPrefix } from '../storage/storageKeys';
-import { removeMatchingValues } from '../storage/storedValues';
 import { CompanyReplica } from './CompanyReplica';
 
 /** Holds the replica of the active company. The other companies' replicas stay in storage. */
@@ -50,21 +50,28 @@ export class ReplicaManager {
     }
   }
 
-  /** Deletes the saved replica of every company that is not in `companyIds`. */
+  /** Deletes the saved replica and the downloaded files of every company that is not in `companyIds`. */
   removeOtherReplicas(companyIds: Set<string>): Promise<void> {
-    const prefix = getReplicasPrefix(this.context.userId);
-    return this.activationQueue.runTask(() =>
-      removeMatchingValues(this.context.storage, key => {
-        const [companyId = ''] = key.slice(prefix.length).split('/');
-        return key.startsWith(prefix) && !companyIds.has(companyId);
-      }),
-    );
+    return this.activationQueue.runTask(async () => {
+      for (const companyId of await this.listSavedCompanyIds()) {
+        if (!companyIds.has(companyId)) {
+          // A file that cannot be removed now is removed at the next launch or with the session.
+          await removeCompanyCopies(this.context, companyId).catch(() => undefined);
+        }
+      }
+    });
   }
 
   stopSync(): Promise<void> {
     this.isStarted = false;
     void this.activeReplica?.stopSync();
     return this.activateCompany(null);
+  }
+
+  private async listSavedCompanyIds(): Promise<Set<string>> {
+    const prefix = getReplicasPrefix(this.context.userId);
+    const keys = (await this.context.storage.getAllKeys()).filter(key => key.startsWith(prefix));
+    return new Set(keys.map(key => key.slice(prefix.length, key.indexOf('/', prefix.length))));
   }
 
   private syncActiveReplica(): void {

@@ -1,11 +1,9 @@
 export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
 
-export const USERS_PREFIX = 'users/';
-
 /** Also the user's directory in LocalFiles. */
 export function getUserDirectory(userId: string): string {
-  return `${USERS_PREFIX}${userId}`;
+  return `users/${userId}`;
 }
 
 export function getOutboxPrefix(userId: string): string {
@@ -26,9 +24,4 @@ export function getReplicasPrefix(userId: string): string {
 
 export function getReplicaPrefix(userId: string, companyId: string): string {
   return `${getReplicasPrefix(userId)}${companyId}/`;
-}
-
-/** True for a copy of server data, which can be fetched again. False for unsent work. */
-export function isServerCopyKey(key: string): boolean {
-  return /^users\/[^/]+\/(account|replica)\//.test(key);
 }

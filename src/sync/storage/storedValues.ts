@@ -31,6 +31,12 @@ export async function readValue<Data>(storage: KeyValueStorage, key: string): Pr
   return value;
 }
 
+/** Returns the unparsed values of every key that starts with `keyPrefix`, as one text. */
+export async function readStoredText(storage: KeyValueStorage, keyPrefix: string): Promise<string> {
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+  return keys.length > 0 ? Object.values(await storage.getMany(keys)).join() : '';
+}
+
 /** Writes all values or none. Resolves false when the storage refuses, as it does when the phone is full. */
 export async function writeValues(
   storage: KeyValueStorage,

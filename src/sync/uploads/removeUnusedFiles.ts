@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../../platform/device';
 import type { LocalFiles } from '../../platform/files';
 import { getDraftsPrefix, getOutboxPrefix } from '../storage/storageKeys';
+import { readStoredText } from '../storage/storedValues';
 import { getFilesDirectory, getThumbnailsDirectory } from './localPaths';
 import type { UserFiles } from './stageFiles';
 
@@ -10,11 +11,6 @@ export interface ThumbnailUsage {
   loadedCompanyId: string | null;
   /** Whether that company has the document. */
   hasDocument: (documentId: string) => boolean;
-}
-
-async function readStoredText(storage: KeyValueStorage, keyPrefix: string): Promise<string> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
-  return keys.length > 0 ? Object.values(await storage.getMany(keys)).join() : '';
 }
 
 async function removeEntries(
@@ -32,11 +28,13 @@ async function removeEntries(
 
 /**
  * Removes the files that no draft and no outbox item names. It searches the stored text, so that an item
- * which this version cannot parse keeps its file. Call it before the user can pick a file.
+ * which this version cannot parse keeps its file. A file that is being picked is in no draft yet, so a call
+ * during a session must narrow the ids with `isRemovable`.
  */
 export async function removeUnusedFiles(
   { localFiles, userId }: UserFiles,
   storage: KeyValueStorage,
+  isRemovable: (documentId: string) => boolean = () => true,
 ): Promise<void> {
   const directory = getFilesDirectory(userId);
   const fileNames = await localFiles.listDirectory(directory);
@@ -50,7 +48,7 @@ export async function removeUnusedFiles(
     localFiles,
     directory,
     fileNames,
-    id => draftText.includes(id) || outboxText.includes(id),
+    id => !isRemovable(id) || draftText.includes(id) || outboxText.includes(id),
   );
 }
 
