@@ -9,7 +9,7 @@ import {
 import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { useUserSession } from './useUserSession';
 
-interface DraftFormOptions<Values extends FieldValues, Output> {
+export interface DraftFormOptions<Values extends FieldValues, Output> {
   /** Names the record or company that the form belongs to. */
   draftKey: string;
   /** Read once, when the form opens. */

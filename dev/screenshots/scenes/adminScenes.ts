@@ -1,6 +1,7 @@
 import { getDatabase } from '../../../functions/src/core/firebase';
 import { getReference } from '../../../functions/src/core/records';
 import { buildUser } from '../../fixtures/builders';
+import { runWithDeniedReads } from '../runWithDeniedReads';
 import type { Scene } from '../Scene';
 
 const LONG_COMPANY_NAME = 'Northwind Laboratories and Applied Research Partners International';
@@ -30,6 +31,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'error',
+    login: 'admin',
+    async run({ device, capture }) {
+      await runWithDeniedReads(async () => {
+        await device.launchApp();
+        await device.waitForText('Retry');
+        await capture();
+      });
+      await device.pressControl('Retry');
+      await device.waitForText('Northwind Labs');
+    },
+  },
+  {
     name: 'company-form',
     login: 'admin',
     async run({ device, capture }) {
@@ -47,8 +61,19 @@ export const scenes: Scene[] = [
       await device.pressControl('CAD');
       await capture();
       await device.pressControl('Create company');
-      await device.waitForText('No one here yet');
+      await device.waitForText('Invite the client');
       await capture('created');
+      await device.pressText('Invite the client');
+      await device.fillField('E-mail address', 'ines@harbor.example');
+      await device.pressControl('Send invitation');
+      await device.waitForText(/^Invitation sent/);
+      await capture('client-invited');
+      await device.pressText('Assign an accountant');
+      await device.pressControl('Dana Okafor');
+      await capture('accountant');
+      await device.pressControl('Send invitation');
+      await device.waitForText(/^Accountant · .*@/);
+      await capture('staffed');
     },
   },
   {
@@ -142,7 +167,7 @@ export const scenes: Scene[] = [
         buildUser({ role: 'accountant', displayName: 'Leo Marsh', email: 'leo@firm.example' }),
       );
     },
-    async run({ device, capture }) {
+    async run({ device, demo, capture }) {
       await device.pressTab('Staff');
       await device.waitForText('Leo Marsh');
       await capture();
@@ -157,6 +182,12 @@ export const scenes: Scene[] = [
       await device.pressControl('Leo Marsh');
       await device.waitForText('Hand over and remove');
       await capture('offboard');
+      await device.pressControl('Hand over and remove');
+      await device.waitForText('Leo Marsh has taken over');
+      await capture('offboarded');
+      await getReference('users', demo.users.accountant.id).update({ role: 'client' });
+      await device.waitForText('This is no longer here');
+      await capture('not-found');
     },
   },
 ];

@@ -5,14 +5,13 @@ import { profileNameSchema } from '@footing/domain/account/schemas';
 import { MAX_DISPLAY_NAME_LENGTH } from '@footing/domain/limits';
 import { useProfileUpdate } from '../../hooks/account/useProfileUpdate';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useServerAction } from '../../hooks/useServerAction';
+import { useServerForm } from '../../hooks/useServerForm';
 import { selectUser } from '../../store/selectors/accountSelectors';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
-import { Notice } from '../common/Notice';
+import { SubmitFooter } from '../common/SubmitFooter';
 import type { SheetProps } from '../common/types';
 
 interface NameSheetProps extends SheetProps {
@@ -25,21 +24,19 @@ export function NameSheet({ isPrompt = false, isVisible, onClose }: NameSheetPro
   const updateProfile = useProfileUpdate();
   const { showSuccess } = useFeedback();
   const displayName = useAppSelector(state => selectUser(state)?.displayName ?? '');
-  const { runAction, isRunning, error } = useServerAction({ hasInlineError: isVisible });
-  const { form, clearDraft } = useDraftForm({
+  const { form, clearDraft, action, submitForm } = useServerForm({
     draftKey: 'profileName',
     initialValues: { displayName },
     resolver: yupResolver(profileNameSchema),
+    saveValues: saveName,
+    isVisible,
   });
 
-  const submitForm = form.handleSubmit(fields =>
-    runAction(async () => {
-      await updateProfile(fields);
-      clearDraft();
-      showSuccess(t('name.saved'));
-      onClose();
-    }),
-  );
+  async function saveName(fields: { displayName: string }): Promise<void> {
+    await updateProfile(fields);
+    showSuccess(t('name.saved'));
+    onClose();
+  }
 
   function cancelForm(): void {
     clearDraft();
@@ -54,7 +51,7 @@ export function NameSheet({ isPrompt = false, isVisible, onClose }: NameSheetPro
       text={t('name.text')}
       footer={
         <>
-          <Button label={t('common:save')} isLoading={isRunning} onPress={submitForm} />
+          <SubmitFooter label={t('common:save')} action={action} onPress={submitForm} />
           <Button
             label={isPrompt ? t('name.skip') : t('common:cancel')}
             variant="soft"
@@ -75,7 +72,6 @@ export function NameSheet({ isPrompt = false, isVisible, onClose }: NameSheetPro
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {error && <Notice tone="danger" text={error.message} />}
     </BottomSheet>
   );
 }

@@ -14,7 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { SearchablePage } from './SearchablePage';
+import { SearchablePage } from '../common/SearchablePage';
 
 interface ClassificationListProps {
   collection: ClassificationCollection;

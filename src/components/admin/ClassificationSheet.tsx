@@ -15,12 +15,12 @@ import { Field } from '../common/Field';
 import { FilterPills } from '../common/FilterPills';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '../common/SubmitFooter';
 
 export function ClassificationSheet(props: ClassificationFormOptions): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
   const { collection, record, isVisible, onClose } = props;
-  const { form, saving, archiving, submitForm, toggleArchived } = useClassificationForm(props);
+  const { form, action: saving, archiving, submitForm, toggleArchived } = useClassificationForm(props);
   const { control } = form;
   const typeField = useController({ control, name: 'type' }).field;
   const hasCode = collection === 'categories';

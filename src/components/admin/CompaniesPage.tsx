@@ -6,9 +6,9 @@ import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EmptyState } from '../common/EmptyState';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SearchablePage } from '../common/SearchablePage';
 import { AdminPlaceholder } from './AdminPlaceholder';
 import { CompanyRow } from './CompanyRow';
-import { SearchablePage } from './SearchablePage';
 
 export function CompaniesPage({ companies }: { companies: AdminSubscription<Company[]> }): ReactElement {
   const { t } = useTranslation('admin');

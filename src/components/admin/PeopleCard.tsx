@@ -1,9 +1,11 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMemberName } from '@footing/domain/companies/membership';
-import type { Company, Membership } from '@footing/domain/companies/types';
+import type { Company, Membership, MembershipRole } from '@footing/domain/companies/types';
 import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sortByText } from '../../utils/sortByText';
@@ -32,25 +34,42 @@ export function PeopleCard({ company, members }: PeopleCardProps): ReactElement 
   const clients = sortedMembers.filter(member => member.role === 'client');
   const accountants = sortedMembers.filter(member => member.role === 'accountant');
 
+  function openInvitation(role: MembershipRole): void {
+    navigation.navigate('AdminInvitation', { companyId: company.id, role });
+  }
+
   return (
     <>
       <ListGroup>
-        {sortedMembers.length === 0 && (
+        {!isActive && sortedMembers.length === 0 && (
           <ListRow
             title={t('company.noPeopleTitle')}
-            subtitle={isActive && t('company.noPeopleText')}
             leading={<IconTile icon={Users} tone="neutral" isRound />}
           />
         )}
         {[...clients, ...accountants].map(member => (
           <MemberRow key={member.id} company={company} member={member} />
         ))}
-        {isActive && (
-          <ActionRow
-            label={t('invite.title')}
-            icon={UserPlus}
-            onPress={() => navigation.navigate('AdminInvitation', { companyId: company.id })}
+        {isActive && clients.length === 0 && (
+          <ListRow
+            title={t('company.inviteClient')}
+            subtitle={t('company.inviteClientHint')}
+            leading={<IconTile icon={UserRound} isRound />}
+            hasChevron
+            onPress={() => openInvitation('client')}
           />
+        )}
+        {isActive && accountants.length === 0 && (
+          <ListRow
+            title={t('company.assignAccountant')}
+            subtitle={t('company.assignAccountantHint')}
+            leading={<IconTile icon={BriefcaseBusiness} tone="accent" isRound />}
+            hasChevron
+            onPress={() => openInvitation('accountant')}
+          />
+        )}
+        {isActive && (
+          <ActionRow label={t('invite.title')} icon={UserPlus} onPress={() => openInvitation('client')} />
         )}
       </ListGroup>
       {isActive && clients.length > 0 && accountants.length === 0 && (

@@ -8,8 +8,8 @@ import { joinDetails } from '../../utils/joinDetails';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SearchablePage } from '../common/SearchablePage';
 import { AdminPlaceholder } from './AdminPlaceholder';
-import { SearchablePage } from './SearchablePage';
 import { StaffChip } from './StaffChip';
 
 export function StaffPage(): ReactElement {

@@ -8,23 +8,15 @@ import type {
   ClassificationCollection,
   DimensionFields,
 } from '@footing/domain/admin/types';
-import type { ErrorCode } from '@footing/domain/contracts';
-import { getErrorDetails } from '@footing/domain/errors';
 import type { SheetProps } from '../../components/common/types';
 import { createId } from '../../sync/createId';
 import { useCallable } from '../useCallable';
-import { useDraftForm, type DraftForm } from '../useDraftForm';
-import { useErrorMessage } from '../useErrorMessage';
 import { useFeedback } from '../useFeedback';
 import { useServerAction, type ServerAction } from '../useServerAction';
+import { useServerForm, type ServerForm } from '../useServerForm';
 
 /** One form serves both collections. A category ignores `type`, and a dimension ignores `code`. */
 type FormValues = CategoryFields & DimensionFields;
-
-const FIELD_BY_ERROR_CODE: Partial<Record<ErrorCode, keyof FormValues>> = {
-  'classification-name-taken': 'name',
-  'category-code-taken': 'code',
-};
 
 export interface ClassificationFormOptions extends SheetProps {
   companyId: string;
@@ -33,10 +25,8 @@ export interface ClassificationFormOptions extends SheetProps {
   record: Classification | undefined;
 }
 
-interface ClassificationForm extends Pick<DraftForm<FormValues>, 'form'> {
-  saving: ServerAction;
+interface ClassificationForm extends ServerForm<FormValues> {
   archiving: ServerAction;
-  submitForm: () => Promise<void>;
   toggleArchived: (record: Classification) => Promise<void>;
 }
 
@@ -50,11 +40,9 @@ export function useClassificationForm({
   const { t } = useTranslation('admin');
   const callFunction = useCallable();
   const { showSuccess } = useFeedback();
-  const getErrorMessage = useErrorMessage();
-  const saving = useServerAction({ hasInlineError: isVisible });
   const archiving = useServerAction({ hasInlineError: isVisible });
   const [id] = useState(() => record?.id ?? createId());
-  const { form, clearDraft } = useDraftForm<FormValues>({
+  const serverForm = useServerForm<FormValues>({
     draftKey: `admin/${collection}/${companyId}/${record?.id ?? 'new'}`,
     initialValues: {
       name: record?.name ?? '',
@@ -62,40 +50,29 @@ export function useClassificationForm({
       type: record && 'type' in record ? record.type : 'department',
     },
     resolver: yupResolver(classificationFormSchema),
+    saveValues: saveRecord,
+    fieldsByErrorCode: { 'classification-name-taken': 'name', 'category-code-taken': 'code' },
+    isVisible,
   });
-
-  function finishForm(toastText: string): void {
-    clearDraft();
-    showSuccess(toastText);
-    onClose();
-  }
 
   async function saveRecord({ name, code, type }: FormValues): Promise<void> {
     archiving.clearError();
-    try {
-      await (collection === 'categories'
-        ? callFunction('saveCategory', { companyId, id, name, code })
-        : callFunction('saveDimension', { companyId, id, name, type }));
-      finishForm(t('lists.saved', { name }));
-    } catch (error) {
-      const details = getErrorDetails(error);
-      const field = FIELD_BY_ERROR_CODE[details.code];
-      if (!field) {
-        throw error;
-      }
-      form.setError(field, { message: getErrorMessage(details) }, { shouldFocus: true });
-    }
+    await (collection === 'categories'
+      ? callFunction('saveCategory', { companyId, id, name, code })
+      : callFunction('saveDimension', { companyId, id, name, type }));
+    showSuccess(t('lists.saved', { name }));
+    onClose();
   }
-
-  const submitForm = form.handleSubmit(values => saving.runAction(() => saveRecord(values)));
 
   function toggleArchived({ name, archived }: Classification): Promise<void> {
     return archiving.runAction(async () => {
-      saving.clearError();
+      serverForm.action.clearError();
       await callFunction('setClassificationArchived', { companyId, collection, id, archived: !archived });
-      finishForm(t(archived ? 'lists.wasRestored' : 'lists.wasArchived', { name }));
+      serverForm.clearDraft();
+      showSuccess(t(archived ? 'lists.wasRestored' : 'lists.wasArchived', { name }));
+      onClose();
     });
   }
 
-  return { form, saving, archiving, submitForm, toggleArchived };
+  return { ...serverForm, archiving, toggleArchived };
 }

@@ -8,14 +8,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createId } from '../../sync/createId';
 import { findTimeZone } from '../../utils/timeZones';
 import { useCallable } from '../useCallable';
-import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useFeedback } from '../useFeedback';
-import { useServerAction, type ServerAction } from '../useServerAction';
-
-interface CompanyForm extends DraftForm<NewCompanyFields> {
-  action: ServerAction;
-  submitForm: () => Promise<void>;
-}
+import { useServerForm, type ServerForm } from '../useServerForm';
 
 function getInitialValues(company: Company | undefined): NewCompanyFields {
   const timeZone = company?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -28,22 +22,15 @@ function getInitialValues(company: Company | undefined): NewCompanyFields {
 }
 
 /** Creates a company, or edits `company` if one is given. */
-export function useCompanyForm(company: Company | undefined): CompanyForm {
+export function useCompanyForm(company: Company | undefined): ServerForm<NewCompanyFields> {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const callFunction = useCallable();
   const { showSuccess } = useFeedback();
-  const action = useServerAction({ hasInlineError: true });
   const [companyId] = useState(() => company?.id ?? createId());
-  const draftForm = useDraftForm<NewCompanyFields>({
-    draftKey: `admin/companyForm/${company?.id ?? 'new'}`,
-    initialValues: getInitialValues(company),
-    resolver: yupResolver(companyFormSchema),
-  });
 
   async function saveCompany(fields: NewCompanyFields): Promise<void> {
     await callFunction(company ? 'updateCompany' : 'createCompany', { companyId, ...fields });
-    draftForm.clearDraft();
     showSuccess(company ? t('companyForm.saved') : t('companyForm.created'));
     if (!navigation.isFocused()) {
       return;
@@ -55,6 +42,10 @@ export function useCompanyForm(company: Company | undefined): CompanyForm {
     }
   }
 
-  const submitForm = draftForm.form.handleSubmit(fields => action.runAction(() => saveCompany(fields)));
-  return { ...draftForm, action, submitForm };
+  return useServerForm<NewCompanyFields>({
+    draftKey: `admin/companyForm/${company?.id ?? 'new'}`,
+    initialValues: getInitialValues(company),
+    resolver: yupResolver(companyFormSchema),
+    saveValues: saveCompany,
+  });
 }

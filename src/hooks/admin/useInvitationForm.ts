@@ -2,32 +2,23 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useTranslation } from 'react-i18next';
 import { invitationFormSchema } from '@footing/domain/admin/schemas';
 import type { InvitationFields } from '@footing/domain/admin/types';
+import type { MembershipRole } from '@footing/domain/companies/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCallable } from '../useCallable';
-import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useFeedback } from '../useFeedback';
-import { useServerAction, type ServerAction } from '../useServerAction';
+import { useServerForm, type ServerForm } from '../useServerForm';
 
-interface InvitationForm extends DraftForm<InvitationFields> {
-  action: ServerAction;
-  submitForm: () => Promise<void>;
-}
-
-export function useInvitationForm(companyId: string): InvitationForm {
+export function useInvitationForm(
+  companyId: string,
+  initialRole: MembershipRole,
+): ServerForm<InvitationFields> {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const callFunction = useCallable();
   const { showSuccess, showError, showInfo } = useFeedback();
-  const action = useServerAction({ hasInlineError: true });
-  const draftForm = useDraftForm<InvitationFields>({
-    draftKey: `admin/invitation/${companyId}`,
-    initialValues: { email: '', role: 'client' },
-    resolver: yupResolver(invitationFormSchema),
-  });
 
   async function sendInvitation(fields: InvitationFields): Promise<void> {
     const { outcome } = await callFunction('inviteMember', { companyId, ...fields });
-    draftForm.clearDraft();
     const showToast = {
       sent: showSuccess,
       mailFailed: showError,
@@ -40,6 +31,11 @@ export function useInvitationForm(companyId: string): InvitationForm {
     }
   }
 
-  const submitForm = draftForm.form.handleSubmit(fields => action.runAction(() => sendInvitation(fields)));
-  return { ...draftForm, action, submitForm };
+  return useServerForm<InvitationFields>({
+    // A draft omits an unchanged role, so a shared key would turn a client's address into an accountant's.
+    draftKey: `admin/invitation/${companyId}/${initialRole}`,
+    initialValues: { email: '', role: initialRole },
+    resolver: yupResolver(invitationFormSchema),
+    saveValues: sendInvitation,
+  });
 }

@@ -1,4 +1,5 @@
 import type { ClassificationCollection } from '@footing/domain/admin/types';
+import type { MembershipRole } from '@footing/domain/companies/types';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { ClassificationsScreen } from '../../screens/admin/ClassificationsScreen';
 import { CompanyFormScreen } from '../../screens/admin/CompanyFormScreen';
@@ -11,7 +12,7 @@ export type AdminRouteParams = {
   Admin: undefined;
   AdminCompany: { companyId: string };
   AdminCompanyForm: { companyId?: string };
-  AdminInvitation: { companyId: string };
+  AdminInvitation: { companyId: string; role: MembershipRole };
   AdminClassifications: { companyId: string; collection: ClassificationCollection };
   AdminStaffMember: { userId: string };
 };

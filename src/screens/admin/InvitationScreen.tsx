@@ -7,7 +7,6 @@ import type { Company, MembershipRole } from '@footing/domain/companies/types';
 import { AdminHeader } from '../../components/admin/AdminHeader';
 import { AdminPlaceholderScreen } from '../../components/admin/AdminPlaceholderScreen';
 import { StaffSuggestions } from '../../components/admin/StaffSuggestions';
-import { SubmitFooter } from '../../components/admin/SubmitFooter';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -15,6 +14,7 @@ import { OptionRow } from '../../components/common/OptionRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { SubmitFooter } from '../../components/common/SubmitFooter';
 import type { SelectOption } from '../../components/common/types';
 import { DraftFormHeader } from '../../components/company/DraftFormHeader';
 import { useCompany } from '../../hooks/admin/companySubscriptions';
@@ -25,15 +25,21 @@ export function InvitationScreen({ route }: StackRouteProps<'AdminInvitation'>):
   const { t } = useTranslation('admin');
   const company = useCompany(route.params.companyId);
   return company.value ? (
-    <InvitationForm company={company.value} />
+    <InvitationForm company={company.value} initialRole={route.params.role} />
   ) : (
     <AdminPlaceholderScreen title={t('invite.title')} subscription={company} />
   );
 }
 
-function InvitationForm({ company }: { company: Company }): ReactElement {
+function InvitationForm({
+  company,
+  initialRole,
+}: {
+  company: Company;
+  initialRole: MembershipRole;
+}): ReactElement {
   const { t } = useTranslation('admin');
-  const { form, hasDraft, clearDraft, action, submitForm } = useInvitationForm(company.id);
+  const { form, hasDraft, clearDraft, action, submitForm } = useInvitationForm(company.id, initialRole);
   const { control } = form;
   const roleField = useController({ control, name: 'role' }).field;
   const email = useWatch({ control, name: 'email' });
@@ -50,6 +56,11 @@ function InvitationForm({ company }: { company: Company }): ReactElement {
 
   function selectRole(role: MembershipRole): void {
     roleField.onChange(role);
+    action.clearError();
+  }
+
+  function selectStaffMember(staffEmail: string): void {
+    form.setValue('email', staffEmail, { shouldValidate: true });
     action.clearError();
   }
 
@@ -94,11 +105,7 @@ function InvitationForm({ company }: { company: Company }): ReactElement {
           ))}
         </ListGroup>
         {roleField.value === 'accountant' && (
-          <StaffSuggestions
-            companyId={company.id}
-            query={email}
-            onSelect={staffEmail => form.setValue('email', staffEmail, { shouldValidate: true })}
-          />
+          <StaffSuggestions companyId={company.id} query={email} onSelect={selectStaffMember} />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { SearchableOptionList } from '../common/SearchableOptionList';
-import type { SelectOption } from '../common/types';
+import { SearchableOptionList } from './SearchableOptionList';
+import type { SelectOption } from './types';
 
 /** A searchable list that fills a screen. */
 export function SearchablePage<Option extends SelectOption<string>>(

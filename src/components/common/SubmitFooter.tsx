@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ServerAction } from '../../hooks/useServerAction';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
-import type { LabeledAction } from '../common/types';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import type { LabeledAction } from './types';
 
 /** A form's button. The server's refusal sits right above it, where the keyboard cannot hide it. */
 export function SubmitFooter({
