@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorDetails } from '@footing/domain/errors';
 import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { templateFieldsSchema } from '@footing/domain/staff/schemas';
 import { EMPTY_TODO_TEXT, getTodoText } from '@footing/domain/staff/todoText';
@@ -9,15 +8,12 @@ import type { TodoTemplate, TodoTemplateFields } from '@footing/domain/staff/typ
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createId } from '../../sync/createId';
 import { useCallable } from '../useCallable';
-import { useDraftForm, type DraftForm } from '../useDraftForm';
-import { useErrorMessage } from '../useErrorMessage';
 import { useFeedback } from '../useFeedback';
 import { useServerAction } from '../useServerAction';
+import { useServerForm, type ServerForm } from '../useServerForm';
 
-interface TemplateForm extends DraftForm<TodoTemplateFields> {
-  isSaving: boolean;
+interface TemplateForm extends ServerForm<TodoTemplateFields> {
   isDeleting: boolean;
-  submitForm: () => Promise<void>;
   deleteTemplate: (templateId: string) => Promise<void>;
 }
 
@@ -26,19 +22,18 @@ export function useTemplateForm(draftKey: string, template: TodoTemplate | undef
   const { t } = useTranslation('staff');
   const navigation = useAppNavigation();
   const callFunction = useCallable();
-  const getErrorMessage = useErrorMessage();
   const { showSuccess } = useFeedback();
-  const saving = useServerAction();
   const deletion = useServerAction();
   const [newTemplateId] = useState(createId);
-  const draftForm = useDraftForm<TodoTemplateFields>({
+  const serverForm = useServerForm<TodoTemplateFields>({
     draftKey,
     initialValues: { name: template?.name ?? '', ...getTodoText(template ?? EMPTY_TODO_TEXT) },
     resolver: yupResolver(templateFieldsSchema),
+    saveValues: saveTemplate,
+    fieldsByErrorCode: { 'template-name-taken': 'name' },
   });
 
   function closeForm(toastText: string): void {
-    draftForm.clearDraft();
     showSuccess(toastText);
     // The user can leave while the request is in progress.
     if (navigation.isFocused()) {
@@ -46,34 +41,21 @@ export function useTemplateForm(draftKey: string, template: TodoTemplate | undef
     }
   }
 
-  async function saveFields(fields: TodoTemplateFields): Promise<void> {
-    const changedFields = pickChangedFields(draftForm.initialValues, fields);
-    try {
-      await (template
-        ? callFunction('updateTodoTemplate', { templateId: template.id, fields: changedFields })
-        : callFunction('createTodoTemplate', { templateId: newTemplateId, fields }));
-      closeForm(t('templates.saved'));
-    } catch (error) {
-      const details = getErrorDetails(error);
-      if (details.code !== 'template-name-taken') {
-        throw error;
-      }
-      draftForm.form.setError('name', { message: getErrorMessage(details) }, { shouldFocus: true });
-    }
+  async function saveTemplate(fields: TodoTemplateFields, initialFields: TodoTemplateFields): Promise<void> {
+    const changedFields = pickChangedFields(initialFields, fields);
+    await (template
+      ? callFunction('updateTodoTemplate', { templateId: template.id, fields: changedFields })
+      : callFunction('createTodoTemplate', { templateId: newTemplateId, fields }));
+    closeForm(t('templates.saved'));
   }
 
-  return {
-    ...draftForm,
-    isSaving: saving.isRunning,
-    isDeleting: deletion.isRunning,
-    submitForm: () =>
-      saving.runAction(async () => {
-        await draftForm.form.handleSubmit(saveFields)();
-      }),
-    deleteTemplate: templateId =>
-      deletion.runAction(async () => {
-        await callFunction('deleteTodoTemplate', { templateId });
-        closeForm(t('templates.deleted'));
-      }),
-  };
+  function deleteTemplate(templateId: string): Promise<void> {
+    return deletion.runAction(async () => {
+      await callFunction('deleteTodoTemplate', { templateId });
+      serverForm.clearDraft();
+      closeForm(t('templates.deleted'));
+    });
+  }
+
+  return { ...serverForm, isDeleting: deletion.isRunning, deleteTemplate };
 }

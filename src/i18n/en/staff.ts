@@ -91,7 +91,7 @@ export const staff = {
     notFoundTitle: 'This template is no longer here',
     notFoundText: 'Someone at your firm deleted it.',
     deletedWhileEditing: 'Someone at your firm deleted this template. Saving creates it again.',
-    needsConnection: 'Saving a template needs a connection. What you type stays on this phone.',
+    needsConnection: 'Saving needs a connection. What you type is kept.',
     name: 'Template name',
     namePlaceholder: 'For example, Receipts',
     nameHint: 'A short label that only your firm sees.',

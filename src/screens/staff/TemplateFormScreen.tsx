@@ -5,7 +5,6 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@footing/domain/staff/limits';
 import { ActionRow } from '../../components/common/ActionRow';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { FormTextField } from '../../components/common/FormTextField';
@@ -14,24 +13,24 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { StackHeader } from '../../components/common/StackHeader';
+import { SubmitFooter } from '../../components/common/SubmitFooter';
 import { DraftFormHeader } from '../../components/company/DraftFormHeader';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import { HeaderBanner } from '../../components/sync/HeaderBanner';
 import { TodoTextFields } from '../../components/todos/TodoTextFields';
 import { useTemplateForm } from '../../hooks/staff/useTemplateForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSheet } from '../../hooks/useSheet';
 import type { StackRouteProps } from '../../navigation/types';
-import { selectIsOffline } from '../../store/selectors/accountSelectors';
 import { selectTemplate } from '../../store/selectors/staffSelectors';
 
 export function TemplateFormScreen({ route }: StackRouteProps<'TodoTemplateForm'>): ReactElement {
   const { templateId } = route.params;
   const { t } = useTranslation('staff');
   const isFocused = useIsFocused();
-  const isOffline = useAppSelector(selectIsOffline);
   const template = useAppSelector(state => selectTemplate(state, templateId));
   const deleteSheet = useSheet();
-  const { form, hasDraft, clearDraft, isSaving, isDeleting, submitForm, deleteTemplate } = useTemplateForm(
+  const { form, hasDraft, clearDraft, action, isDeleting, submitForm, deleteTemplate } = useTemplateForm(
     `templateForm/${templateId ?? 'new'}`,
     template,
   );
@@ -45,7 +44,7 @@ export function TemplateFormScreen({ route }: StackRouteProps<'TodoTemplateForm'
         clearDraft={clearDraft}
         renderHeader={props => <StackHeader {...props} subtitle={t('templates.subtitle')} />}
       />
-      {isOffline && <HeaderBanner tone="warning" text={t('templates.needsConnection')} />}
+      <ConnectionRequiredBanner text={t('templates.needsConnection')} />
       {wasDeletedByColleague && <HeaderBanner tone="warning" text={t('templates.deletedWhileEditing')} />}
     </>
   );
@@ -54,9 +53,9 @@ export function TemplateFormScreen({ route }: StackRouteProps<'TodoTemplateForm'
     <Screen
       header={header}
       footer={
-        <Button
+        <SubmitFooter
           label={t(templateId ? 'templates.save' : 'templates.create')}
-          isLoading={isSaving}
+          action={action}
           isDisabled={isDeleting}
           onPress={submitForm}
         />

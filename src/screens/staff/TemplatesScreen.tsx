@@ -2,25 +2,22 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
-import { SearchableOptionList } from '../../components/common/SearchableOptionList';
+import { SearchablePage } from '../../components/common/SearchablePage';
 import type { SelectOption } from '../../components/common/types';
 import { FirmStackHeader } from '../../components/staff/FirmStackHeader';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectTemplates, selectTemplatesLoadStatus } from '../../store/selectors/staffSelectors';
-import { createStyles } from '../../theme/createStyles';
 
 export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>): ReactElement {
   const { t } = useTranslation('staff');
-  const styles = useStyles();
   const templates = useAppSelector(selectTemplates);
   const loadStatus = useAppSelector(selectTemplatesLoadStatus);
 
@@ -62,13 +59,11 @@ export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>
       footer={templates.length > 0 && <Button icon={Plus} label={t('templates.new')} onPress={openForm} />}
     >
       {templates.length > 0 ? (
-        <View style={styles.list}>
-          <SearchableOptionList
-            options={templates.map(({ id, name, title }) => ({ value: id, label: name, description: title }))}
-            searchPlaceholder={t('templates.search')}
-            renderOption={renderTemplate}
-          />
-        </View>
+        <SearchablePage
+          options={templates.map(({ id, name, title }) => ({ value: id, label: name, description: title }))}
+          searchPlaceholder={t('templates.search')}
+          renderOption={renderTemplate}
+        />
       ) : (
         <ScreenScrollView>
           <LoadPlaceholder status={loadStatus}>
@@ -84,7 +79,3 @@ export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ layout, spacing }) => ({
-  list: { flex: 1, gap: spacing.md, paddingHorizontal: layout.screenPadding },
-}));

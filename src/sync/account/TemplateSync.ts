@@ -1,6 +1,7 @@
 import type { TodoTemplate, TodoTemplateTombstone } from '@footing/domain/staff/types';
 import type { Unsubscribe } from '../../platform/device';
 import { accountUpdated } from '../../store/accountSlice';
+import { sortByText } from '../../utils/sortByText';
 import { RetryTimer } from '../RetryTimer';
 import type { SessionContext } from '../SessionContext';
 
@@ -41,11 +42,8 @@ export class TemplateSync {
       return;
     }
     this.retryTimer.resetBackoff();
-    this.onTemplates(
-      records
-        .flatMap(record => ('deletedAt' in record ? [] : record))
-        .sort((left, right) => left.name.localeCompare(right.name)),
-    );
+    const templates = records.flatMap(record => ('deletedAt' in record ? [] : record));
+    this.onTemplates(sortByText(templates, template => template.name));
   }
 
   private handleFailure(): void {

@@ -1,4 +1,5 @@
 import type { CompanySummary } from '@footing/domain/companies/types';
+import { sortByText } from '../../utils/sortByText';
 
 /** Sorts by company name, and keeps the identity of unchanged summaries so that their rows do not render. */
 export function mergeSummaries(
@@ -6,13 +7,10 @@ export function mergeSummaries(
   incomingSummaries: CompanySummary[],
 ): CompanySummary[] {
   const storedSummariesById = new Map(storedSummaries.map(summary => [summary.id, summary]));
-  const collator = new Intl.Collator();
-  return incomingSummaries
-    .map(summary => {
-      const storedSummary = storedSummariesById.get(summary.id);
-      return storedSummary?.updatedAt === summary.updatedAt ? storedSummary : summary;
-    })
-    .sort((left, right) => collator.compare(left.companyName, right.companyName));
+  return sortByText(incomingSummaries, summary => summary.companyName).map(summary => {
+    const storedSummary = storedSummariesById.get(summary.id);
+    return storedSummary?.updatedAt === summary.updatedAt ? storedSummary : summary;
+  });
 }
 
 /** Returns null when the user has no company, or is a client who has yet to choose among several. */
