@@ -14,6 +14,6 @@ export async function searchAndSelect(label: string, query: string): Promise<voi
 export async function submitInvitation(email: string, roleName: 'Client' | 'Accountant'): Promise<void> {
   await pressButton('Invite someone');
   await typeText('E-mail address', email);
-  await pressByRole('radio', new RegExp(`^${roleName}`));
+  await pressButton(roleName);
   await pressButton('Send invitation');
 }

@@ -34,13 +34,14 @@ export const scenes: Scene[] = [
     name: 'error',
     login: 'admin',
     async run({ device, capture }) {
+      await device.waitForText('Northwind Labs');
       await runWithDeniedReads(async () => {
-        await device.launchApp();
+        await device.pressTab('Staff');
         await device.waitForText('Retry');
         await capture();
       });
       await device.pressControl('Retry');
-      await device.waitForText('Northwind Labs');
+      await device.waitForText('Dana Okafor');
     },
   },
   {
@@ -72,7 +73,7 @@ export const scenes: Scene[] = [
       await device.pressControl('Dana Okafor');
       await capture('accountant');
       await device.pressControl('Send invitation');
-      await device.waitForText(/^Accountant · .*@/);
+      await device.waitForText(/^Invitation sent to accountant/);
       await capture('staffed');
     },
   },

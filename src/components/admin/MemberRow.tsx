@@ -9,6 +9,7 @@ import type { Company, Membership } from '@footing/domain/companies/types';
 import { toCalendarDate } from '@footing/domain/dates';
 import { useMemberActions } from '../../hooks/admin/useMemberActions';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSheet } from '../../hooks/useSheet';
 import { joinDetails } from '../../utils/joinDetails';
 import { ActionSheet } from '../common/ActionSheet';
@@ -24,6 +25,7 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
   const { t } = useTranslation(['admin', 'common']);
   const { formatDate } = useFormatters();
   const { resendInvitation, removeMember, isRunning } = useMemberActions(member);
+  const isNarrow = useIsNarrowLayout();
   const menu = useSheet();
   const confirmation = useSheet();
   const name = getMemberName(member);
@@ -36,16 +38,19 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
     if (isMailUnsent) {
       return t('member.mailNotSent');
     }
-    return isPending
-      ? t('member.invitedOn', { date: formatDate(toCalendarDate(member.invitedAt)) })
-      : member.displayName && member.email;
+    if (isPending) {
+      return t('member.invitedOn', { date: formatDate(toCalendarDate(member.invitedAt)) });
+    }
+    return member.role === 'client' && member.displayName ? member.email : null;
   }
 
-  const status = isPending ? (
-    <StatusChip label={t('common:pending')} tone="warning" />
-  ) : (
-    <Icon icon={Ellipsis} />
-  );
+  // In a narrow layout the chip would break the address, and the subtitle already says "Invited".
+  const status =
+    isPending && !isNarrow ? (
+      <StatusChip label={t('common:pending')} tone="warning" />
+    ) : (
+      <Icon icon={Ellipsis} />
+    );
 
   return (
     <>

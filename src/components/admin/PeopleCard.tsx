@@ -13,7 +13,6 @@ import { ActionRow } from '../common/ActionRow';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { AdminPlaceholder } from './AdminPlaceholder';
 import { MemberRow } from './MemberRow';
 
@@ -33,48 +32,45 @@ export function PeopleCard({ company, members }: PeopleCardProps): ReactElement 
   const sortedMembers = sortByText(members.value, getMemberName);
   const clients = sortedMembers.filter(member => member.role === 'client');
   const accountants = sortedMembers.filter(member => member.role === 'accountant');
+  const hasClients = clients.length > 0;
 
   function openInvitation(role: MembershipRole): void {
     navigation.navigate('AdminInvitation', { companyId: company.id, role });
   }
 
   return (
-    <>
-      <ListGroup>
-        {!isActive && sortedMembers.length === 0 && (
-          <ListRow
-            title={t('company.noPeopleTitle')}
-            leading={<IconTile icon={Users} tone="neutral" isRound />}
-          />
-        )}
-        {[...clients, ...accountants].map(member => (
-          <MemberRow key={member.id} company={company} member={member} />
-        ))}
-        {isActive && clients.length === 0 && (
-          <ListRow
-            title={t('company.inviteClient')}
-            subtitle={t('company.inviteClientHint')}
-            leading={<IconTile icon={UserRound} isRound />}
-            hasChevron
-            onPress={() => openInvitation('client')}
-          />
-        )}
-        {isActive && accountants.length === 0 && (
-          <ListRow
-            title={t('company.assignAccountant')}
-            subtitle={t('company.assignAccountantHint')}
-            leading={<IconTile icon={BriefcaseBusiness} tone="accent" isRound />}
-            hasChevron
-            onPress={() => openInvitation('accountant')}
-          />
-        )}
-        {isActive && (
-          <ActionRow label={t('invite.title')} icon={UserPlus} onPress={() => openInvitation('client')} />
-        )}
-      </ListGroup>
-      {isActive && clients.length > 0 && accountants.length === 0 && (
-        <Notice tone="warning" text={t('company.noAccountant')} />
+    <ListGroup>
+      {!isActive && sortedMembers.length === 0 && (
+        <ListRow
+          title={t('company.noPeopleTitle')}
+          leading={<IconTile icon={Users} tone="neutral" isRound />}
+        />
       )}
-    </>
+      {[...clients, ...accountants].map(member => (
+        <MemberRow key={member.id} company={company} member={member} />
+      ))}
+      {isActive && !hasClients && (
+        <ListRow
+          title={t('company.inviteClient')}
+          subtitle={t('company.inviteClientHint')}
+          leading={<IconTile icon={UserRound} isRound />}
+          hasChevron
+          onPress={() => openInvitation('client')}
+        />
+      )}
+      {isActive && accountants.length === 0 && (
+        <ListRow
+          title={t('company.assignAccountant')}
+          subtitle={hasClients ? t('company.noAccountant') : t('company.assignAccountantHint')}
+          subtitleColor={hasClients ? 'danger' : undefined}
+          leading={<IconTile icon={BriefcaseBusiness} tone="accent" isRound />}
+          hasChevron
+          onPress={() => openInvitation('accountant')}
+        />
+      )}
+      {isActive && (
+        <ActionRow label={t('invite.title')} icon={UserPlus} onPress={() => openInvitation('client')} />
+      )}
+    </ListGroup>
   );
 }

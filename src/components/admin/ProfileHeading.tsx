@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -15,6 +16,8 @@ interface ProfileHeadingProps {
 /** The top of a company's or a staff member's screen. */
 export function ProfileHeading({ name, details, tone, chip }: ProfileHeadingProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View style={styles.heading}>
       <Avatar name={name} tone={tone} size={56} />
@@ -22,11 +25,14 @@ export function ProfileHeading({ name, details, tone, chip }: ProfileHeadingProp
         <AppText role="heading" variant="heading">
           {name}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {details}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary">
+            {details}
+          </AppText>
+          {isNarrow && chip}
+        </View>
       </View>
-      {chip}
+      {!isNarrow && chip}
     </View>
   );
 }
@@ -34,4 +40,5 @@ export function ProfileHeading({ name, details, tone, chip }: ProfileHeadingProp
 const useStyles = createStyles(({ spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 2 },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

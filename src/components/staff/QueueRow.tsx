@@ -118,7 +118,7 @@ export const QueueRow = memo(function QueueRowView({
               </AppText>
             </Fragment>
           ))}
-          {reminderText && `${SEPARATOR}${reminderText}`}
+          {reminderText && `${waitingCounts.length > 1 ? '\n' : SEPARATOR}${reminderText}`}
         </AppText>
       )}
     </ListRow>

@@ -1,5 +1,3 @@
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,18 +6,18 @@ import { AdminHeader } from '../../components/admin/AdminHeader';
 import { AdminPlaceholderScreen } from '../../components/admin/AdminPlaceholderScreen';
 import { StaffSuggestions } from '../../components/admin/StaffSuggestions';
 import { Card } from '../../components/common/Card';
+import { Field } from '../../components/common/Field';
+import { FilterPills } from '../../components/common/FilterPills';
 import { FormTextField } from '../../components/common/FormTextField';
-import { ListGroup } from '../../components/common/ListGroup';
-import { OptionRow } from '../../components/common/OptionRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
-import { SectionLabel } from '../../components/common/SectionLabel';
 import { SubmitFooter } from '../../components/common/SubmitFooter';
-import type { SelectOption } from '../../components/common/types';
 import { DraftFormHeader } from '../../components/company/DraftFormHeader';
 import { useCompany } from '../../hooks/admin/companySubscriptions';
 import { useInvitationForm } from '../../hooks/admin/useInvitationForm';
 import type { StackRouteProps } from '../../navigation/types';
+
+const ROLES: readonly MembershipRole[] = ['client', 'accountant'];
 
 export function InvitationScreen({ route }: StackRouteProps<'AdminInvitation'>): ReactElement {
   const { t } = useTranslation('admin');
@@ -31,28 +29,17 @@ export function InvitationScreen({ route }: StackRouteProps<'AdminInvitation'>):
   );
 }
 
-function InvitationForm({
-  company,
-  initialRole,
-}: {
+interface InvitationFormProps {
   company: Company;
   initialRole: MembershipRole;
-}): ReactElement {
+}
+
+function InvitationForm({ company, initialRole }: InvitationFormProps): ReactElement {
   const { t } = useTranslation('admin');
   const { form, hasDraft, clearDraft, action, submitForm } = useInvitationForm(company.id, initialRole);
   const { control } = form;
   const roleField = useController({ control, name: 'role' }).field;
   const email = useWatch({ control, name: 'email' });
-  const roleOptions: SelectOption<MembershipRole>[] = [
-    { value: 'client', label: t('roles.client'), description: t('invite.clientText'), icon: UserRound },
-    {
-      value: 'accountant',
-      label: t('roles.accountant'),
-      description: t('invite.accountantText'),
-      icon: BriefcaseBusiness,
-      tone: 'accent',
-    },
-  ];
 
   function selectRole(role: MembershipRole): void {
     roleField.onChange(role);
@@ -78,6 +65,15 @@ function InvitationForm({
     >
       <ScreenScrollView>
         <Card>
+          <Field label={t('invite.role')} hint={t(`invite.${roleField.value}Text`)}>
+            <FilterPills
+              options={ROLES.map(role => ({ value: role, label: t(`roles.${role}`) }))}
+              value={roleField.value}
+              parentPadding={0}
+              accessibilityLabel={t('invite.role')}
+              onChange={selectRole}
+            />
+          </Field>
           <FormTextField
             control={control}
             name="email"
@@ -92,18 +88,6 @@ function InvitationForm({
             onChange={action.clearError}
           />
         </Card>
-        <SectionLabel>{t('invite.role')}</SectionLabel>
-        <ListGroup>
-          {roleOptions.map(option => (
-            <OptionRow
-              key={option.value}
-              option={option}
-              isSelected={option.value === roleField.value}
-              hasAvatar={false}
-              onPress={() => selectRole(option.value)}
-            />
-          ))}
-        </ListGroup>
         {roleField.value === 'accountant' && (
           <StaffSuggestions companyId={company.id} query={email} onSelect={selectStaffMember} />
         )}

@@ -128,7 +128,7 @@ describe('Admin', () => {
     await pressButton('Remove from company');
     await pressButton('Remove');
 
-    expect(await screen.findByText(/^This company has no accountant/)).toBeOnTheScreen();
+    expect(await screen.findByText('No one answers this client')).toBeOnTheScreen();
   });
 
   it('adds a category once its code is unique', async () => {
