@@ -62,7 +62,9 @@ export async function writeSeed(seed: Seed, storedSeed = EMPTY_SEED): Promise<vo
 }
 
 async function callHub(addresses: ServiceAddresses, path: string): Promise<void> {
-  const response = await fetch(`${getServiceUrl(addresses, 'hub')}${path}`, { method: 'PUT' });
+  // Generating a large seed blocks the event loop for longer than the hub keeps an idle connection open.
+  const headers = { Connection: 'close' };
+  const response = await fetch(`${getServiceUrl(addresses, 'hub')}${path}`, { method: 'PUT', headers });
   if (!response.ok) {
     throw new Error(`The Emulator Hub answered path=${path} with status=${response.status}`);
   }

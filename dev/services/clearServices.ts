@@ -2,12 +2,15 @@ import { getServiceUrl, type ServiceAddresses } from './ServiceAddresses';
 import { pingFunctions } from './startEmulators';
 import { waitUntil } from './waitUntil';
 
+const LOCK_TIMEOUT_STATUS = 409;
 const CANCELLED_STATUS = 499;
+/** Long enough for the locks of an abandoned transaction to expire. */
+const DELETION_TIMEOUT_MS = 120_000;
 
-/** Resolves false when the request must be repeated: the Firestore emulator occasionally cancels it. */
+/** Resolves false when the request must be repeated: the Firestore emulator occasionally aborts it. */
 async function sendDeletion(url: string): Promise<boolean> {
   const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok && response.status !== CANCELLED_STATUS) {
+  if (!response.ok && ![LOCK_TIMEOUT_STATUS, CANCELLED_STATUS].includes(response.status)) {
     throw new Error(`DELETE of url=${url} failed with status=${response.status}`);
   }
   return response.ok;
@@ -25,6 +28,9 @@ export async function clearServices(addresses: ServiceAddresses): Promise<void> 
     `${getServiceUrl(addresses, 'mailInbox')}/api/email/all`,
   ];
   for (const url of urls) {
-    await waitUntil(() => sendDeletion(url), { description: `DELETE of url=${url}` });
+    await waitUntil(() => sendDeletion(url), {
+      timeoutMs: DELETION_TIMEOUT_MS,
+      description: `DELETE of url=${url}`,
+    });
   }
 }
