@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   collection,
   deleteDoc,
@@ -93,17 +94,33 @@ function excludeCollections(names) {
 setUpRulesEnvironment();
 beforeAll(() => Promise.all(COLLECTIONS.map(({ name, record }) => storeRecord(name, record))));
 
+it('has an entry with readers for every collection that the rules name', () => {
+  const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(\w+)\/\{\w+\} \{/g);
+  const readableNames = COLLECTIONS.filter(({ readers }) => readers.length > 0).map(({ name }) => name);
+
+  expect(readableNames.sort()).toEqual([...matches].map(([, name]) => name).sort());
+});
+
 describe('get', () => {
   it.each(COLLECTIONS)('$name admits only $readers', async ({ name, record, readers }) => {
     expect(await listReaders(name, record.id)).toEqual(readers);
   });
 
-  it.each(['todos', 'comments', 'messages', 'documents'])(
-    'of a missing record in %s admits every signed-in user',
-    async name => {
-      expect(await listReaders(name, builders.generateId())).toEqual(SIGNED_IN);
-    },
-  );
+  it.each([
+    'users',
+    'companies',
+    'memberships',
+    'todos',
+    'comments',
+    'transactions',
+    'categories',
+    'dimensions',
+    'documents',
+    'messages',
+    'companySummaries',
+  ])('of a missing record in %s admits every signed-in user', async name => {
+    expect(await listReaders(name, builders.generateId())).toEqual(SIGNED_IN);
+  });
 
   it('does not reveal that a sign-in code is missing', async () => {
     expect(await listReaders('signInCodes', USER_IDS.admin)).toEqual([]);
