@@ -57,7 +57,8 @@ export class CollectionReplica {
     if (this.isStopped) {
       return;
     }
-    const nextCursor = serverTime - CURSOR_OVERLAP_MS;
+    // A retry can carry an older time than a reconnect since. The backfill must still reach the listener's start.
+    const nextCursor = Math.max(serverTime - CURSOR_OVERLAP_MS, this.storage.progress.cursor ?? 0);
     let isCurrent = false;
     this.unsubscribe?.();
     this.unsubscribe = this.context.backend.replica.subscribeToChanges(
@@ -67,7 +68,9 @@ export class CollectionReplica {
         onNext: ({ records, isFromServer }) => {
           if (isFromServer && !isCurrent) {
             isCurrent = true;
-            void this.applyRecords(records, { cursor: nextCursor }).then(() => this.runBackfill(serverTime));
+            void this.applyRecords(records, { cursor: nextCursor }).then(() =>
+              this.runBackfill(nextCursor, serverTime),
+            );
           } else if (records.length > 0) {
             void this.applyRecords(records);
           }
@@ -100,14 +103,14 @@ export class CollectionReplica {
     return this.storageQueue.waitUntilIdle();
   }
 
-  private async runBackfill(serverTime: EpochMs): Promise<void> {
+  private async runBackfill(cursor: EpochMs, serverTime: EpochMs): Promise<void> {
     if (this.isBackfilling) {
       return;
     }
     this.isBackfilling = true;
     try {
       while (!this.isStopped && !this.storage.progress.isBackfillComplete) {
-        await this.fetchNextPage(serverTime - CURSOR_OVERLAP_MS);
+        await this.fetchNextPage(cursor);
       }
       this.retryTimer.reportSuccess();
     } catch {
