@@ -62,10 +62,13 @@ function skewClock({ device, random }: FaultContext): EndFault {
 }
 
 /** The Auth emulator refuses to refresh the token of a disabled user. */
-async function expireSession({ device: { user, network } }: FaultContext): Promise<EndFault> {
+async function expireSession({ device }: FaultContext): Promise<EndFault> {
+  const { user, network } = device;
   await callAdmin('setUserDisabled', user.id, true);
   network.isTokenExpired = true;
   return async () => {
+    // A real expiry does not end by itself, so a phone that has sent nothing since must meet it now.
+    await device.process.waitForTask(Promise.resolve(device.session?.refreshData()));
     await callAdmin('setUserDisabled', user.id, false);
     network.isTokenExpired = false;
   };
