@@ -116,11 +116,17 @@ export function applyFlagTransitions(
   const text = toState === 'flagged' ? question : null;
   const changes: RecordChange[] = [];
   let completedCount = 0;
-  for (const transaction of transactions) {
-    const targetIndex = targets.findIndex(target => target.transactionId === transaction.id);
+  const transactionsById = new Map(transactions.map(transaction => [transaction.id, transaction]));
+  for (const [targetIndex, { transactionId, flagVersion }] of targets.entries()) {
+    const transaction = transactionsById.get(transactionId);
+    if (!transaction) {
+      continue;
+    }
+    // A target that is listed twice is applied once.
+    transactionsById.delete(transactionId);
     if (isAlreadyInState(transaction, toState)) {
       completedCount += 1;
-    } else if (transaction.flagVersion === targets[targetIndex]?.flagVersion) {
+    } else if (transaction.flagVersion === flagVersion) {
       changes.push(...transitionFlag(transaction, toState, text, context, targetIndex));
       completedCount += 1;
     }

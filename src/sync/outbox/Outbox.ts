@@ -5,8 +5,8 @@ import { SerialQueue } from '../SerialQueue';
 import { estimateServerTime, type SessionContext } from '../SessionContext';
 import { getOutboxPrefix } from '../storage/storageKeys';
 import { readValues, removeValues, writeValues } from '../storage/storedValues';
-import { findDependencies } from './dependencies';
 import type { CompanyMutation, OutboxItem } from './OutboxItem';
+import { ProviderIndex } from './ProviderIndex';
 
 type ItemUpdate = Partial<Pick<OutboxItem, 'mutation' | 'status' | 'error' | 'wasSessionRefused'>>;
 
@@ -30,19 +30,22 @@ export class Outbox {
     const serverTime = estimateServerTime(this.context);
     return this.writeQueue.runTask(async () => {
       const items = [...this.items];
+      const providerIndex = new ProviderIndex(items);
       for (const { companyId, mutation } of mutations) {
         const previousItem = items.at(-1);
-        items.push({
+        const item: OutboxItem = {
           id: createId(),
           userId,
           companyId,
           mutation,
-          dependsOn: findDependencies({ mutation, companyId }, items),
+          dependsOn: providerIndex.findDependencies({ mutation, companyId }),
           status: 'pending',
           error: null,
           wasSessionRefused: false,
           createdAt: Math.max(serverTime, (previousItem?.createdAt ?? 0) + 1),
-        });
+        };
+        items.push(item);
+        providerIndex.addItem(item);
       }
       if (!(await this.saveItems(items.slice(this.items.length)))) {
         throw new DomainError(

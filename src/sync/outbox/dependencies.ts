@@ -1,22 +1,4 @@
-import { getOrdering } from '../mutations/mutationDefinitions';
-import type { Dependency, OutboxItem } from './OutboxItem';
-
-export function findDependencies(
-  newItem: Pick<OutboxItem, 'mutation' | 'companyId'>,
-  earlierItems: OutboxItem[],
-): Dependency[] {
-  const { requires, follows, buildsOn } = getOrdering(newItem);
-  const requiredKeys = new Set(requires);
-  const followedKeys = new Set(follows);
-  const baseKeys = new Set(buildsOn);
-  return earlierItems.flatMap(item => {
-    const { provides } = getOrdering(item);
-    const isRequired = provides.some(
-      key => requiredKeys.has(key) || (baseKeys.has(key) && item.status === 'pending'),
-    );
-    return isRequired || provides.some(key => followedKeys.has(key)) ? [{ itemId: item.id, isRequired }] : [];
-  });
-}
+import type { OutboxItem } from './OutboxItem';
 
 /** Maps the id of each blocked item to the failed item that it requires, directly or through others. */
 export function findBlockingItems(items: OutboxItem[]): Map<string, OutboxItem> {
