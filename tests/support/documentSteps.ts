@@ -42,3 +42,7 @@ export function waitForDocuments({ company }: SeededCompany, fields: Partial<Doc
     return documents.length === count && documents;
   });
 }
+
+export async function waitForEmptyOutbox(device: TestDevice) {
+  await waitUntil(async () => !(await device.storage.getAllKeys()).some(key => key.includes('/outbox/')));
+}

@@ -4,6 +4,7 @@ import { isStored } from '@footing/domain/documents/permissions';
 import type { Document } from '@footing/domain/documents/types';
 import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
 import { loadDocumentFile } from '../../sync/uploads/localCopies';
+import { recordRecentFile } from '../../sync/uploads/recentFiles';
 import { useAppSelector } from '../useAppSelector';
 import { useDependencies } from '../useDependencies';
 import { useExclusiveAction } from '../useExclusiveAction';
@@ -20,10 +21,11 @@ export interface LoadedFile {
 
 /** Loads the document's file, and tries again when the phone reconnects or the upload finishes. */
 export function useDocumentFile(document: Document): LoadedFile {
-  const { id, companyId, mimeType, fileName } = document;
+  const { id, companyId, mimeType, fileName, sizeBytes } = document;
   const { t } = useTranslation('documents');
-  const { localFiles, fileStore, sharing } = useDependencies();
-  const { userId } = useUserSession();
+  const { localFiles, fileStore, sharing, storage } = useDependencies();
+  const session = useUserSession();
+  const { userId } = session;
   const { showError } = useFeedback();
   const connectionStatus = useAppSelector(state => state.connection.status);
   const isUploaded = isStored(document);
@@ -42,6 +44,15 @@ export function useDocumentFile(document: Document): LoadedFile {
       isCurrent = false;
     };
   }, [id, companyId, mimeType, localFiles, fileStore, userId, connectionStatus, isUploaded, attemptCount]);
+
+  useEffect(() => {
+    if (uri !== null) {
+      void recordRecentFile(
+        { storage, userId },
+        { id, companyId, sizeBytes, usedAt: session.getServerTime() },
+      );
+    }
+  }, [uri, id, companyId, sizeBytes, storage, userId, session]);
 
   const shareFile = useExclusiveAction(async () => {
     if (uri !== null) {

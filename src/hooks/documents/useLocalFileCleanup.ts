@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectActiveCompanyId, selectSummaries } from '../../store/selectors/accountSelectors';
 import { selectLoadStatus, selectRecord } from '../../store/selectors/recordSelectors';
+import { evictDeletedFiles, trimRecentFiles } from '../../sync/uploads/recentFiles';
 import { removeUnusedFiles, removeUnusedThumbnails } from '../../sync/uploads/removeUnusedFiles';
 import { useAppSelector } from '../useAppSelector';
 import { useDependencies } from '../useDependencies';
@@ -22,7 +23,9 @@ export function useLocalFileCleanup(): void {
   );
 
   useEffect(() => {
-    removeUnusedFiles({ localFiles, userId }, storage).catch(() => undefined);
+    trimRecentFiles({ storage, userId })
+      .then(recentIds => removeUnusedFiles({ localFiles, userId }, storage, id => !recentIds.has(id)))
+      .catch(() => undefined);
   }, [localFiles, storage, userId]);
 
   useEffect(() => {
@@ -31,5 +34,8 @@ export function useLocalFileCleanup(): void {
     removeUnusedThumbnails({ localFiles, userId }, { companyIds, loadedCompanyId, hasDocument }).catch(
       () => undefined,
     );
-  }, [localFiles, store, userId, companyIds, loadedCompanyId]);
+    if (loadedCompanyId !== null) {
+      evictDeletedFiles({ storage, userId }, loadedCompanyId, hasDocument).catch(() => undefined);
+    }
+  }, [localFiles, storage, store, userId, companyIds, loadedCompanyId]);
 }

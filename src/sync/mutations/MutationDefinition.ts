@@ -1,5 +1,6 @@
 import type { Mutation, MutationContext, MutationResponse } from '@footing/domain/mutations';
 import type { CollectionName, RecordChange, RecordsByCollection } from '@footing/domain/records/collections';
+import type { KeyValueStorage } from '../../platform/device';
 import type { FileStore, LocalFiles } from '../../platform/files';
 import type { Backend } from '../../services/Backend';
 import type { OutboxItem } from '../outbox/OutboxItem';
@@ -33,6 +34,7 @@ export interface SendContext {
   backend: Backend;
   fileStore: FileStore;
   localFiles: LocalFiles;
+  storage: KeyValueStorage;
   onProgress: (sentBytes: number) => void;
 }
 

@@ -143,11 +143,11 @@ export class OutboxProcessor {
   }
 
   private async sendItem(item: OutboxItem): Promise<void> {
-    const { backend, fileStore, localFiles, dispatch } = this.context;
+    const { backend, fileStore, localFiles, storage, dispatch } = this.context;
     const onProgress = (sentBytes: number): void =>
       dispatch(requestProgressed({ itemId: item.id, sentBytes }));
     onProgress(0);
-    const sendContext = { item, backend, fileStore, localFiles, onProgress };
+    const sendContext = { item, backend, fileStore, localFiles, storage, onProgress };
     const response = await getDefinition(item.mutation).sendToServer(item.mutation.payload, sendContext);
     if (this.status !== 'stopped') {
       await this.listener.onConfirmed(item, response);

@@ -1,4 +1,5 @@
 import { buildDocument } from '../../../dev/fixtures/builders';
+import { MemoryStorage } from '../../../dev/standIns/MemoryStorage';
 import { FakeBackend } from '../../../tests/support/FakeBackend';
 import { sendDocumentFile } from './sendDocument';
 
@@ -12,6 +13,7 @@ async function sendReceipt(storedDocument) {
     {
       item: { userId: storedDocument.uploaderId, companyId: storedDocument.companyId },
       backend,
+      storage: new MemoryStorage(),
       fileStore: { upload: async () => {} },
       localFiles: { hasFile: async () => true, getUri: path => path },
     },

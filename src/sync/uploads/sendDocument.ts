@@ -10,6 +10,7 @@ import { withTimeout } from '../../services/withTimeout';
 import type { SendContext } from '../mutations/MutationDefinition';
 import { getAuthorship, sendOwnedRecord } from '../mutations/senders';
 import { getLocalFilePath } from './localPaths';
+import { recordRecentFile } from './recentFiles';
 
 function updateFields(
   documentId: string,
@@ -78,7 +79,7 @@ export async function sendDocumentFile(
   payload: NewDocument,
   context: SendContext,
 ): Promise<MutationResponse> {
-  const { item, fileStore, localFiles, onProgress } = context;
+  const { item, fileStore, localFiles, storage, onProgress } = context;
   const document = { id: payload.documentId, companyId: item.companyId, mimeType: payload.file.mimeType };
   const localPath = getLocalFilePath(item.userId, document);
   try {
@@ -87,6 +88,15 @@ export async function sendDocumentFile(
     }
     const response = await prepareRecord(payload, context);
     await fileStore.upload(localFiles.getUri(localPath), getFileKey(document), onProgress);
+    await recordRecentFile(
+      { storage, userId: item.userId },
+      {
+        id: document.id,
+        companyId: item.companyId,
+        sizeBytes: payload.file.sizeBytes,
+        usedAt: item.createdAt,
+      },
+    );
     return response;
   } catch (error) {
     const { code } = getErrorDetails(error);

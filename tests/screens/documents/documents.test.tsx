@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { launchAs, pressButton, pressByRole, pressTab, pressText, typeText } from '../../support/app';
-import { waitForDocuments } from '../../support/documentSteps';
+import {
+  launchAs,
+  pressButton,
+  pressByRole,
+  pressTab,
+  pressText,
+  restartApp,
+  typeText,
+} from '../../support/app';
+import { uploadBill, waitForDocuments, waitForEmptyOutbox } from '../../support/documentSteps';
 import {
   generateJpeg,
   generatePdf,
@@ -29,24 +37,34 @@ async function openStoredDocument(fields, content, records = {}) {
   return { seeded, document, device };
 }
 
+async function reopenOffline(device, fileName) {
+  device.connectivity.setConnected(false);
+  await restartApp(device);
+  await pressButton('All documents');
+  await pressText(fileName);
+}
+
 describe('Documents', () => {
-  it('narrows the list by type, by link and by search', async () => {
+  async function openBillAndReceipt() {
     const documents = [
       { fileName: 'Rent.pdf', kind: 'bill', note: 'January office' },
       { fileName: 'Taxi.pdf', kind: 'receipt', transactionId: 'transaction-1' },
     ];
     await openDocuments((await seedCompany({ records: { documents } })).client);
-    await screen.findByText('Rent.pdf');
+    await screen.findByText('Taxi.pdf');
+  }
 
-    await pressButton('Receipts');
-    expect(screen.queryByText('Rent.pdf')).toBeNull();
-    await pressButton('Not linked');
-    expect(screen.queryByText('Taxi.pdf')).toBeNull();
-    await pressButton('All');
-    await typeText('Search name, vendor or note', 'office');
+  it.each([
+    ['type', () => pressButton('Bills')],
+    ['link', () => pressButton('Not linked')],
+    ['search', () => typeText('Search name, vendor or note', 'office')],
+  ])('filters the list by %s', async (_filterName, applyFilter) => {
+    await openBillAndReceipt();
+
+    await applyFilter();
 
     await waitUntil(() => !screen.queryByText('Taxi.pdf'));
-    expect(screen.getByText('Rent.pdf')).toBeOnTheScreen();
+    expect(await screen.findByText('Rent.pdf')).toBeOnTheScreen();
   });
 
   it('lets staff mark several documents as processed', async () => {
@@ -75,6 +93,26 @@ describe('a document', () => {
     const [sharedFile] = device.sharing.sharedFiles;
     expect(sharedFile.fileName).toBe('Lease.pdf');
     expect((await device.localFiles.readContent(sharedFile.uri)).equals(content)).toBe(true);
+  });
+
+  it('opens offline after a restart if it was opened before', async () => {
+    const { device } = await openStoredDocument({ fileName: 'Lease.pdf' });
+    await screen.findByTestId('pdf-view');
+
+    await reopenOffline(device, 'Lease.pdf');
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
+
+  it('opens offline after a restart if this phone sent it', async () => {
+    const device = await launchAs((await seedCompany()).client);
+    await uploadBill(device, 'Rent.pdf');
+    await screen.findByText('Uploaded');
+    await waitForEmptyOutbox(device);
+
+    await reopenOffline(device, 'Rent.pdf');
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });
 
   it('opens an image full screen with zoom controls', async () => {
