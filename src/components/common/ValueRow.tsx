@@ -16,6 +16,8 @@ interface ValueRowProps {
   /** Follows the value and shows what a press does, such as a pencil or a chevron. */
   icon?: LucideIcon;
   onPress?: () => void;
+  /** Replaces `onPress` for VoiceOver. */
+  onAccessibilityTap?: () => void;
 }
 
 /** A row of a `ListGroup` with a label on the left and its value on the right. */
@@ -26,6 +28,7 @@ export function ValueRow({
   isTabular,
   icon,
   onPress,
+  onAccessibilityTap,
 }: ValueRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -54,7 +57,7 @@ export function ValueRow({
   );
 
   return onPress ? (
-    <PressableScale {...rowProps} onPress={() => onPress()}>
+    <PressableScale {...rowProps} onPress={() => onPress()} onAccessibilityTap={onAccessibilityTap}>
       {content}
     </PressableScale>
   ) : (

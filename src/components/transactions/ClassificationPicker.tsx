@@ -19,6 +19,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
+import { OptionSheet } from '../common/OptionSheet';
 import { SearchField } from '../common/SearchField';
 import { ValueRow } from '../common/ValueRow';
 
@@ -29,7 +30,10 @@ interface ClassificationPickerProps {
   onChange: (id: string | null) => void;
 }
 
-/** A row that opens a searchable dropdown. The dropdown's own trigger has no role or press feedback, so it is hidden. */
+/**
+ * A row that opens a searchable dropdown. The dropdown's own trigger has no role or press feedback, so it is
+ * hidden. VoiceOver reads the dropdown's whole modal as one element, so it gets the options in a sheet.
+ */
 export function ClassificationPicker({
   transaction,
   field,
@@ -42,6 +46,7 @@ export function ClassificationPicker({
   const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [query, setQuery] = useState('');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const name = useClassificationName(transaction, field);
   const options = useClassificationOptions(field, query, transaction[field] !== null);
   const label = t(`field.${field}`);
@@ -56,6 +61,16 @@ export function ClassificationPicker({
     Keyboard.dismiss();
     setQuery('');
     dropdownRef.current?.open();
+  }
+
+  function openSheet(): void {
+    setQuery('');
+    setIsSheetVisible(true);
+  }
+
+  function selectOption(option: ClassificationOption): void {
+    dropdownRef.current?.close();
+    onChange(option.id);
   }
 
   function renderHeader(): ReactElement {
@@ -84,14 +99,15 @@ export function ClassificationPicker({
   function renderOption(option: ClassificationOption): ReactElement {
     const isSelected = option.id === transaction[field];
     return (
-      <View accessible role="radio" aria-checked={isSelected}>
-        <ListRow
-          title={option.name}
-          titleColor={isSelected ? 'primary' : 'text'}
-          value={option.detail}
-          trailing={isSelected && <Icon icon={Check} size={18} color="primary" />}
-        />
-      </View>
+      <ListRow
+        role="radio"
+        isChecked={isSelected}
+        title={option.name}
+        titleColor={isSelected ? 'primary' : 'text'}
+        value={option.detail}
+        trailing={isSelected && <Icon icon={Check} size={18} color="primary" />}
+        onPress={() => selectOption(option)}
+      />
     );
   }
 
@@ -103,9 +119,26 @@ export function ClassificationPicker({
         valueColor={name ? 'text' : 'textSecondary'}
         icon={ChevronDown}
         onPress={openDropdown}
+        onAccessibilityTap={openSheet}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        isImmediate
+        title={label}
+        options={options.map(option => ({
+          value: option.id,
+          label: option.name,
+          description: option.detail,
+        }))}
+        value={transaction[field]}
+        searchPlaceholder={t(`picker.${field}.search`)}
+        emptyText={t(`picker.${field}.empty`)}
+        onSelect={onChange}
+        onClose={() => setIsSheetVisible(false)}
       />
       <Dropdown
         ref={dropdownRef}
+        testID="dropdown"
         mode="modal"
         search
         data={options}
@@ -121,7 +154,7 @@ export function ClassificationPicker({
         renderRightIcon={() => null}
         renderInputSearch={renderHeader}
         renderItem={renderOption}
-        onChange={(option: ClassificationOption) => onChange(option.id)}
+        onChange={selectOption}
       />
     </View>
   );

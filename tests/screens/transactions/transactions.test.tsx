@@ -235,6 +235,17 @@ describe('editing', () => {
     expect(await screen.findByRole('radio')).toHaveTextContent(/Travel/);
   });
 
+  it('lets a VoiceOver user choose a category', async () => {
+    const { client } = await seedTransactions([{}]);
+    await launchAs(client);
+    await openTransaction();
+
+    fireEvent(screen.getByRole('button', { name: 'Category, Choose' }), 'accessibilityTap');
+    await pressByRole('radio', /Travel/);
+
+    expect(await screen.findByRole('button', { name: 'Category, Travel' })).toBeOnTheScreen();
+  });
+
   it('shows "Updated by Name" to the author of an older offline edit, even if their clock is ahead', async () => {
     const { company, accountant, client, transactionId } = await seedTransactions([{}]);
     const device = await createTestDevice();
