@@ -13,6 +13,12 @@ describe('searchDocuments', () => {
     expect(searchDocuments([buildDocument(), receipt], query)).toEqual([receipt]);
   });
 
+  it.each(['$3,200.00', '3,200', '3.200', '3200,00'])('finds an amount typed as %j', query => {
+    const bill = buildDocument({ amountCents: 320_000 });
+
+    expect(searchDocuments([bill, receipt], query)).toEqual([bill]);
+  });
+
   it('does not match the text "null" in empty fields', () => {
     expect(searchDocuments([buildDocument()], 'null')).toEqual([]);
   });

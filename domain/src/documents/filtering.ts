@@ -1,4 +1,4 @@
-import { formatDecimalAmount } from '../money';
+import { formatDecimalAmount, parseAmountCents } from '../money';
 import { normalizeSearchText } from '../searchText';
 import type { Document, DocumentKind } from './types';
 
@@ -34,8 +34,15 @@ export function matchesFilter(document: Document, filter: DocumentFilter): boole
   }
 }
 
+function buildWordPredicate(word: string): (document: Document) => boolean {
+  // `1,200` and `1.200` both mean 1200, because no amount has three decimals.
+  const amount = parseAmountCents(word, { decimalSeparator: word.includes(',') ? '.' : ',' });
+  return document =>
+    getSearchText(document).includes(word) || (amount.isValid && amount.amountCents === document.amountCents);
+}
+
 /** Returns the documents whose name, vendor, note, tax year or amount contain every word of `query`. */
 export function searchDocuments(documents: Document[], query: string): Document[] {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean);
-  return documents.filter(document => words.every(word => getSearchText(document).includes(word)));
+  const predicates = normalizeSearchText(query).split(' ').filter(Boolean).map(buildWordPredicate);
+  return documents.filter(document => predicates.every(matchesWord => matchesWord(document)));
 }
