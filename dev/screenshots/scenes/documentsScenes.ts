@@ -1,3 +1,5 @@
+import { encodeRecord } from '../../../functions/src/core/encodeRecord';
+import { getReference } from '../../../functions/src/core/records';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { generatePdfBytes } from '../../fixtures/fileContents';
 import { drawPdf, drawReceipt, type SampleFile } from '../../seed/sampleFiles';
@@ -145,6 +147,36 @@ export const scenes: Scene[] = [
       await device.pressText('Mission Workspace');
       await device.waitForText('Retry');
       await capture('download-failed');
+    },
+  },
+  {
+    name: 'not-found',
+    login: 'client',
+    async run({ device, demo, capture }) {
+      await openDocument(device, 'Basil Kitchen');
+      await device.getControl('Open full screen').waitFor();
+      for (const { document } of demo.northwind.files) {
+        await getReference('documents', document.id).update(
+          encodeRecord({ id: document.id, deletedAt: Date.now() }),
+        );
+      }
+      await device.waitForText('This document is no longer here');
+      await capture();
+    },
+  },
+  {
+    name: 'offline',
+    login: 'client',
+    settings: { isOffline: true },
+    async run({ device, capture }) {
+      await device.pickFiles('Upload receipt', await drawScan('Rideshare'));
+      await device.waitForText('Add page');
+      await device.pressControl('Upload receipt');
+      await device.waitForText('Saved on this phone');
+      await capture('upload');
+      await device.pressControl('Done');
+      await openDocument(device, 'Mission Workspace');
+      await capture('detail');
     },
   },
   {

@@ -15,12 +15,12 @@ interface DocumentDetailsCardProps {
   onEdit?: () => void;
 }
 
-/** The type and every optional field that has a value. */
+/** The type, the size and every optional field that has a value. */
 export function DocumentDetailsCard({ document, onEdit }: DocumentDetailsCardProps): ReactElement {
   const { t } = useTranslation('documents');
-  const { formatAmount, formatFullDate } = useFormatters();
+  const { formatAmount, formatFileSize, formatFullDate } = useFormatters();
   const currency = useAppSelector(selectCurrency);
-  const { kind, vendor, amountCents, billDate, dueDate, taxYear, note } = document;
+  const { kind, vendor, amountCents, billDate, dueDate, taxYear, note, sizeBytes } = document;
 
   return (
     <ListGroup>
@@ -38,6 +38,7 @@ export function DocumentDetailsCard({ document, onEdit }: DocumentDetailsCardPro
       {dueDate !== null && <ValueRow label={t('field.dueDate')} value={formatFullDate(dueDate)} />}
       {taxYear !== null && <ValueRow label={t('field.taxYear')} value={String(taxYear)} />}
       {note !== null && <ValueRow label={t('field.note')} value={note} />}
+      <ValueRow label={t('field.sizeBytes')} value={formatFileSize(sizeBytes)} />
       {onEdit && <ActionRow icon={Pencil} label={t('detail.edit')} onPress={onEdit} />}
     </ListGroup>
   );

@@ -36,6 +36,7 @@ export function DocumentFields({ kind, input, errors, onChange }: DocumentFields
             label={t('field.vendor')}
             value={input.vendor}
             error={errors.vendor}
+            placeholder={t('placeholder.vendor')}
             maxLength={MAX_VENDOR_LENGTH}
             autoCapitalize="words"
             autoCorrect={false}
@@ -90,6 +91,7 @@ export function DocumentFields({ kind, input, errors, onChange }: DocumentFields
         label={t('field.note')}
         value={input.note}
         error={errors.note}
+        placeholder={t('placeholder.note')}
         maxLength={MAX_DOCUMENT_NOTE_LENGTH}
         multiline
         inputStyle={styles.note}

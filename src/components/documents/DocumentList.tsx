@@ -6,10 +6,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { GroupedCell } from '../common/GroupedCell';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { flattenSections, type SectionItem } from '../common/sectionItems';
 import { SectionLabel } from '../common/SectionLabel';
 import { useRefreshControl } from '../sync/useRefreshControl';
-import { buildDocumentListItems, SENDING_SECTION_KEY, type DocumentListItem } from './buildDocumentListItems';
 import { DocumentListRow } from './DocumentListRow';
+import { groupDocuments, SENDING_SECTION_KEY } from './groupDocuments';
 
 interface DocumentListProps {
   documents: Document[];
@@ -29,9 +30,9 @@ export function DocumentList({
   const styles = useStyles();
   const { formatMonthName } = useFormatters();
   const refreshControl = useRefreshControl();
-  const items = useMemo(() => buildDocumentListItems(documents), [documents]);
+  const items = useMemo(() => flattenSections(groupDocuments(documents)), [documents]);
 
-  function renderItem({ item }: { item: DocumentListItem }): ReactElement {
+  function renderItem({ item }: { item: SectionItem<Document> }): ReactElement {
     if (item.type === 'label') {
       return (
         <SectionLabel isInList>
@@ -41,11 +42,7 @@ export function DocumentList({
     }
     return (
       <GroupedCell isFirst={item.isFirst} isLast={item.isLast}>
-        <DocumentListRow
-          document={item.document}
-          isSelected={selectedIds?.has(item.key)}
-          onToggle={onToggle}
-        />
+        <DocumentListRow document={item.row} isSelected={selectedIds?.has(item.key)} onToggle={onToggle} />
       </GroupedCell>
     );
   }

@@ -10,6 +10,7 @@ import { CheckboxMark } from '../common/CheckboxMark';
 import { ListRow } from '../common/ListRow';
 import { DocumentRow } from './DocumentRow';
 import { DocumentThumbnail } from './DocumentThumbnail';
+import { joinCaptions } from './joinCaptions';
 
 interface DocumentListRowProps {
   document: Document;
@@ -28,13 +29,13 @@ export const DocumentListRow = memo(function DocumentListRowView({
   const currency = useAppSelector(selectCurrency);
   const { id, kind, vendor, fileName, amountCents, dueDate, taxYear, sizeBytes } = document;
 
-  const captions = [
+  const details = joinCaptions([
     amountCents !== null && formatAmount(amountCents, currency),
     dueDate !== null && t('list.due', { date: formatDate(dueDate) }),
-    taxYear,
+    taxYear !== null && String(taxYear),
     kind === 'receipt' && t(isLinked(document) ? 'list.linked' : 'list.notLinked'),
-  ].filter(Boolean);
-  const subtitle = `${t(`kind.${kind}`)} · ${captions.join(' · ') || formatFileSize(sizeBytes)}`;
+  ]);
+  const subtitle = `${t(`kind.${kind}`)} · ${details || joinCaptions([formatFileSize(sizeBytes)])}`;
   const title = vendor !== null && isStored(document) ? vendor : fileName;
 
   if (isSelected === undefined) {

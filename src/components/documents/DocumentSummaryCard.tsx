@@ -31,12 +31,12 @@ export function DocumentSummaryCard({ document, file }: DocumentSummaryCardProps
   const { t } = useTranslation(['documents', 'common']);
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatDateTime, formatFileSize } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { retryItem } = useOutboxActions();
   const getErrorMessage = useErrorMessage();
   const name = useMemberName(document.uploaderId);
   const { status, item, sentBytes } = useUploadState(document);
-  const { id, fileName, sizeBytes, uploadedAt, createdAt } = document;
+  const { id, fileName, uploadedAt, createdAt } = document;
 
   function renderFrame(content: ReactElement): ReactElement {
     // The button covers the content, so that a drag scrolls the screen and not the PDF.
@@ -61,19 +61,18 @@ export function DocumentSummaryCard({ document, file }: DocumentSummaryCardProps
         <FileContent document={document} file={file} renderFrame={renderFrame} />
       </View>
       <View style={styles.titles}>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="section" selectable style={styles.fileName}>
-            {fileName}
+        <AppText role="heading" variant="section" selectable>
+          {fileName}
+        </AppText>
+        <View style={styles.byline}>
+          <AppText variant="caption" color="textSecondary" style={styles.sender}>
+            {t(isStored(document) ? 'detail.sentBy' : 'detail.addedBy', {
+              name,
+              time: formatDateTime(uploadedAt ?? createdAt),
+            })}
           </AppText>
           <DocumentStatusChip status={status} />
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {t(isStored(document) ? 'detail.sentBy' : 'detail.addedBy', {
-            name,
-            time: formatDateTime(uploadedAt ?? createdAt),
-            size: formatFileSize(sizeBytes),
-          })}
-        </AppText>
       </View>
       {sentBytes !== undefined && <UploadProgress document={document} sentBytes={sentBytes} />}
       {item?.error && (
@@ -95,10 +94,11 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.small,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.background,
   },
   openButton: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: spacing.sm },
   pressed: { backgroundColor: colors.scrim, opacity: 0.3 },
   titles: { gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  fileName: { flex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  sender: { flex: 1 },
 }));

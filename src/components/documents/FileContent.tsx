@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,6 +57,17 @@ export function FileContent({ document, file, renderFrame }: FileContentProps): 
     }
     if (file.error === null) {
       return <ActivityIndicator aria-label={t('viewer.loading')} size="large" color={colors.textSecondary} />;
+    }
+    if (isStored(document) && file.error.code === 'offline') {
+      return (
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          title={t('viewer.offlineTitle')}
+          text={t('viewer.offlineText')}
+          isCompact
+        />
+      );
     }
     return isStored(document) ? (
       <ErrorState

@@ -5,14 +5,15 @@ import { EMPTY_FILTER, filterTransactions } from '@footing/domain/transactions/s
 import type { Transaction } from '@footing/domain/transactions/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectLoadStatus, selectRecords } from '../../store/selectors/recordSelectors';
-import { AppText } from '../common/AppText';
+import { selectLoadStatus } from '../../store/selectors/recordSelectors';
+import { selectTransactions } from '../../store/selectors/transactionSelectors';
 import { BottomSheet } from '../common/BottomSheet';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import type { SheetProps } from '../common/types';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { TransactionAmount } from '../transactions/TransactionAmount';
 import { RecordSearchList } from './RecordSearchList';
 
 interface TransactionPickerSheetProps extends SheetProps {
@@ -32,23 +33,19 @@ export function TransactionPickerSheet({
   ...sheetProps
 }: TransactionPickerSheetProps): ReactElement {
   const { t } = useTranslation('documents');
-  const { formatAmount, formatDate } = useFormatters();
-  const transactions = useAppSelector(state => selectRecords(state, 'transactions'));
+  const { formatDate } = useFormatters();
+  const transactions = useAppSelector(selectTransactions);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions'));
 
   function renderTransaction(transaction: Transaction): ReactElement {
-    const { id, payee, date, amountCents, currency } = transaction;
+    const { id, payee, date } = transaction;
     return (
       <ListRow
         title={payee}
         subtitle={
           hasReceipt(transaction) ? `${formatDate(date)} · ${t('link.hasReceipt')}` : formatDate(date)
         }
-        trailing={
-          <AppText variant="label" color={amountCents > 0 ? 'success' : 'text'} isTabular>
-            {formatAmount(amountCents, currency, { showPlus: true })}
-          </AppText>
-        }
+        trailing={<TransactionAmount transaction={transaction} />}
         onPress={() => {
           sheetProps.onClose();
           onSelect(id);

@@ -17,6 +17,7 @@ import { selectRecord } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { ActionRow } from '../common/ActionRow';
 import type { SheetAction } from '../common/ActionSheet';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -74,7 +75,6 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
             title={t('match.receiptQuestion')}
             subtitle={[
               suggestion.record.vendor,
-              t(`match.reason.${suggestion.reason}`),
               formatDate(suggestion.record.billDate ?? toCalendarDate(suggestion.record.createdAt)),
             ]
               .filter(Boolean)
@@ -89,7 +89,11 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
               />
             }
             onPress={() => navigation.push('DocumentDetail', { documentId: suggestion.record.id })}
-          />
+          >
+            <AppText variant="captionStrong" color="success">
+              {t(`match.reason.${suggestion.reason}`)}
+            </AppText>
+          </ListRow>
         )}
         {!isReadOnly && (
           <ActionRow

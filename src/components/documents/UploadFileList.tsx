@@ -19,6 +19,7 @@ import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { SectionLabel } from '../common/SectionLabel';
 import { StatusChip } from '../common/StatusChip';
 import { StagedFileRow } from './StagedFileRow';
@@ -40,6 +41,7 @@ export function UploadFileList({
   const { picker, isPreparing } = uploadFiles;
   const selectedFile = files[selectedIndex];
   const hasSeveralFiles = files.length > 1;
+  const isFull = files.length >= MAX_FILES_PER_UPLOAD;
   const canScanMore =
     selectedFile !== undefined &&
     selectedFile.pages.length > 0 &&
@@ -122,13 +124,14 @@ export function UploadFileList({
               variant="plain"
               icon={ScanLine}
               label={t('upload.scanAnother')}
-              isDisabled={isPreparing}
+              isDisabled={isPreparing || isFull}
               onPress={() => uploadFiles.addFiles('camera')}
               style={styles.scanButton}
             />
           </View>
         )}
       </ListGroup>
+      {isFull && <Notice tone="neutral" text={t('upload.full', { limit: MAX_FILES_PER_UPLOAD })} />}
       <ActionSheet
         isVisible={scanToRemove !== null}
         title={t('upload.removeScanTitle')}

@@ -60,7 +60,7 @@ export function UploadResult({ documentIds, onScanAnother, onUploadMore }: Uploa
 
   return (
     <Screen
-      header={<CompanyStackHeader title={t('upload.title')} onBack={undefined} />}
+      header={<CompanyStackHeader title={t('upload.title')} />}
       footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
     >
       <ScreenScrollView>

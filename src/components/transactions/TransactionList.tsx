@@ -10,8 +10,6 @@ import { SelectionBar } from './SelectionBar';
 // FlashList lays out every item that it is given, so it gets a prefix that doubles as the user scrolls.
 const INITIAL_ROW_COUNT = 200;
 const KEEP_SCROLL_OFFSET = { disabled: true };
-// Every keystroke renders the rows within this distance of the viewport again.
-const DRAW_DISTANCE = 150;
 
 interface TransactionListProps {
   transactions: readonly Transaction[];
@@ -61,7 +59,6 @@ export function TransactionList({
         renderItem={renderItem}
         keyExtractor={getItemKey}
         ListHeaderComponent={header}
-        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

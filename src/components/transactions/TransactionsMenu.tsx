@@ -1,8 +1,8 @@
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -24,7 +24,12 @@ export function TransactionsMenu({ onStartSelection }: { onStartSelection: () =>
 
   if (!canManage) {
     return (
-      <IconButton icon={Share} color="primary" accessibilityLabel={t('menu.export')} onPress={openExport} />
+      <IconButton
+        icon={Download}
+        color="primary"
+        accessibilityLabel={t('menu.export')}
+        onPress={openExport}
+      />
     );
   }
 
@@ -47,7 +52,7 @@ export function TransactionsMenu({ onStartSelection }: { onStartSelection: () =>
       tone: 'success',
       onPress: () => navigation.navigate('LedgerImport'),
     },
-    { label: t('menu.export'), icon: Share, tone: 'accent', onPress: openExport },
+    { label: t('menu.export'), icon: Download, tone: 'accent', onPress: openExport },
   ];
 
   return (

@@ -3,9 +3,8 @@ import { splitIntoChunks } from '@footing/domain/arrays';
 import type { DocumentLinks } from '@footing/domain/documents/contracts';
 import { MAX_PROCESSED_BATCH_SIZE } from '@footing/domain/documents/fileLimits';
 import type { Document } from '@footing/domain/documents/types';
-import type { Mutation } from '@footing/domain/mutations';
 import { selectUploadState } from '../../store/selectors/documentSelectors';
-import { useEnqueue } from '../useEnqueue';
+import { useEnqueueWithToast } from '../useEnqueueWithToast';
 import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 import { useUserSession } from '../useUserSession';
@@ -21,16 +20,8 @@ export function useDocumentActions(): DocumentActions {
   const { t } = useTranslation('documents');
   const { store } = useRuntime();
   const session = useUserSession();
-  const enqueueMutations = useEnqueue();
+  const enqueueWithToast = useEnqueueWithToast();
   const { showSuccess } = useFeedback();
-
-  async function enqueueWithToast(mutations: Mutation[], toastText: string): Promise<boolean> {
-    const isEnqueued = await enqueueMutations(mutations);
-    if (isEnqueued) {
-      showSuccess(toastText);
-    }
-    return isEnqueued;
-  }
 
   return {
     linkDocument: (documentId, links) =>

@@ -6,9 +6,8 @@ import { parseDetailsInput, toDetailsInput, type DetailErrors } from '@footing/d
 import type { Document, DocumentKind } from '@footing/domain/documents/types';
 import { pickChangedFields } from '@footing/domain/pickChangedFields';
 import { useDraft } from '../useDraft';
-import { useEnqueue } from '../useEnqueue';
+import { useEnqueueWithToast } from '../useEnqueueWithToast';
 import { useExclusiveAction } from '../useExclusiveAction';
-import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 
 type EditValues = DetailsInput & { kind: DocumentKind };
@@ -26,8 +25,7 @@ interface DocumentEdit {
 /** Edits a document's type and optional fields. The draft and the mutation hold only what changed. */
 export function useDocumentEdit(document: Document, onSaved: () => void): DocumentEdit {
   const { t } = useTranslation('documents');
-  const enqueueMutations = useEnqueue();
-  const { showSuccess } = useFeedback();
+  const enqueueWithToast = useEnqueueWithToast();
   const decimalSeparator = useFormatters().getDecimalSeparator();
   const [draft, setDraft] = useDraft<Partial<EditValues>>(`documentEdit/${document.id}`);
   const [hasAttempted, setHasAttempted] = useState(false);
@@ -46,16 +44,12 @@ export function useDocumentEdit(document: Document, onSaved: () => void): Docume
       return;
     }
     const fields = pickChangedFields<EditableDocumentFields>(document, { ...details, kind: values.kind });
-    if (draft && Object.keys(fields).length > 0) {
-      if (
-        !(await enqueueMutations([{ type: 'updateDocument', payload: { documentId: document.id, fields } }]))
-      ) {
-        return;
-      }
-      showSuccess(t('toast.saved'));
+    const isUnchanged = draft === undefined || Object.keys(fields).length === 0;
+    const payload = { documentId: document.id, fields };
+    if (isUnchanged || (await enqueueWithToast([{ type: 'updateDocument', payload }], t('toast.saved')))) {
+      setDraft(undefined);
+      onSaved();
     }
-    setDraft(undefined);
-    onSaved();
   });
 
   return {

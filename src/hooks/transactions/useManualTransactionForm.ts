@@ -15,9 +15,8 @@ import { selectActiveCompanyId, selectCurrency } from '../../store/selectors/acc
 import { createId } from '../../sync/createId';
 import { useAppSelector } from '../useAppSelector';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
-import { useEnqueue } from '../useEnqueue';
+import { useEnqueueWithToast } from '../useEnqueueWithToast';
 import { useExclusiveAction } from '../useExclusiveAction';
-import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
@@ -30,8 +29,7 @@ interface ManualTransactionForm extends DraftForm<ManualFormValues> {
 export function useManualTransactionForm(transaction: Transaction | undefined): ManualTransactionForm {
   const { t } = useTranslation('transactions');
   const navigation = useAppNavigation();
-  const enqueueMutations = useEnqueue();
-  const { showSuccess } = useFeedback();
+  const enqueueWithToast = useEnqueueWithToast();
   const decimalSeparator = useFormatters().getDecimalSeparator();
   const today = useToday();
   const companyId = useAppSelector(selectActiveCompanyId) ?? '';
@@ -47,10 +45,9 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
 
   async function saveMutation(mutation: Mutation, toastText: string): Promise<boolean> {
     // The form stays pressable while it animates out.
-    const isSaved = navigation.isFocused() && (await enqueueMutations([mutation]));
+    const isSaved = navigation.isFocused() && (await enqueueWithToast([mutation], toastText));
     if (isSaved) {
       clearDraft();
-      showSuccess(toastText);
     }
     return isSaved;
   }

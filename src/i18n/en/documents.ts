@@ -20,7 +20,9 @@ export const documents = {
     dueDate: 'Due date',
     taxYear: 'Tax year',
     note: 'Note',
+    sizeBytes: 'File size',
   },
+  placeholder: { vendor: 'Name', note: 'Anything worth knowing' },
   generatedName: { camera: 'Scan {{date}} {{time}}', photos: 'Photo {{date}} {{time}}' },
 
   allowedFiles: 'PDF, JPEG, PNG, HEIC, CSV or XLSX, up to {{limit}} MB each.',
@@ -31,7 +33,7 @@ export const documents = {
   removeFile: 'Remove {{fileName}}',
   notAdded: 'Not added: {{fileNames}}',
   notAddedWithMore: 'Not added: {{fileNames}} and {{moreCount}} more',
-  dismiss: 'OK',
+  dismiss: 'Dismiss',
   markProcessed: 'Mark as processed',
   markUnprocessed: 'Mark as not processed',
 
@@ -108,6 +110,7 @@ export const documents = {
     emptyText: 'Scan a page, or choose PDF, JPEG, PNG, HEIC, CSV or XLSX files.',
     addingFiles: 'Adding files',
     fileRequired: 'Add a file first: scan one, or choose it from your photos or files.',
+    full: 'One upload holds {{limit}} files. Send these, then add the rest.',
     editing: 'Editing',
     pageCount_one: '1 page',
     pageCount_other: '{{count}} pages',
@@ -139,9 +142,12 @@ export const documents = {
   },
   progress: {
     sending: { title: 'Sending', text: 'You can leave this screen. The upload carries on.' },
-    offline: { title: 'Saved on this phone', text: "It will send by itself when you're back online." },
+    offline: {
+      title: 'Saved on this phone',
+      text: "Everything will send by itself when you're back online.",
+    },
     failed: { title: "This didn't go through", text: 'Nothing is lost. Retry now, or later from Documents.' },
-    sent: { title: 'Sent', text: 'You and the team can open it in Documents.' },
+    sent: { title: 'Sent', text: 'Everything is in Documents, for you and the team.' },
   },
 
   list: {
@@ -163,11 +169,12 @@ export const documents = {
     notLinked: 'Not linked',
     due: 'Due {{date}}',
     historyLoading: 'Older documents are still loading.',
+    unsentDraft_zero: 'An upload still needs its file',
     unsentDraft_one: "1 file isn't sent yet",
     unsentDraft_other: "{{count}} files aren't sent yet",
     select: 'Select documents',
     selectAll: 'Select all',
-    selectNone: 'Select none',
+    selectNone: 'Deselect all',
     selectedCount: '{{count, number}} selected',
     markSelected_zero: 'Mark as processed',
     markSelected_one: 'Mark 1 as processed',
@@ -186,9 +193,8 @@ export const documents = {
 
   detail: {
     title: 'Document',
-    sentBy: 'Sent by {{name}} · {{time}} · {{size}}',
-    addedBy: 'Added by {{name}} · {{time}} · {{size}}',
-    details: 'Details',
+    sentBy: 'Sent by {{name}} · {{time}}',
+    addedBy: 'Added by {{name}} · {{time}}',
     edit: 'Edit details',
     delete: 'Delete document',
     deleteTitle: 'Delete this document?',
@@ -201,6 +207,8 @@ export const documents = {
     shareFailed: "We couldn't share this file. Try again.",
     loading: 'Loading the file',
     loadFailedTitle: "We couldn't open this file",
+    offlineTitle: "This file isn't on this phone yet",
+    offlineText: "It will open here when you're back online.",
     notArrivedTitle: "This file hasn't arrived yet",
     notArrivedText: 'It will open here once the upload finishes.',
     noPreviewTitle: 'No preview for this file',

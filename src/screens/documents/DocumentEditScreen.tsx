@@ -32,7 +32,8 @@ export function DocumentEditScreen({ route }: StackRouteProps<'DocumentEdit'>): 
 function DocumentEditForm({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation(['documents', 'common', 'errors']);
   const navigation = useAppNavigation();
-  const edit = useDocumentEdit(document, () => navigation.goBack());
+  // The form stays pressable while it animates out.
+  const edit = useDocumentEdit(document, () => navigation.isFocused() && navigation.goBack());
   const canEdit = useAppSelector(
     state => !selectIsReadOnly(state) && canEditDocument(document, selectUserId(state)),
   );

@@ -18,9 +18,9 @@ import { DocumentsEmptyState } from '../../components/documents/DocumentsEmptySt
 import { UnsentUploadNotices } from '../../components/documents/UnsentUploadNotices';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useDocumentActions } from '../../hooks/documents/useDocumentActions';
-import { useDocumentSelection } from '../../hooks/documents/useDocumentSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useSelection } from '../../hooks/useSelection';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
 import { selectDocuments } from '../../store/selectors/documentSelectors';
@@ -38,7 +38,7 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
   const isStaff = useAppSelector(selectIsStaff);
   const isReadOnly = useAppSelector(selectIsReadOnly);
   const { setProcessed } = useDocumentActions();
-  const selection = useDocumentSelection();
+  const selection = useSelection();
   const [filter, setFilter] = useState<DocumentFilter>(route.params?.filter ?? 'all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -68,24 +68,24 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
 
   const markSelectedAsProcessed = useExclusiveAction(async () => {
     if (await setProcessed(selectedIds, true)) {
-      selection.endSelection();
+      selection.setSelectedIds(null);
     }
   });
 
   function showAllDocuments(): void {
     setQuery('');
     setFilter('all');
-    selection.endSelection();
+    selection.setSelectedIds(null);
   }
 
   const header = isSelecting ? (
     <CompanyStackHeader
       title={t('list.selectedCount', { count: selectedIds.length })}
       backVariant="cancel"
-      onBack={selection.endSelection}
+      onBack={() => selection.setSelectedIds(null)}
       action={{
         label: areAllSelected ? t('list.selectNone') : t('list.selectAll'),
-        onPress: () => selection.selectDocuments(areAllSelected ? [] : selectableIds),
+        onPress: () => selection.setSelectedIds(new Set(areAllSelected ? [] : selectableIds)),
       }}
     />
   ) : (
@@ -112,7 +112,7 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
       variant="soft"
       icon={ListChecks}
       label={t('list.select')}
-      onPress={() => selection.selectDocuments([])}
+      onPress={() => selection.setSelectedIds(new Set())}
     />
   );
 
@@ -135,7 +135,7 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
         key={filter}
         documents={isSelecting ? selectableDocuments : documents}
         selectedIds={selection.selectedIds}
-        onToggle={selection.toggleDocument}
+        onToggle={selection.toggleId}
         emptyState={
           <LoadPlaceholder status={loadStatus}>
             <DocumentsEmptyState
