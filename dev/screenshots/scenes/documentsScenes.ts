@@ -156,9 +156,8 @@ export const scenes: Scene[] = [
       await openDocument(device, 'Basil Kitchen');
       await device.getControl('Open full screen').waitFor();
       for (const { document } of demo.northwind.files) {
-        await getReference('documents', document.id).update(
-          encodeRecord({ id: document.id, deletedAt: Date.now() }),
-        );
+        const tombstone = { id: document.id, deletedAt: Date.now() };
+        await getReference('documents', document.id).update(encodeRecord(tombstone));
       }
       await device.waitForText('This document is no longer here');
       await capture();
