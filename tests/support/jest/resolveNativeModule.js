@@ -2,14 +2,19 @@ const { resolver: presetResolverPath } = require('@react-native/jest-preset');
 
 const resolveWithPreset = require(presetResolverPath);
 
-const FIREBASE_PACKAGE = /^(firebase|@firebase|@grpc)\//;
+const FIREBASE_PACKAGE = /^(firebase|@firebase)\//;
 
-/**
- * Firestore's React Native build needs XMLHttpRequest, which Jest lacks, so Firebase resolves to its Node
- * builds. Auth keeps its React Native build, the only one with `getReactNativePersistence`.
- */
-module.exports = function resolveNativeModule(request, options) {
+function getConditions(request, presetConditions) {
+  // Firestore's browser build speaks the phone's protocol, WebChannel, without the XMLHttpRequest that Jest
+  // lacks. Its Node build speaks gRPC, whose frames the emulator sometimes corrupts (firebase-tools#8654).
+  if (request === '@firebase/firestore') {
+    return ['browser', 'require', 'default'];
+  }
+  // Auth keeps its React Native build, the only one with `getReactNativePersistence`.
   const needsNodeBuild = FIREBASE_PACKAGE.test(request) && request !== '@firebase/auth';
-  const conditions = needsNodeBuild ? ['node', 'require', 'default'] : options.conditions;
-  return resolveWithPreset(request, { ...options, conditions });
+  return needsNodeBuild ? ['node', 'require', 'default'] : presetConditions;
+}
+
+module.exports = function resolveNativeModule(request, options) {
+  return resolveWithPreset(request, { ...options, conditions: getConditions(request, options.conditions) });
 };
