@@ -5,13 +5,16 @@ import { splitIntoChunks } from '@footing/domain/arrays';
 import { MINUTE_MS } from '@footing/domain/dates';
 import type { DeliveryCounts } from '@footing/domain/notifications/contracts';
 import type { EpochMs } from '@footing/domain/records/types';
-import { attemptCompareAndSet } from '../core/compareAndSet';
+import { attemptCompareAndSet, createCompareAndSetBatch, retryOnConflict } from '../core/compareAndSet';
 import { encodeFields } from '../core/encodeRecord';
+import { decodeSnapshot } from '../core/records';
 import { sendMail } from '../mail/sendMail';
 import type { MailContent, MailRecipient } from '../mail/types';
 
 const RUN_TIMEOUT_SECONDS = 300;
-/** Leaves the last mails a minute, so that the timeout never falls between a claim and its mail. */
+/** A lease outlasts the run that holds it. */
+const LEASE_DURATION_MS = RUN_TIMEOUT_SECONDS * 1000;
+/** Leaves the last mails a minute, so that the timeout never falls between a mail and its record. */
 const MAX_RUN_DURATION_MS = 4 * MINUTE_MS;
 const CONCURRENT_MAIL_COUNT = 10;
 
@@ -60,29 +63,49 @@ export async function deliverToEach<Recipient extends { id: string }>(
   return counts;
 }
 
-interface MailClaim {
+interface MailAttempt {
   /** The recipient's state, from which the mail was built. */
   snapshot: DocumentSnapshot;
-  /** Records the mail as sent. */
-  sentFields: object;
-  /** Reverts `sentFields`, so that a later run sends the mail. */
-  failedFields: object;
+  now: EpochMs;
+  /** Written before sending, so that a later run retries the mail after a failure or a crash. */
+  retryFields: object;
+  /** Returns the fields that record the mail as sent, given the state after sending. */
+  buildSentFields: (currentSnapshot: DocumentSnapshot) => object;
 }
 
-/** Records the mail before sending it. Resolves false, and sends nothing, if another run changed the state. */
-export async function sendMailOnce(
+async function acquireLease({ snapshot, now, retryFields }: MailAttempt): Promise<boolean> {
+  const state = decodeSnapshot<{ id: string; leaseExpiresAt?: EpochMs | null }>(snapshot);
+  if ((state?.leaseExpiresAt ?? 0) > now) {
+    return false;
+  }
+  const fields = { ...retryFields, leaseExpiresAt: now + LEASE_DURATION_MS };
+  return attemptCompareAndSet(snapshot, encodeFields(fields));
+}
+
+async function recordSentMail({ snapshot, buildSentFields }: MailAttempt): Promise<void> {
+  const currentSnapshot = await snapshot.ref.get();
+  // Deleting an account deletes its state.
+  if (currentSnapshot.exists) {
+    const fields = { ...buildSentFields(currentSnapshot), leaseExpiresAt: null };
+    await createCompareAndSetBatch(currentSnapshot, encodeFields(fields)).commit();
+  }
+}
+
+/** Resolves false, and sends nothing, if another run holds the recipient's lease or has changed the state. */
+export async function sendMailWithLease(
   recipient: MailRecipient,
   content: MailContent,
-  { snapshot, sentFields, failedFields }: MailClaim,
+  attempt: MailAttempt,
 ): Promise<boolean> {
-  if (!(await attemptCompareAndSet(snapshot, encodeFields(sentFields)))) {
+  if (!(await acquireLease(attempt))) {
     return false;
   }
   try {
     await sendMail(recipient, content);
-    return true;
   } catch (error) {
-    await snapshot.ref.update(encodeFields(failedFields));
+    await attempt.snapshot.ref.update({ leaseExpiresAt: null });
     throw error;
   }
+  await retryOnConflict(() => recordSentMail(attempt));
+  return true;
 }

@@ -15,6 +15,7 @@ import {
   updateRecord,
   waitForMail,
 } from '../../support/server';
+import { runDuringSmtpSession } from '../mail/runDuringSmtpSession';
 import { runWithRefusingSmtpServer } from '../mail/runWithRefusingSmtpServer';
 
 async function deliverQueuedDigests(users, run) {
@@ -264,6 +265,35 @@ describe('digest delivery', () => {
     await deliverQueuedDigests([seeded.client], buildRunAfter(10));
 
     expect((await waitForMail(seeded.client.email)).text).toContain('Send the lease');
+  });
+
+  it('sends nothing while another run is sending', async () => {
+    const { sentCount } = await runDuringSmtpSession(
+      () => runDigestsAfter(5, seeded),
+      () => runDigestsAfter(7, seeded),
+    );
+
+    expect(sentCount).toBe(0);
+  });
+
+  it('sends the mail of a run that stopped before sending it', async () => {
+    const { sentCount } = await runDuringSmtpSession(
+      () => runDigestsAfter(5, seeded),
+      () => deliverQueuedDigests([seeded.client], buildRunAfter(11)),
+    );
+
+    expect(sentCount).toBe(1);
+  });
+
+  it('keeps a company that is queued again while its digest is being sent', async () => {
+    await runDuringSmtpSession(
+      () => runDigestsAfter(5, seeded),
+      () => queueCompanies([seeded.company.id], buildRunAfter(6)),
+    );
+
+    expect(await readRecord('digestStates', seeded.client.id)).toMatchObject({
+      queuedCompanyIds: [seeded.company.id],
+    });
   });
 
   it('mails the others when one address is refused', async () => {

@@ -4,6 +4,7 @@ import { remindClient } from '../../../functions/src/notifications';
 import { remindCompanies } from '../../../functions/src/notifications/reminders/sendDueDateReminders';
 import { buildRun, buildToggleOverrides } from '../../support/notifications';
 import { callAs, listMail, readRecord, seedCompany, updateRecord, waitForMail } from '../../support/server';
+import { runDuringSmtpSession } from '../mail/runDuringSmtpSession';
 import { runWithRefusingSmtpServer } from '../mail/runWithRefusingSmtpServer';
 
 const LEASE_TODO = { title: 'Send the lease', dueDate: '2030-01-15' };
@@ -86,6 +87,17 @@ describe('due-date reminders', () => {
     const counts = await Promise.all([1, 2, 3].map(() => countSentAt(DUE_MORNING, seeded)));
 
     expect(counts.sort()).toEqual([0, 0, 1]);
+  });
+
+  it('sends the mail of a run that stopped before sending it', async () => {
+    const seeded = await seedLeaseTodo();
+
+    const sentCount = await runDuringSmtpSession(
+      () => countSentAt(DUE_MORNING, seeded),
+      () => countSentAt('2030-01-15T09:00-05:00', seeded),
+    );
+
+    expect(sentCount).toBe(1);
   });
 
   it('sends nothing again an hour later', async () => {

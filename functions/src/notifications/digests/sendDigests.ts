@@ -1,4 +1,4 @@
-import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '@footing/domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '@footing/domain/dates';
 import type { DeliveryCounts } from '@footing/domain/notifications/contracts';
@@ -6,9 +6,9 @@ import { decodeRecord } from '@footing/domain/records/decodeRecord';
 import type { EpochMs } from '@footing/domain/records/types';
 import type { User } from '@footing/domain/users/types';
 import { attemptCompareAndSet } from '../../core/compareAndSet';
-import { readDocument } from '../../core/records';
+import { decodeSnapshot, readDocument } from '../../core/records';
 import type { MailContent } from '../../mail/types';
-import { defineMailSchedule, deliverToEach, sendMailOnce, type MailRun } from '../delivery';
+import { defineMailSchedule, deliverToEach, sendMailWithLease, type MailRun } from '../delivery';
 import { buildSectionBlocks, summarizeSections, type MailSection } from '../mailSections';
 import { getCutoffTime, queueChangedCompanies, readQueuedStates, type DigestState } from './digestQueue';
 import { readDigestSection } from './readDigestSection';
@@ -17,6 +17,7 @@ const MIN_DIGEST_INTERVAL_MS = 15 * MINUTE_MS;
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 4 * HOUR_MS;
 const CONCURRENT_COMPANY_COUNT = 10;
+const EMPTY_QUEUE_FIELDS = { queuedCompanyIds: [], queuedAt: null };
 
 async function readSections(user: User, state: DigestState, cutoffTime: EpochMs): Promise<MailSection[]> {
   const sections: (MailSection | null)[] = [];
@@ -51,26 +52,27 @@ export async function deliverDigest(snapshot: QueryDocumentSnapshot, run: MailRu
   const cutoffTime = getCutoffTime(run);
   const sections = await readSections(user, state, cutoffTime);
   const newCursors = queuedCompanyIds.map(id => [id, Math.max(cursors[id] ?? 0, cutoffTime)]);
-  const dequeuedFields = {
-    queuedCompanyIds: [],
-    queuedAt: null,
-    cursors: { ...cursors, ...Object.fromEntries(newCursors) },
-    failureCount: 0,
-  };
+  const cursorFields = { cursors: { ...cursors, ...Object.fromEntries(newCursors) }, failureCount: 0 };
   if (sections.length === 0) {
-    await attemptCompareAndSet(snapshot, dequeuedFields);
+    await attemptCompareAndSet(snapshot, { ...cursorFields, ...EMPTY_QUEUE_FIELDS });
     return false;
   }
   const now = run.getTime();
-  return sendMailOnce(user, buildMail(user, sections), {
+  return sendMailWithLease(user, buildMail(user, sections), {
     snapshot,
-    sentFields: { ...dequeuedFields, nextAttemptAt: now + MIN_DIGEST_INTERVAL_MS },
-    failedFields: {
-      queuedCompanyIds: FieldValue.arrayUnion(...queuedCompanyIds),
-      queuedAt: now,
-      cursors,
+    now,
+    retryFields: {
       failureCount: failureCount + 1,
       nextAttemptAt: now + Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+    },
+    buildSentFields: currentSnapshot => {
+      // An overlapping run may have queued later activity while the mail was being sent.
+      const isQueueUnchanged = decodeSnapshot<DigestState>(currentSnapshot)?.queuedAt === state.queuedAt;
+      return {
+        ...cursorFields,
+        ...(isQueueUnchanged && EMPTY_QUEUE_FIELDS),
+        nextAttemptAt: now + MIN_DIGEST_INTERVAL_MS,
+      };
     },
   });
 }

@@ -10,7 +10,7 @@ import { getDatabase } from '../../core/firebase';
 import { getCompanyDate, getCompanyHour } from '../../core/getCompanyDate';
 import { decodeQuerySnapshot, decodeSnapshot, getReference, readDocument } from '../../core/records';
 import type { MailContent } from '../../mail/types';
-import { defineMailSchedule, deliverToEach, sendMailOnce, type MailRun } from '../delivery';
+import { defineMailSchedule, deliverToEach, sendMailWithLease, type MailRun } from '../delivery';
 import { buildSectionBlocks, formatCount, summarizeSections } from '../mailSections';
 import { buildWaitingTodoItems, readCurrentClients, readWaitingTodos } from './waitingTodos';
 
@@ -92,7 +92,7 @@ function buildMail(lists: ClientTodos[]): MailContent {
   };
 }
 
-async function deliverReminder(userId: string, lists: ClientTodos[]): Promise<boolean> {
+async function deliverReminder(userId: string, lists: ClientTodos[], now: EpochMs): Promise<boolean> {
   const snapshot = await getReference(REMINDER_STATES_COLLECTION, userId).get();
   const attempts = decodeSnapshot<ReminderState>(snapshot)?.attempts ?? {};
   const unsentLists = selectUnsentLists(lists, attempts);
@@ -101,22 +101,23 @@ async function deliverReminder(userId: string, lists: ClientTodos[]): Promise<bo
     return false;
   }
   const sentAttempts = { ...attempts };
-  const failedAttempts = { ...attempts };
+  const unsentAttempts = { ...attempts };
   for (const { company, today, startDate } of unsentLists) {
     sentAttempts[company.id] = { date: today, isSent: true };
-    failedAttempts[company.id] = { date: startDate, isSent: false };
+    unsentAttempts[company.id] = { date: startDate, isSent: false };
   }
-  return sendMailOnce(user, buildMail(unsentLists), {
+  return sendMailWithLease(user, buildMail(unsentLists), {
     snapshot,
-    sentFields: { attempts: sentAttempts },
-    failedFields: { attempts: failedAttempts },
+    now,
+    retryFields: { attempts: unsentAttempts },
+    buildSentFields: () => ({ attempts: sentAttempts }),
   });
 }
 
 export async function remindCompanies(companies: Company[], run: MailRun): Promise<DeliveryCounts> {
   const listsByUserId = groupByKey(await readMorningTodos(companies, run.startedAt), ({ userId }) => userId);
   const recipients = [...listsByUserId].map(([id, lists]) => ({ id, lists }));
-  return deliverToEach(recipients, run, ({ id, lists }) => deliverReminder(id, lists));
+  return deliverToEach(recipients, run, ({ id, lists }) => deliverReminder(id, lists, run.getTime()));
 }
 
 export async function runDueDateReminders(run: MailRun): Promise<DeliveryCounts> {
