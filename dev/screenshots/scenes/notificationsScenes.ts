@@ -32,6 +32,8 @@ export const scenes: Scene[] = [
       );
       await device.waitForText('This to-do was deleted.');
       await capture('deleted');
+      await device.changeSettings({ isOffline: true });
+      await capture('offline');
     },
   },
 ];

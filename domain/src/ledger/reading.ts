@@ -6,6 +6,7 @@ export const COLUMN_FIELDS = [
   'date',
   'postedDate',
   'payee',
+  'payer',
   'amount',
   'debit',
   'credit',

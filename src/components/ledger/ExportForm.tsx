@@ -104,7 +104,7 @@ export function ExportForm({
       companyId={companyId}
       content={content}
       state={state}
-      emptyText={t(rangeType === 'changed' ? 'emptyChanged' : 'emptyText')}
+      emptyText={t(rangeType === 'changed' || rangeType === 'all' ? `emptyText_${rangeType}` : 'emptyText')}
       onShare={shareFile}
       onConfirmed={lastExport => {
         setConfirmedExport(lastExport);

@@ -116,7 +116,8 @@ export const ledger = {
     preparing_one: 'Preparing your file…',
     preparing_other: 'Preparing your file… {{count, number}} rows so far',
     emptyTitle: 'Nothing to export',
-    emptyChanged: 'No transaction has changed since the last export.',
+    emptyText_changed: 'No transaction has changed since the last export.',
+    emptyText_all: 'This company has no transactions yet.',
     emptyText: 'There are no transactions in this period.',
     transactionCount_one: '1 transaction',
     transactionCount_other: '{{count, number}} transactions',
@@ -144,6 +145,8 @@ export const ledgerErrors = {
   'ledger-legacy-workbook':
     'This is an older Excel file, or it has a password. Save it as XLSX or CSV without a password.',
   'ledger-unreadable': 'This file is damaged, or it is not a CSV, XLSX, OFX, QFX or QBO file.',
+  'ledger-unreadable_pdf':
+    "A PDF statement can't be imported. Download the same period from the bank as a CSV or OFX file.",
   'ledger-unclosed-quote':
     'Row {{rowNumber, number}} has a quotation mark out of place. Fix that row, or export the file again.',
   'ledger-no-transactions': 'We found no transactions in this file. Each one needs a date and an amount.',

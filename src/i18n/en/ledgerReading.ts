@@ -6,6 +6,7 @@ export const ledgerReading = {
     date: 'Date',
     postedDate: 'Posted date',
     payee: 'Payee',
+    payer: 'Payer of money in',
     amount: 'Amount',
     debit: 'Debit',
     credit: 'Credit',

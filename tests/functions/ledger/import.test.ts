@@ -241,6 +241,15 @@ describe('the remembered mapping', () => {
     expect(getOpenKinds(await previewFile(seeded, [HEADER, SHOP], {}))).toEqual(['accountName']);
   });
 
+  it('asks for the account again when the file has none of its rows of the same dates', async () => {
+    const seeded = await seedCompany();
+    await importFile(seeded, [HEADER, CAFE]);
+
+    const preview = await previewFile(seeded, [HEADER, '2026-03-01,Transfer,-50.00', SHOP], {});
+
+    expect(getOpenKinds(preview)).toEqual(['accountName']);
+  });
+
   it('asks again which accounts to import when a ledger has a new one', async () => {
     const seeded = await seedCompany();
     const journal = [`${HEADER},Account`, `${CAFE},Checking`, '2026-03-14,Cafe,4.50,Meals'];

@@ -5,6 +5,7 @@ import { getImportOutcome } from '@footing/domain/transactions/importRows';
 import type { EditableFields, ImportCounts } from '@footing/domain/transactions/types';
 import { readCompanyRecords } from '../readCompanyRecords';
 import { isMapped } from '../reader/cells';
+import { findMissingRows } from './findMissingRows';
 import { createClassificationMatcher } from './matchClassifications';
 import { readCompanyFile, type CompanyFile } from './readCompanyFile';
 import { readStoredRows, type StoredRow } from './readStoredRows';
@@ -17,6 +18,18 @@ export interface ImportPlan extends CompanyFile {
   /** By `externalId`. */
   storedRows: Map<string, StoredRow>;
   unmatchedNames: Set<string>;
+}
+
+/** A bank uses one layout for all accounts. A file that shares only its dates with one is likely another's. */
+function reopenAccountQuestion(plan: ImportPlan): ImportPlan {
+  const { reading, rows, counts, storedRows } = plan;
+  if (counts.createdCount < rows.length || findMissingRows(rows, storedRows.values()).length === 0) {
+    return plan;
+  }
+  const questions = reading.questions.map(question =>
+    question.kind === 'accountName' ? { ...question, isOpen: true } : question,
+  );
+  return { ...plan, reading: { ...reading, questions } };
 }
 
 /** Works out what importing the file would do, without writing anything. */
@@ -45,5 +58,7 @@ export async function planImport(request: LedgerFileRequest, company: Company): 
     }
   }
   unmatchedNames.delete('');
-  return { ...file, rows, counts, storedRows, unmatchedNames };
+  const plan = { ...file, rows, counts, storedRows, unmatchedNames };
+  const isAccountRemembered = file.options.accountName !== request.options.accountName;
+  return isAccountRemembered ? reopenAccountQuestion(plan) : plan;
 }

@@ -4,7 +4,8 @@ import type { LedgerOptions } from '@footing/domain/ledger/reading';
 import { encodeRecord } from '../../core/encodeRecord';
 import { getReference, readDocument } from '../../core/records';
 import { getText, toKeywords } from '../reader/cells';
-import { mapColumns, sampleColumns } from '../reader/mapColumns';
+import { sampleColumns } from '../reader/columns';
+import { mapColumns } from '../reader/mapColumns';
 import type { LedgerReading } from '../reader/readLedger';
 import type { Table } from '../reader/types';
 

@@ -33,14 +33,17 @@ export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow |
   }
   const columnCurrency = currencyText.length === 3 ? currencyText.toUpperCase() : findCurrency(currencyText);
   const description = readTextField(line, mapping, 'description');
-  const payee = readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
+  const sign = format.reversedAccounts.has(line.account) ? -1 : 1;
+  // In a file that names both parties, the payee of an inflow is the company itself.
+  const payer = sign * line.amountCents > 0 ? readTextField(line, mapping, 'payer') : '';
+  const payee =
+    payer || readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
   const undecodableText = [payee, description, line.account, externalId].find(text =>
     text.includes(REPLACEMENT_CHARACTER),
   );
   if (undecodableText) {
     return buildRowError(line, 'undecodableText', undecodableText);
   }
-  const sign = format.reversedAccounts.has(line.account) ? -1 : 1;
   return {
     rowNumber: line.rowNumber,
     externalId,

@@ -1,4 +1,4 @@
-import type { RowError, RowErrorCause, RowExample } from '@footing/domain/ledger/reading';
+import type { ColumnMapping, RowError, RowErrorCause, RowExample } from '@footing/domain/ledger/reading';
 import { unescapeFormula } from '../spreadsheetText';
 import type { Cell, Row } from './types';
 
@@ -27,6 +27,10 @@ export function getFilledCells(row: Row): Cell[] {
 
 export function hasDigit(cell: Cell): boolean {
   return typeof cell === 'number' || /\p{Nd}/u.test(cell);
+}
+
+export function hasAmount(row: Row, { amount, debit, credit }: ColumnMapping): boolean {
+  return [amount, debit, credit].some(columnIndex => hasDigit(getCell(row, columnIndex)));
 }
 
 /** Returns the column's first non-empty cells. */

@@ -1,6 +1,6 @@
 import type { ColumnMapping, LedgerOptions, LedgerQuestion } from '@footing/domain/ledger/reading';
 import { inferDecimalSeparator, type DecimalSeparator } from '@footing/domain/money';
-import { buildExample, getCell, isMajority, isMapped, toKeywords, type ColumnIndex } from './cells';
+import { buildExample, getCell, hasDigit, isMajority, isMapped, toKeywords, type ColumnIndex } from './cells';
 import type { ExtractedLines } from './extractLines';
 import { getAmountMarker, parseAmountCell } from './parseAmountCell';
 import type { Cell, Decision, Line, Table } from './types';
@@ -98,7 +98,9 @@ function chooseFeeFactor(
   const linesWithFee = lines.filter(line => readCents(line, fee) !== 0);
   const [exampleLine] = linesWithFee;
   if (!exampleLine) {
-    return { value: 0, question: null };
+    // The readable fees are all zero. Reading the column still reports a row whose fee is unreadable.
+    const hasFees = option !== 'gross' && lines.some(line => hasDigit(getCell(line, fee)));
+    return { value: hasFees ? -1 : 0, question: null };
   }
   const netFactor = isMajority(linesWithFee, line => readCents(line, fee) < 0) ? 1 : -1;
   const grossCents = readCents(exampleLine, amount);
@@ -134,7 +136,8 @@ function chooseDebitCreditFactors(
   if (!exampleLine) {
     return { value: { debit: -1, credit: 1 }, question: null };
   }
-  const minusSigns = option ?? (debitLines.length + creditLines.length > 1 ? 'ignore' : 'reverse');
+  const isSingleRefund = debitLines.length === 1 && creditLines.length === 0;
+  const minusSigns = option ?? (isSingleRefund ? 'reverse' : 'ignore');
   const reversedCents = readCents(exampleLine, mapping.credit) - readCents(exampleLine, mapping.debit);
   return {
     value: {

@@ -17,6 +17,8 @@ export interface SignContext {
   source: FileSource;
   /** Whether the file says debit or credit, in columns or words, instead of signing its amounts. */
   namesDebits: boolean;
+  /** Whether a header names a card or its holder. */
+  hasCardColumn: boolean;
 }
 
 interface Inference {
@@ -70,11 +72,13 @@ function inferReportConvention(accounts: string[]): Inference {
 }
 
 /** Some card issuers write charges as positive amounts, so a mostly positive file needs evidence. */
-function inferStatementConvention(lines: ParsedLine[], mapping: ColumnMapping): Inference {
+function inferStatementConvention(lines: ParsedLine[], { mapping, hasCardColumn }: SignContext): Inference {
   const signTotal = lines.reduce((total, line) => total + Math.sign(line.amountCents), 0);
   const wordScore = scoreWords(lines, mapping);
   const hasNegativeCardPayment = lines.some(
-    line => line.amountCents < 0 && isCardPayment(getCell(line, mapping.payee)),
+    line =>
+      line.amountCents < 0 &&
+      [mapping.payee, mapping.category].some(index => isCardPayment(getCell(line, index))),
   );
   if (hasNegativeCardPayment || scoreBalances(lines, mapping) < 0 || (wordScore < 0 && signTotal >= 0)) {
     return { convention: 'reversed', isCertain: false };
@@ -82,7 +86,12 @@ function inferStatementConvention(lines: ParsedLine[], mapping: ColumnMapping): 
   // Without any negative amount the file may be unsigned, and a few words prove nothing.
   const minWordScore = lines.some(line => line.amountCents < 0) ? 0 : lines.length / 2;
   const isFromProcessor = isMapped(mapping.fee);
-  return { convention: 'standard', isCertain: signTotal <= 0 || wordScore > minWordScore || isFromProcessor };
+  if (signTotal < 0 || wordScore > minWordScore || isFromProcessor) {
+    return { convention: 'standard', isCertain: true };
+  }
+  return hasCardColumn
+    ? { convention: 'reversed', isCertain: false }
+    : { convention: 'standard', isCertain: signTotal === 0 };
 }
 
 function inferConvention(lines: ParsedLine[], accounts: string[], context: SignContext): Inference {
@@ -96,7 +105,7 @@ function inferConvention(lines: ParsedLine[], accounts: string[], context: SignC
     case 'ledgerReport':
       return inferReportConvention(accounts);
     case 'statement':
-      return inferStatementConvention(lines, context.mapping);
+      return inferStatementConvention(lines, context);
   }
 }
 

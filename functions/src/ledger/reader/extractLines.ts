@@ -6,6 +6,7 @@ import {
   getCell,
   getFilledCells,
   getText,
+  hasAmount,
   hasDigit,
   toKeywords,
   truncateText,
@@ -33,10 +34,6 @@ export interface ExtractedLines {
   rowErrors: RowError[];
   /** Whether the rows are grouped under account headings, as in a general ledger. */
   hasSections: boolean;
-}
-
-function hasAmount(row: Row, { amount, debit, credit }: ColumnMapping): boolean {
-  return [amount, debit, credit].some(columnIndex => hasDigit(getCell(row, columnIndex)));
 }
 
 function hasSummaryLabel(row: Row, mapping: ColumnMapping): boolean {

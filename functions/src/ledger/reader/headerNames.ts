@@ -5,12 +5,12 @@ import type { Cell, Row } from './types';
 
 const POSTED_DATE_NAMES = `posting date, posted date, post date, date posted, posted, booking date,
   completed date, effective date, clearing date, settlement date, processed date, value date, wertstellung,
-  valuta datum, date de valeur, date valeur, fecha valor, data valuta`;
+  date completed, clearing time, valuta datum, date de valeur, date valeur, date val, fecha valor, data valuta`;
 
 const NARRATIVE_NAMES = `description, transaction description, memo description, narrative, narration,
   particulars, transaction details, details, verwendungszweck, beschreibung, libelle, libelle operation,
   concepto, descripcion, descricao, historico, descrizione, causale, omschrijving, beskrivning, tekst, text,
-  opis, tytul, kozlemeny, memo`;
+  opis, tytul, kozlemeny, description 1, description 2, lancamento, detalhes, memo`;
 
 /** The headers that denote each field, most specific first, without accents or punctuation. */
 const HEADER_NAMES: Record<ColumnField, string> = {
@@ -19,13 +19,16 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     created date, timestamp, buchungstag, buchungsdatum, buchung, date operation, date d operation,
     date de l operation, date comptable, fecha operacion, fecha de operacion, fecha, data operazione,
     data contabile, data operacji, data transakcji, data, transactiedatum, boekdatum, transaktionsdatum,
-    bokforingsdag, konyveles datuma, datum, dato, ${POSTED_DATE_NAMES}`,
+    bokforingsdag, konyveles datuma, datum, dato, date started, date op, transaction time,
+    ${POSTED_DATE_NAMES}`,
   postedDate: POSTED_DATE_NAMES,
   payee: `payee, payee name, merchant, merchant name, vendor, vendor name, supplier, counterparty,
     counterparty name, name, contact, beneficiary, auftraggeber empfanger, beguenstigter zahlungspflichtiger,
     begunstigter zahlungspflichtiger, name zahlungsbeteiligter, zahlungsempfanger, empfanger, beneficiaire,
     beneficiario, naam omschrijving, naam tegenpartij, naam, mottagare, kontrahent, partner nev,
-    partner name, ${NARRATIVE_NAMES}, buchungstext, transaction`,
+    partner name, to from, from to, zahlungsempfanger in, target name, ${NARRATIVE_NAMES}, buchungstext,
+    transaction, label`,
+  payer: 'payer name, source name, zahlungspflichtiger',
   amount: `amount, transaction amount, amount cents, amount in cents, billing amount, amt, gross,
     gross amount, net amount, net, value, total, sum, betrag, umsatz, montant, importe, monto, valor, importo,
     bedrag, belopp, beløp, beløb, kwota, castka, osszeg`,
@@ -36,12 +39,12 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     money in, paid in, in, inflow, received, haben, gutschrift, eingang, abono, abonos, haber, credito,
     accrediti, entrate, avere, bij`,
   direction: `debit credit, credit debit, debit or credit, credit debit indicator, dr cr, cr dr, d c, c d,
-    direction, in out, soll haben, s h, af bij, sens, transaction type, type, tipo, typ`,
+    balance impact, direction, in out, soll haben, s h, af bij, sens, transaction type, type, tipo, typ`,
   fee: 'fee, fees, fee amount, processing fee, gebuhr, frais, comision',
   currency: `currency, currency code, ccy, wahrung, waehrung, devise, moneda, divisa, moeda, munt, waluta,
-    devizanem`,
+    devizanem, payment currency, account currency`,
   account: `account name, account, source account, bank account, account number, account no, kontoname, konto,
-    auftragskonto, kontonummer, compte, cuenta, conta, conto, rekening, szamlaszam`,
+    auftragskonto, kontonummer, compte, cuenta, conta, conto, rekening, szamlaszam, account label`,
   description: `${NARRATIVE_NAMES}, notes, note, comment, comments, payment reference, mededelingen, notiz`,
   category: 'category, category name, split, kategorie, categorie, categoria, kategoria',
   categoryCode: 'category code, gl code',
@@ -58,12 +61,33 @@ const HEADER_KEYS = new Map(
   COLUMN_FIELDS.map(field => [field, HEADER_NAMES[field].replace(/\s/g, '').split(',')]),
 );
 
+/** A debit and a credit header that are clear only together: "Payment" is money out only beside "Deposit". */
+export const DEBIT_CREDIT_KEY_PAIRS = [
+  ['payment', 'deposit'],
+  ['payments', 'deposits'],
+  ['payments', 'receipts'],
+  ['charge', 'payment'],
+  ['charges', 'payments'],
+] as const;
+
+/** `Amount (Foreign Currency)` is not the amount that the account was charged. */
+const REMARK_PATTERN = /\((?!foreign|original)[^()]*\)/gi;
+
+function isCurrencyWord(word: string): boolean {
+  return isCurrencyCode(word) || /^(euro|dollar)s?$/.test(word);
+}
+
 /** Drops spacing, units and remarks: `Amount (USD)`, `amount_usd` and `AMOUNT` have one key. */
-function getHeaderKey(header: Cell): string {
-  return toKeywords(String(header).replace(/\([^()]*\)/g, ''))
-    .split(' ')
-    .filter(word => !isCurrencyCode(word))
-    .join('');
+export function getHeaderKey(header: Cell): string {
+  const words = toKeywords(String(header).replace(REMARK_PATTERN, '')).split(' ');
+  const key = words.filter(word => !isCurrencyWord(word)).join('');
+  return words.some(isCurrencyWord)
+    ? key.replace(/^(betrag|umsatz|montant|debit|credit)(in|en)$/, '$1')
+    : key;
+}
+
+export function isCardHeader(header: Cell): boolean {
+  return getHeaderKey(header).startsWith('card');
 }
 
 /** Lower is more specific; -1 when `header` does not denote `field`. */

@@ -62,7 +62,9 @@ async function parseFile(bytes: Buffer, sheetName: string | undefined): Promise<
     case COMPOUND_FILE_SIGNATURE:
       throw new DomainError('ledger-legacy-workbook', 'The file is an .xls or password-protected workbook');
     case PDF_SIGNATURE:
-      throw new DomainError('ledger-unreadable', 'The file is a PDF; expected CSV, XLSX, OFX, QFX or QBO');
+      throw new DomainError('ledger-unreadable', 'The file is a PDF; expected CSV, XLSX, OFX, QFX or QBO', {
+        context: 'pdf',
+      });
     default: {
       const text = decodeText(bytes);
       const table = isOfxText(text) ? readOfxTable(text) : findTable(readCsvRows(text));

@@ -35,7 +35,7 @@ export function isAmountCell(cell: Cell): boolean {
 export function findCurrency(text: string): string | null {
   const [token] = /\b[A-Z]{3}(?![A-Za-z])|(?<=\d)[A-Z]{3}\b|[€£₹₪]/.exec(text) ?? [];
   if (!token) {
-    return null;
+    return /\beuros?\b/i.test(text) ? 'EUR' : null;
   }
   return isCurrencyCode(token) ? token : (CURRENCY_BY_SYMBOL[token] ?? null);
 }

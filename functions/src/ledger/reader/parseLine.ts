@@ -3,7 +3,7 @@ import { buildRowError, getCell, hasDigit, isMapped } from './cells';
 import type { AmountFormat } from './chooseAmountFormat';
 import { getAmountMarker, parseAmountCell } from './parseAmountCell';
 import type { Cell, Line, ParsedLine } from './types';
-import { getStatusCause, getTypeDirection, isBalanceLabel } from './vocabulary';
+import { getStatusCause, getTypeDirection, isBalanceLabel, isMemoType } from './vocabulary';
 
 const AMOUNT_FIELDS = ['amount', 'debit', 'credit', 'fee'] as const;
 
@@ -82,6 +82,10 @@ export function parseLine(line: Line, format: LineFormat): ParsedLine | RowError
   const statusCause = line.status && getStatusCause(line.status);
   if (statusCause) {
     return buildRowError(line, statusCause, line.status);
+  }
+  const transactionType = getCell(line, mapping.direction);
+  if (isMemoType(transactionType)) {
+    return buildRowError(line, 'failed', transactionType);
   }
   const date = line.dateReadings?.[format.dateOrder];
   if (!date) {

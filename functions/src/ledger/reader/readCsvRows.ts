@@ -9,9 +9,20 @@ import type { Row } from './types';
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 
-/** Papa Parse reads a quote as literal text when a space precedes it. */
-function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+/**
+ * Papa Parse reads a quote as literal text when a space precedes it. It also finds no end to a field that
+ * only starts with a quoted word, such as `"Acme" Corp` in a pasted table.
+ */
+function normalizeQuotes(text: string, delimiter: string): string {
+  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  const character = `[^"\\n${delimiter}]`;
+  const partlyQuotedField = new RegExp(
+    `(?<=^|[${delimiter}])"${character}+" +(?! )${character}+(?=$|[${delimiter}])`,
+    'gm',
+  );
+  return text
+    .replace(quotedField, '$1$2')
+    .replace(partlyQuotedField, field => `"${field.replaceAll('"', '""')}"`);
 }
 
 /** Some banks write `="0012"` to keep Excel from converting a value. */
@@ -28,7 +39,7 @@ function toCells(fields: string[]): string[] {
 function detectDelimiter(text: string): string {
   const sampleText = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const scores = DELIMITERS.map(delimiter => {
-    const { data } = Papa.parse<string[]>(removeSpacesBeforeQuotes(sampleText, delimiter), {
+    const { data } = Papa.parse<string[]>(normalizeQuotes(sampleText, delimiter), {
       delimiter,
       newline: '\n',
       preview: MAX_LEADING_ROW_COUNT,
@@ -45,7 +56,7 @@ export function readCsvRows(fileText: string): Row[] {
   const delimiter = detectDelimiter(text);
   const rows: Row[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter).trimEnd(), {
+  Papa.parse<string[]>(normalizeQuotes(text, delimiter).trimEnd(), {
     delimiter,
     newline: '\n',
     step: ({ data: fields, errors }) => {

@@ -12,9 +12,11 @@ import { formatCells, isMapped } from './cells';
 import { chooseAmountFormat } from './chooseAmountFormat';
 import { chooseDateOrder } from './chooseDateOrder';
 import { chooseSignConvention } from './chooseSignConvention';
+import { isMappingComplete, sampleColumns } from './columns';
 import { extractLines } from './extractLines';
+import { isCardHeader } from './headerNames';
 import { loadTable } from './loadTable';
-import { isMappingComplete, mapColumns, sampleColumns } from './mapColumns';
+import { mapColumns } from './mapColumns';
 import { parseLine, type LineFormat } from './parseLine';
 import { detectSource, selectAccounts } from './selectAccounts';
 import type { Decision, LedgerRow, Line, Table } from './types';
@@ -70,7 +72,8 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
   const selectedLines = parsedLines.filter(isSelected);
 
   const namesDebits = !isMapped(mapping.amount) || lineFormat.signSource !== 'amount';
-  const signs = chooseSignConvention(selectedLines, { mapping, source, namesDebits }, options);
+  const hasCardColumn = table.header?.some(isCardHeader) ?? false;
+  const signs = chooseSignConvention(selectedLines, { mapping, source, namesDebits, hasCardColumn }, options);
   const headerCurrency = findAmountCurrency({ rowNumber: 0, cells: table.header ?? [] }, mapping);
   const rowFormat: RowFormat = {
     mapping,

@@ -9,15 +9,16 @@ const INFLOW_TYPE_PATTERN =
 const OUTFLOW_PAYEE_PATTERN = /\b(fee|purchase|withdrawal|subscription|(transfer|payment) to)\b/;
 const INFLOW_PAYEE_PATTERN =
   /\b(deposit|payout|refund|salary|invoice|dividend|cashback|(transfer|payment) from|gutschrift|gehalt)\b/;
-const CARD_PAYMENT_PATTERN = /\bpayment\b.*\b(thank you|received)\b/;
+const CARD_PAYMENT_PATTERN = /\bpayment\b.*\b(thank you|received)\b|^payments and credits$/;
 
+const BOOKED_PATTERN = /^(posted|cleared|completed?|settled|booked|(umsatz )?gebucht)$/;
 const PENDING_PATTERN =
-  /^(pending|processing|authori[sz]|on hold|hold|scheduled|uncaptured|vorgemerkt|en attente|pendiente|pendente)/;
+  /^(pending|processing|authori[sz]|on hold|hold\b|scheduled|uncaptured|(umsatz )?vorgemerkt|en attente|pendiente|pendente)/;
 const FAILED_PATTERN =
   /^(failed|declined|denied|rejected|cancel|void|reverted|expired|blocked|storniert|abgelehnt|annul|refus|rechazad)/;
 
 const BALANCE_LABEL_PATTERN =
-  /^((opening|beginning|starting|closing|ending|previous|available|current|final) balance|balance (brought |carried )?forward|balance [bc] ?f|(anfangs|end)saldo|(alter |neuer )?kontostand|saldo (inicial|iniziale|finale?|anterior)|(ancien|nouveau) solde|solde (initial|final))( (as of|as at|on|at|am|vom|au|al) .*|[ \d]*)$/;
+  /^((opening|beginning|starting|closing|ending|previous|available|current|final|daily) balance|balance (brought |carried )?forward|balance [bc] ?f|(anfangs|end)saldo|(alter |neuer )?kontostand|saldo( inicial| iniziale| finale?| anterior| do dia)?|s a l d o|(ancien|nouveau) solde|solde (initial|final))( (as of|as at|on|at|am|vom|au|al) .*|[ \d]*)$/;
 const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub ?)?totals?|totale|totaal|totaux|sum|summe|summa|gesamt(?:summe|betrag)?|balance|saldo|solde|net (?:movement|change))(?: (?:for )?(.*))?$/;
 
@@ -52,8 +53,17 @@ export function getPayeeDirection(payee: Cell): Direction {
   return matchDirection(payee, INFLOW_PAYEE_PATTERN, OUTFLOW_PAYEE_PATTERN);
 }
 
-export function isCardPayment(payee: Cell): boolean {
-  return CARD_PAYMENT_PATTERN.test(toKeywords(payee));
+export function isCardPayment(payeeOrCategory: Cell): boolean {
+  return CARD_PAYMENT_PATTERN.test(toKeywords(payeeOrCategory));
+}
+
+/** PayPal's type for a row that leaves the balance as it is, such as an authorization before its payment. */
+export function isMemoType(transactionType: Cell): boolean {
+  return /^memo$/i.test(String(transactionType));
+}
+
+export function isBookedStatus(status: Cell): boolean {
+  return BOOKED_PATTERN.test(toKeywords(status));
 }
 
 export function getStatusCause(status: string): 'pending' | 'failed' | null {

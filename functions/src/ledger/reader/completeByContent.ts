@@ -1,0 +1,45 @@
+import type { ColumnMapping } from '@footing/domain/ledger/reading';
+import { isMajority, toKeywords } from './cells';
+import { getUnmappedColumns, hasAmountColumn, isDirectionColumn, type SampledColumn } from './columns';
+import { isAmountCell } from './parseAmountCell';
+import { isDateCell } from './parseDate';
+import { getStatusCause, isBookedStatus } from './vocabulary';
+
+function findAmountColumn(columns: SampledColumn[]): SampledColumn | undefined {
+  const numericColumns = columns.filter(({ cells }) => isMajority(cells, isAmountCell));
+  const hasMatch = ({ cells }: SampledColumn, pattern: RegExp): boolean =>
+    cells.some(cell => pattern.test(String(cell)));
+  // Check and account numbers have no decimals, and a balance is rarely negative.
+  const decimalColumns = numericColumns.filter(column => hasMatch(column, /[.,]\d{1,2}(?!\d)/));
+  const candidates = decimalColumns.length > 0 ? decimalColumns : numericColumns;
+  return candidates.find(column => hasMatch(column, /[-(]/)) ?? candidates[0];
+}
+
+/** The payee is the column with the most distinct text. */
+function findPayeeColumn(columns: SampledColumn[]): SampledColumn | undefined {
+  const letterCounts = columns.map(({ cells }) => [...new Set(cells)].join('').replace(/\P{L}/gu, '').length);
+  const maxLetterCount = Math.max(...letterCounts);
+  return maxLetterCount > 0 ? columns[letterCounts.indexOf(maxLetterCount)] : undefined;
+}
+
+function isStatusColumn({ cells }: SampledColumn): boolean {
+  return (
+    cells.every(cell => isBookedStatus(cell) || getStatusCause(String(cell))) && cells.some(isBookedStatus)
+  );
+}
+
+/** Maps the fields that no header names to the columns whose cells fit them. */
+export function completeByContent(headerMapping: ColumnMapping, columns: SampledColumn[]): ColumnMapping {
+  const mapping = { ...headerMapping };
+  const getCandidates = (): SampledColumn[] => getUnmappedColumns(columns, mapping);
+  mapping.date ??= getCandidates().find(({ cells }) => isMajority(cells, isDateCell))?.index ?? null;
+  if (!hasAmountColumn(mapping)) {
+    mapping.amount = findAmountColumn(getCandidates())?.index ?? null;
+  }
+  mapping.status ??= getCandidates().find(isStatusColumn)?.index ?? null;
+  mapping.payee ??= findPayeeColumn(getCandidates())?.index ?? null;
+  const hasOnlySingleWords = ({ cells }: SampledColumn): boolean =>
+    cells.every(cell => !toKeywords(cell).includes(' '));
+  mapping.direction ??= getCandidates().filter(hasOnlySingleWords).find(isDirectionColumn)?.index ?? null;
+  return mapping;
+}
