@@ -23,6 +23,8 @@ export const scenes: Scene[] = [
     name: 'link',
     login: 'client',
     async run({ device, demo, capture }) {
+      // Ending the first launch earlier would interrupt the copying of the scene's saved session.
+      await device.getControl('Home').first().waitFor();
       await device.launchApp(buildAppLink(APP_SCHEME_URL, { companyId: generateId(), screen: 'home' }));
       await device.waitForText("You can't open this company");
       await capture('no-access');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransientErrorCode } from '@footing/domain/errors';
 import type { LedgerOptions } from '@footing/domain/ledger/reading';
@@ -49,36 +49,42 @@ export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewS
     controls.editDraft({ options: { ...draft.options, ...options } });
   }
 
-  const footer = preview ? (
-    <>
-      <ErrorNotice error={query.error} onRetry={query.reloadData} />
-      <ErrorNotice error={startError} />
-      <OnlineButton
-        label={
-          openQuestions.length > 0
-            ? t('preview.answerFirst', { count: openQuestions.length })
-            : t('preview.import', { count: changeCount })
-        }
-        offlineText={t('start.offline')}
-        isLoading={isBusy}
-        isDisabled={openQuestions.length > 0 || changeCount === 0 || query.error !== null}
-        onPress={startImport}
-      />
-    </>
-  ) : (
-    query.error && (
+  function renderFooter(): ReactNode {
+    if (!preview) {
+      return (
+        query.error && (
+          <>
+            <ErrorNotice error={controls.pickError} />
+            <Button label={t('preview.chooseAnother')} onPress={controls.pickFile} />
+          </>
+        )
+      );
+    }
+    const loadErrorNotice = query.error && <ErrorNotice error={query.error} onRetry={query.reloadData} />;
+    // On a small phone, a disabled button would cover the question's answers.
+    if (openQuestions.length > 0) {
+      return loadErrorNotice;
+    }
+    return (
       <>
-        <ErrorNotice error={controls.pickError} />
-        <Button label={t('preview.chooseAnother')} onPress={controls.pickFile} />
+        {loadErrorNotice}
+        <ErrorNotice error={startError} />
+        <OnlineButton
+          label={t('preview.import', { count: changeCount })}
+          offlineText={t('start.offline')}
+          isLoading={isBusy}
+          isDisabled={changeCount === 0 || query.error !== null}
+          onPress={startImport}
+        />
       </>
-    )
-  );
+    );
+  }
 
   return (
     <ImportFrame
       backVariant="cancel"
       onBack={hasAnswers ? () => setIsConfirmingDiscard(true) : controls.discardDraft}
-      footer={footer}
+      footer={renderFooter()}
     >
       {!preview && query.error && (
         <ErrorState

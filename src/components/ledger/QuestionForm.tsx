@@ -12,9 +12,11 @@ import { selectCurrency } from '../../store/selectors/accountSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ListGroup } from '../common/ListGroup';
 import { AccountChecklist } from './AccountChecklist';
 import { AccountNameForm } from './AccountNameForm';
 import { ChoiceList } from './ChoiceList';
+import { LedgerFieldsRow } from './LedgerFieldsRow';
 
 interface QuestionFormProps {
   question: LedgerQuestion;
@@ -28,6 +30,8 @@ export function QuestionForm({ question, preview, onAnswer }: QuestionFormProps)
   const styles = useStyles();
   const companyCurrency = useAppSelector(selectCurrency);
   const { kind, example } = question;
+  // Columns are easier to check on the transaction that they produce than on the raw row.
+  const exampleRow = OPTION_BY_QUESTION_KIND[kind] === 'columns' ? preview.rows[0] : undefined;
 
   function submitAnswer(value: string | string[]): void {
     onAnswer({ [OPTION_BY_QUESTION_KIND[kind]]: value });
@@ -62,7 +66,12 @@ export function QuestionForm({ question, preview, onAnswer }: QuestionFormProps)
 
   return (
     <>
-      {example && (
+      {exampleRow && (
+        <ListGroup>
+          <LedgerFieldsRow fields={exampleRow} />
+        </ListGroup>
+      )}
+      {!exampleRow && example && (
         <View accessible style={styles.example}>
           <AppText variant="caption" color="textSecondary">
             {t('preview.row', { rowNumber: example.rowNumber })}

@@ -38,8 +38,6 @@ export const ledger = {
     import_zero: 'Nothing new to import',
     import_one: 'Import 1 transaction',
     import_other: 'Import {{count, number}} transactions',
-    answerFirst_one: 'Answer 1 question to import',
-    answerFirst_other: 'Answer {{count}} questions to import',
     discardTitle: 'Discard this import?',
     discardText: 'Your answers about this file will be lost. Nothing has been imported.',
     keepEditing: 'Keep editing',

@@ -69,12 +69,12 @@ export const ledgerReading = {
     noHeader: {
       label: 'Columns',
       title: 'Did we pick the right columns?',
-      text: 'This file has no column names. Check "How we read it" below.',
+      text: 'This file has no column names. If this row looks wrong, change the columns below.',
     },
     columnMapping: {
       label: 'Columns',
       title: 'Did we pick the right columns?',
-      text: 'We are not sure of this file\'s column names. Check "How we read it" below.',
+      text: 'Some column names are unclear. If this row looks wrong, change the columns below.',
     },
     accountName: {
       label: 'Account',

@@ -388,6 +388,16 @@ describe('undoLedgerImport', () => {
     await expect(importBatch(seeded, id)).rejects.toMatchObject({ code: 'ledger-import-undone' });
   });
 
+  it('leaves no transaction of a batch that it overlaps, once it is continued', async () => {
+    const seeded = await seedCompany();
+    const { id } = await startImport(seeded, [HEADER, CAFE, SHOP]);
+    await Promise.allSettled([importBatch(seeded, id), undoImport(seeded, id)]);
+
+    await undoImport(seeded, id);
+
+    expect(await readTransactions(seeded)).toEqual([]);
+  });
+
   it('lets the file be imported again', async () => {
     const seeded = await seedCompany();
     await undoImport(seeded, (await importFile(seeded, [HEADER, CAFE])).id);

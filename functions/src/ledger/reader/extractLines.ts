@@ -8,6 +8,7 @@ import {
   getText,
   hasAmount,
   hasDigit,
+  isMapped,
   toKeywords,
   truncateText,
 } from './cells';
@@ -102,6 +103,16 @@ function isJournal(rows: ClassifiedRow[], mapping: ColumnMapping): boolean {
   return continuationCount >= transactionRows.length / 2;
 }
 
+/** "Cash" and "CASH" are one account, which takes its first spelling. */
+function unifyAccountNames(lines: Line[]): void {
+  const namesByKey = new Map<string, string>();
+  for (const line of lines) {
+    const key = line.account.toLowerCase();
+    line.account = namesByKey.get(key) ?? line.account;
+    namesByKey.set(key, line.account);
+  }
+}
+
 /** Drops titles, headings, balances and totals, and gives each remaining row its date and account. */
 export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLines {
   const rows = classifyRows(table.rows, mapping);
@@ -136,6 +147,9 @@ export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLin
         status: isUnderStatusHeading ? heading : getText(row, mapping.status),
       });
     }
+  }
+  if (!isMapped(mapping.externalId)) {
+    unifyAccountNames(lines);
   }
   return { lines, rowErrors, hasSections };
 }

@@ -101,6 +101,12 @@ describe('an account column', () => {
     expect(await readField('account', ...lines)).toEqual(['Main', 'Payroll']);
   });
 
+  it('names one account however its letter case varies', async () => {
+    const lines = [HEADER, '2026-03-14,Cafe,-5,,Cash', '2026-03-15,Shop,-7,,CASH'];
+
+    expect(await readField('account', ...lines)).toEqual(['Cash', 'Cash']);
+  });
+
   it("is not read when it holds the payees' account numbers", async () => {
     const lines = [HEADER, '2026-03-14,Cafe,-5,,', '2026-03-15,Acme,9,,DE98', '2026-03-16,Rent,-7,,DE97'];
 

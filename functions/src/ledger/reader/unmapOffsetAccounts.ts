@@ -1,5 +1,5 @@
 import type { ColumnMapping } from '@footing/domain/ledger/reading';
-import { getCell, hasAmount, isMapped, type ColumnIndex } from './cells';
+import { getCell, hasAmount, isMapped, toKeywords, type ColumnIndex } from './cells';
 import { parseAmountCell } from './parseAmountCell';
 import { parseDate } from './parseDate';
 import type { Row, Table } from './types';
@@ -38,7 +38,7 @@ export function unmapOffsetAccounts(table: Table, mapping: ColumnMapping): Colum
   const rows = table.rows
     .slice(0, SAMPLE_ROW_COUNT)
     .filter(row => hasAmount(row, mapping) && parseDate(getCell(row, mapping.date)));
-  const accounts = rows.map(row => getCell(row, mapping.account));
+  const accounts = rows.map(row => toKeywords(getCell(row, mapping.account)));
   if (new Set(accounts.filter(account => account !== '')).size < 2) {
     return mapping;
   }
@@ -49,7 +49,6 @@ export function unmapOffsetAccounts(table: Table, mapping: ColumnMapping): Colum
   if (hasOneBalance) {
     return { ...mapping, account: null, category: mapping.category ?? mapping.account };
   }
-  const hasPayeeAccounts =
-    accounts.includes('') && !accounts.some(account => isBankOrCardAccount(String(account)));
+  const hasPayeeAccounts = accounts.includes('') && !accounts.some(isBankOrCardAccount);
   return hasPayeeAccounts ? { ...mapping, account: null } : mapping;
 }
