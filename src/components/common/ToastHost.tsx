@@ -81,10 +81,10 @@ function CardToast({ leading, ...params }: ToastParams & { leading: ReactElement
         style={styles.card}
       >
         {leading}
-        <AppText variant="bodyMedium" style={styles.cardText}>
+        <AppText variant="bodyMedium" color="background" style={styles.cardText}>
           {text1}
         </AppText>
-        {props.hasAction && <Icon icon={ChevronRight} size={18} />}
+        {props.hasAction && <Icon icon={ChevronRight} size={18} color="background" />}
       </PressableScale>
     </ToastContainer>
   );
@@ -116,10 +116,9 @@ const useStyles = createStyles(({ colors, layout, radius, shadows, spacing }) =>
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
+    // Inverted, so that it cannot be taken for one of the cards that it covers.
+    backgroundColor: colors.text,
     boxShadow: shadows.overlay,
   },
   cardText: { flex: 1 },
