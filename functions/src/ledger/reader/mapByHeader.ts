@@ -77,7 +77,7 @@ export function mapByHeader(columns: SampledColumn[]): ColumnMapping {
       .sort((first, second) => getHeaderRank(first.name, field) - getHeaderRank(second.name, field));
     const column =
       candidates.find(candidate => canHoldField(candidate, field)) ??
-      (FIELDS_ALLOWED_EMPTY.includes(field) ? candidates[0] : undefined);
+      (FIELDS_ALLOWED_EMPTY.includes(field) ? candidates.find(({ cells }) => cells.length === 0) : undefined);
     mapping[field] = column?.index ?? null;
   }
   const pair = isMapped(mapping.amount) ? {} : findDebitCreditPair(columns);
