@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Comment } from '@footing/domain/comments/types';
 import type { CalendarDate } from '@footing/domain/records/types';
@@ -24,7 +24,13 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
 
-export function UpNextTodoRow({ todo, today }: { todo: Todo; today: CalendarDate }): ReactElement {
+export const UpNextTodoRow = memo(function UpNextTodoRowView({
+  todo,
+  today,
+}: {
+  todo: Todo;
+  today: CalendarDate;
+}): ReactElement {
   const { t } = useTranslation('todos');
   const navigation = useAppNavigation();
   const dueDateText = useDueDateText(todo, today);
@@ -40,7 +46,7 @@ export function UpNextTodoRow({ todo, today }: { todo: Todo; today: CalendarDate
       onPress={() => navigation.navigate('TodoDetail', { todoId: todo.id })}
     />
   );
-}
+});
 
 export function QuestionsRow({ transactions }: { transactions: Transaction[] }): ReactElement {
   const { t } = useTranslation('home');
