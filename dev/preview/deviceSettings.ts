@@ -19,7 +19,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   isUnlockRejected: false,
 };
 
-export function getDeviceId(): string {
+function getDeviceId(): string {
   const deviceId = sessionStorage.getItem(DEVICE_ID_KEY) ?? crypto.randomUUID();
   sessionStorage.setItem(DEVICE_ID_KEY, deviceId);
   return deviceId;

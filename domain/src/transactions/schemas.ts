@@ -30,7 +30,7 @@ export const ledgerFieldsSchema = object({
 
 export const descriptionSchema = buildTextSchema(MAX_TRANSACTION_DESCRIPTION_LENGTH);
 
-export const editableFieldsSchema = object({
+const editableFieldsSchema = object({
   description: descriptionSchema,
   categoryId: recordIdSchema.nullable(),
   dimensionId: recordIdSchema.nullable(),

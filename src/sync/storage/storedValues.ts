@@ -1,9 +1,9 @@
 import type { KeyValueStorage } from '../../platform/device';
 
 /** The version of every stored value. A change to a stored shape raises it and adds a migration. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
-export function serializeValue(data: unknown): string {
+function serializeValue(data: unknown): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
 }
 
