@@ -80,7 +80,8 @@ export function createReplicaService({ getFirebase }: ServerConnection): Replica
           limit(BACKFILL_PAGE_SIZE),
         ),
       );
-      const lastDocument = documents[BACKFILL_PAGE_SIZE - 1];
+      // The SDK leaves a record with a pending write out of the page, so a nearly full page is not the last.
+      const lastDocument = documents.length > BACKFILL_PAGE_SIZE / 2 ? documents.at(-1) : undefined;
       return {
         records: documents.filter(document => !document.metadata.hasPendingWrites).map(decodeDocument),
         nextPosition: lastDocument ? getBackfillPosition(lastDocument) : null,
