@@ -60,13 +60,18 @@ export async function queueCompanies(companyIds: string[], run: MailRun): Promis
 /** Every activity leads to a recount of its company's summaries, so the recounts show which have changed. */
 export async function queueChangedCompanies(run: MailRun): Promise<void> {
   const scan = await readDocument<{ id: string; cutoffAt: EpochMs }>('scheduleCursors', 'digests');
-  const recounts = await getDatabase()
+  const query = getDatabase()
     .collection('summaryRecounts')
-    .where('readAt', '>', toTimestamp(scan?.cutoffAt ?? 0))
-    .get();
-  const companyIds = recounts.docs.map(({ id }) => id);
+    .where('readAt', '>', toTimestamp(scan?.cutoffAt ?? 0));
+  const recounts = decodeQuerySnapshot<{ id: string; readAt: EpochMs }>(await query.get());
+  if (recounts.length === 0) {
+    return;
+  }
+  const companyIds = recounts.map(({ id }) => id);
   await queueCompanies(companyIds, run);
-  await getReference('scheduleCursors', 'digests').set(encodeFields({ cutoffAt: getCutoffTime(run) }));
+  // A recount is committed after its `readAt`, so the cursor stops at the latest one that this scan has seen.
+  const cutoffAt = Math.min(Math.max(...recounts.map(({ readAt }) => readAt)), getCutoffTime(run));
+  await getReference('scheduleCursors', 'digests').set(encodeFields({ cutoffAt }));
 }
 
 /** Leaves out the users whom a later, overlapping run has queued for its own cutoff time. */
