@@ -34,5 +34,5 @@ export function LedgerFieldsRow({ fields, status, ...rowProps }: LedgerFieldsRow
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '70%' },
 });
