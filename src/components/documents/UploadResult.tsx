@@ -3,9 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isStored } from '@footing/domain/documents/permissions';
 import type { Document } from '@footing/domain/documents/types';
@@ -61,7 +61,19 @@ export function UploadResult({ documentIds, onScanAnother, onUploadMore }: Uploa
   return (
     <Screen
       header={<CompanyStackHeader title={t('upload.title')} />}
-      footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+      footer={
+        <View style={styles.buttons}>
+          {onScanAnother && (
+            <Button
+              variant="soft"
+              label={t('upload.scanAnother')}
+              onPress={onScanAnother}
+              style={styles.button}
+            />
+          )}
+          <Button label={t('common:done')} onPress={() => navigation.goBack()} style={styles.button} />
+        </View>
+      }
     >
       <ScreenScrollView>
         {documents.length > 0 && (
@@ -78,12 +90,14 @@ export function UploadResult({ documentIds, onScanAnother, onUploadMore }: Uploa
           ))}
         </ListGroup>
         <ListGroup>
-          {onScanAnother && (
-            <ActionRow icon={ScanLine} label={t('upload.scanAnother')} onPress={onScanAnother} />
-          )}
           <ActionRow icon={Plus} label={t('upload.uploadMore')} onPress={onUploadMore} />
         </ListGroup>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+});
