@@ -31,7 +31,7 @@ const NATIVE_TEST_DIRECTORIES = [
 ];
 
 const commonConfig = {
-  runner: '<rootDir>/tests/support/jest/ExclusiveTestRunner.js',
+  runner: '<rootDir>/tests/support/jest/EmulatorTestRunner.js',
   modulePathIgnorePatterns: ['<rootDir>/(functions/dist|output|android|ios|\\.cache)/'],
 };
 
