@@ -6,6 +6,11 @@ export class FakeConnectivity extends Emitter<boolean> implements Connectivity {
 
   isConnected = (): boolean => this.hasConnection;
 
+  /** Notifies the listeners without a change of state, as a move from one network to another does. */
+  reportNetworkChange(): void {
+    this.emitValue(this.hasConnection);
+  }
+
   setConnected(isConnected: boolean): void {
     if (isConnected !== this.hasConnection) {
       this.hasConnection = isConnected;

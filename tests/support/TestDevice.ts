@@ -3,7 +3,6 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 import type { User } from '@footing/domain/users/types';
 import { createEmulatorFirebase } from '../../dev/firebase/createEmulatorFirebase';
 import { generateId } from '../../dev/fixtures/builders';
@@ -27,9 +26,6 @@ import { createFileStore } from '../../src/services/createFileStore';
 import { SESSION_KEY } from '../../src/sync/storage/storageKeys';
 import { writeValues } from '../../src/sync/storage/storedValues';
 import { callAdmin } from './admin/callAdmin';
-
-// Firestore logs every dropped connection and refused write, which tests cause on purpose.
-setLogLevel('silent');
 
 /** One phone. Its stand-ins outlive a restart of the app, and tests control the app's environment through them. */
 export class TestDevice {

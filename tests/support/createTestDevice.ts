@@ -4,9 +4,17 @@ import path from 'node:path';
 import { cleanupAsync } from '@testing-library/react-native';
 import { NetworkProxy } from '../../dev/standIns/NetworkProxy';
 import { getTestAddresses } from './environment';
+import { subscribeToCorruptStreams } from './subscribeToCorruptStreams';
 import { TestDevice } from './TestDevice';
 
 const createdDevices: TestDevice[] = [];
+
+// After a network change, the app reopens its streams at once.
+subscribeToCorruptStreams(() => {
+  createdDevices
+    .filter(device => device.network.isReachable())
+    .forEach(device => device.connectivity.reportNetworkChange());
+});
 
 afterEach(async () => {
   // The app must stop using Firebase before its device deletes the Firebase app.

@@ -2,19 +2,14 @@ const { resolver: presetResolverPath } = require('@react-native/jest-preset');
 
 const resolveWithPreset = require(presetResolverPath);
 
-const FIREBASE_PACKAGE = /^(firebase|@firebase)\//;
+const FIREBASE_PACKAGE = /^(firebase|@firebase|@grpc)\//;
 
-function getConditions(request, presetConditions) {
-  // Firestore's browser build speaks the phone's protocol, WebChannel, without the XMLHttpRequest that Jest
-  // lacks. Its Node build speaks gRPC, whose frames the emulator sometimes corrupts (firebase-tools#8654).
-  if (request === '@firebase/firestore') {
-    return ['browser', 'require', 'default'];
-  }
-  // Auth keeps its React Native build, the only one with `getReactNativePersistence`.
-  const needsNodeBuild = FIREBASE_PACKAGE.test(request) && request !== '@firebase/auth';
-  return needsNodeBuild ? ['node', 'require', 'default'] : presetConditions;
-}
-
+/**
+ * Firestore's React Native build needs XMLHttpRequest, which Jest lacks, so Firebase resolves to its Node
+ * builds. Auth keeps its React Native build, the only one with `getReactNativePersistence`.
+ */
 module.exports = function resolveNativeModule(request, options) {
-  return resolveWithPreset(request, { ...options, conditions: getConditions(request, options.conditions) });
+  const needsNodeBuild = FIREBASE_PACKAGE.test(request) && request !== '@firebase/auth';
+  const conditions = needsNodeBuild ? ['node', 'require', 'default'] : options.conditions;
+  return resolveWithPreset(request, { ...options, conditions });
 };

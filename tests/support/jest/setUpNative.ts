@@ -1,7 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { DEFAULT_TIMEOUT_MS } from '../../../dev/services/waitUntil';
-import { getTestAddresses } from '../environment';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,17 +15,6 @@ console.warn = (message, ...details) => {
   if (!String(message).startsWith('InteractionManager has been deprecated')) {
     logWarning(message, ...details);
   }
-};
-
-// Firestore ends a WebChannel session with a beacon. The emulator runs the queries of a session that was not
-// ended again on every write, so the beacon goes around the device's network, which may be offline or closed.
-globalThis.navigator = {
-  ...globalThis.navigator,
-  sendBeacon(url) {
-    const emulatorUrl = Object.assign(new URL(url), { port: getTestAddresses().ports.firestore });
-    fetch(emulatorUrl, { method: 'POST' }).catch(() => {});
-    return true;
-  },
 };
 
 beforeEach(() => {
