@@ -31,6 +31,7 @@ const NATIVE_TEST_DIRECTORIES = [
 ];
 
 const commonConfig = {
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpEmulatorRetry.ts'],
   runner: '<rootDir>/tests/support/jest/EmulatorTestRunner.js',
   modulePathIgnorePatterns: ['<rootDir>/(functions/dist|output|android|ios|\\.cache)/'],
 };
@@ -76,7 +77,7 @@ function buildNativeProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!(${NATIVE_PACKAGES_TO_TRANSFORM.join('|')})/)`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNative.ts'],
+    setupFilesAfterEnv: [...commonConfig.setupFilesAfterEnv, '<rootDir>/tests/support/jest/setUpNative.ts'],
     testEnvironment: '<rootDir>/tests/support/jest/NativeEnvironment.js',
   };
 }
