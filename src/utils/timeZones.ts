@@ -1,8 +1,9 @@
-import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
+import type { RawTimeZone } from '@vvo/tzdb';
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import type { SelectOption } from '../components/common/types';
 import { joinDetails } from './joinDetails';
 
-// Hermes has no Intl API that lists or names time zones.
+// Hermes has no Intl API that lists or names time zones, so only the library's data is imported.
 
 /** Also finds a zone by an alias, such as Asia/Calcutta. */
 export function findTimeZone(timeZone: string): RawTimeZone | undefined {
