@@ -1,8 +1,9 @@
 import type { Comment } from '@footing/domain/comments/types';
 import { applyDeletion } from '@footing/domain/documents/effects';
 import { deleteDocumentSchema } from '@footing/domain/documents/schemas';
+import { buildDeletion } from '@footing/domain/records/collections';
 import { defineMutation } from '../core/defineMutation';
-import { decodeQuerySnapshot, queryCompanyRecords, readDocument } from '../core/records';
+import { decodeQuerySnapshot, getReference, queryCompanyRecords, readDocument } from '../core/records';
 import { OBJECT_STORE_SECRETS } from '../objectStore/getObjectStore';
 import { removeStoredFiles } from './removeStoredFiles';
 
@@ -18,10 +19,13 @@ export const deleteDocument = defineMutation(
     },
   },
   async ({ documentId }, context) => {
-    const { companyId, records, transaction } = context;
+    const { companyId, now, records, transaction } = context;
     const document = await records.findRecord('documents', documentId);
     if (!document) {
-      return { changes: [] };
+      // The phone can still hold the upload of a document whose creation was refused. A tombstone cancels it.
+      const { exists } = await transaction.get(getReference('documents', documentId));
+      const missingRecord = { id: documentId, companyId, updatedAt: now };
+      return { changes: exists ? [] : [buildDeletion('documents', missingRecord, now)] };
     }
     const comments = decodeQuerySnapshot<Comment>(
       await transaction.get(

@@ -103,6 +103,15 @@ describe('linkDocument', () => {
 });
 
 describe('deleteDocument', () => {
+  it('leaves a tombstone for a document that was never created', async () => {
+    const { client, company } = seeded;
+    const documentId = generateId();
+
+    await callMutation(client, 'deleteDocument', company.id, { documentId });
+
+    expect(await readRecord('documents', documentId)).toMatchObject({ deletedAt: expect.any(Number) });
+  });
+
   it('leaves a tombstone and removes the receipt from its transaction', async () => {
     const { transaction, receipt } = await seedLinkedReceipt();
 
