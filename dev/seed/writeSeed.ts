@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { splitIntoChunks } from '@footing/domain/arrays';
 import { MINUTE_MS } from '@footing/domain/dates';
 import { getThumbnailKey } from '@footing/domain/documents/fileKeys';
 import { COLLECTION_NAMES } from '@footing/domain/records/collections';
@@ -9,6 +10,9 @@ import { recomputeCompanySummaries } from '../../functions/src/summaries/recompu
 import { createAuthUsers, writeRecords } from '../fixtures/writeRecords';
 import { getServiceUrl, type ServiceAddresses } from '../services/ServiceAddresses';
 import type { CompanySeed } from './CompanySeed';
+
+/** With more at once, their transactions expire while they wait for the emulator. */
+const MAX_CONCURRENT_RECOUNTS = 20;
 
 export interface Seed {
   companies: CompanySeed[];
@@ -58,7 +62,9 @@ export async function writeSeed(seed: Seed, storedSeed = EMPTY_SEED): Promise<vo
     createAuthUsers(listUsers(seed).filter(user => !storedById.has(user.id))),
     ...files.filter(file => !storedById.has(file.document.id)).map(writeFile),
   ]);
-  await Promise.all(seed.companies.map(({ company }) => recomputeCompanySummaries(company.id)));
+  for (const companies of splitIntoChunks(seed.companies, MAX_CONCURRENT_RECOUNTS)) {
+    await Promise.all(companies.map(({ company }) => recomputeCompanySummaries(company.id)));
+  }
 }
 
 async function callHub(addresses: ServiceAddresses, path: string): Promise<void> {
