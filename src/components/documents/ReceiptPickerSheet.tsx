@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '@footing/domain/dates';
 import { searchDocuments } from '@footing/domain/documents/filtering';
@@ -8,9 +8,9 @@ import { selectCurrency } from '../../store/selectors/accountSelectors';
 import { selectUnlinkedReceipts } from '../../store/selectors/documentSelectors';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListRow } from '../common/ListRow';
+import { SearchableList } from '../common/SearchableList';
 import type { SheetProps } from '../common/types';
 import { DocumentThumbnail } from './DocumentThumbnail';
-import { RecordSearchList } from './RecordSearchList';
 
 interface ReceiptPickerSheetProps extends SheetProps {
   onSelect: (documentId: string) => void;
@@ -22,14 +22,15 @@ export function ReceiptPickerSheet({ onSelect, ...sheetProps }: ReceiptPickerShe
   const { formatAmount, formatDate } = useFormatters();
   const currency = useAppSelector(selectCurrency);
   const receipts = useAppSelector(selectUnlinkedReceipts);
+  const searchReceipts = useCallback((query: string) => searchDocuments(receipts, query), [receipts]);
 
   return (
     <BottomSheet {...sheetProps} title={t('link.chooseReceipt')} isFullHeight>
-      <RecordSearchList
-        records={receipts}
+      <SearchableList
         searchPlaceholder={t('list.search')}
-        searchRecords={searchDocuments}
-        renderRecord={receipt => (
+        searchItems={searchReceipts}
+        getItemKey={receipt => receipt.id}
+        renderItem={receipt => (
           <ListRow
             title={receipt.vendor ?? receipt.fileName}
             subtitle={formatDate(receipt.billDate ?? toCalendarDate(receipt.createdAt))}

@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_FILTER, filterTransactions } from '@footing/domain/transactions/search';
 import type { Transaction } from '@footing/domain/transactions/types';
@@ -11,10 +11,10 @@ import { BottomSheet } from '../common/BottomSheet';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { SearchableList } from '../common/SearchableList';
 import type { SheetProps } from '../common/types';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { TransactionAmount } from '../transactions/TransactionAmount';
-import { RecordSearchList } from './RecordSearchList';
 
 interface TransactionPickerSheetProps extends SheetProps {
   onSelect: (transactionId: string) => void;
@@ -22,10 +22,6 @@ interface TransactionPickerSheetProps extends SheetProps {
 
 function hasReceipt(transaction: Transaction): boolean {
   return transaction.receiptIds.length > 0;
-}
-
-function searchTransactions(transactions: Transaction[], query: string): readonly Transaction[] {
-  return filterTransactions(transactions, { ...EMPTY_FILTER, query }, hasReceipt);
 }
 
 export function TransactionPickerSheet({
@@ -36,6 +32,10 @@ export function TransactionPickerSheet({
   const { formatDate } = useFormatters();
   const transactions = useAppSelector(selectTransactions);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions'));
+  const searchTransactions = useCallback(
+    (query: string) => filterTransactions(transactions, { ...EMPTY_FILTER, query }, hasReceipt),
+    [transactions],
+  );
 
   function renderTransaction(transaction: Transaction): ReactElement {
     const { id, payee, date } = transaction;
@@ -60,11 +60,11 @@ export function TransactionPickerSheet({
         <Notice tone="neutral" text={t('link.historyLoading')} />
       )}
       {transactions.length > 0 ? (
-        <RecordSearchList
-          records={transactions}
+        <SearchableList
           searchPlaceholder={t('link.searchTransactions')}
-          searchRecords={searchTransactions}
-          renderRecord={renderTransaction}
+          searchItems={searchTransactions}
+          getItemKey={transaction => transaction.id}
+          renderItem={renderTransaction}
         />
       ) : (
         <LoadPlaceholder status={loadStatus}>
