@@ -1,10 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { setLogLevel } from 'firebase/firestore';
 import { getErrorDetails } from '@footing/domain/errors';
 import { SeededRandom } from '../../dev/seed/SeededRandom';
 import { Counter } from './Counter';
 import { FAULT_NAMES } from './device/faultNames';
 import { RECOVERY_TIMEOUT_MS, type SimulatedDevice } from './device/SimulatedDevice';
+import { StreamWatchdog } from './device/StreamWatchdog';
 import { FaultInjector } from './FaultInjector';
 import { OUTCOMES } from './invariants/checkActions';
 import { checkInvariants } from './invariants/checkInvariants';
@@ -16,9 +16,6 @@ import { createScenario, type Scenario } from './Scenario';
 const MAX_QUEUED_ITEM_COUNT = 60;
 const POLL_INTERVAL_MS = 10;
 const MAX_REPORTED_VIOLATION_COUNT = 20;
-
-// Firestore logs every dropped connection and refused write, which the simulation causes on purpose.
-setLogLevel('silent');
 
 /** Waits until the phones that can reach the server are signed in and hold at most `maxItemCount` queued items. */
 async function drainOutboxes(devices: SimulatedDevice[], maxItemCount: number): Promise<void> {
@@ -44,6 +41,7 @@ export class Simulation {
   private readonly operations = new Counter(OPERATIONS.map(({ name }) => name));
   private readonly faults = new Counter(FAULT_NAMES);
   private readonly outcomes = new Counter(OUTCOMES);
+  private readonly streamWatchdog = new StreamWatchdog();
   private readonly random: SeededRandom;
   private attemptCount = 0;
 
@@ -63,6 +61,7 @@ export class Simulation {
   /** Runs operations on new companies and phones until `isFinished`, then throws if an invariant is violated. */
   async runRound(isFinished: () => boolean): Promise<void> {
     const scenario = await createScenario(this.random, this.faults);
+    this.streamWatchdog.setDevices(scenario.devices);
     try {
       await this.runOperations(scenario, isFinished);
       await drainOutboxes(scenario.devices, 0);
@@ -89,7 +88,12 @@ export class Simulation {
   }
 
   formatCounts(): string {
-    const counters = { Operations: this.operations, Faults: this.faults, 'Accepted actions': this.outcomes };
+    const counters = {
+      Operations: this.operations,
+      Faults: this.faults,
+      'Accepted actions': this.outcomes,
+      'Corrupt emulator streams': this.streamWatchdog.corruptStreams,
+    };
     return Object.entries(counters)
       .flatMap(([title, { counts, totalCount }]) => [
         `${title}: ${totalCount}`,

@@ -29,12 +29,12 @@ export interface ProcessEnvironment extends Omit<SyncDependencies, 'backend' | '
 export class AppProcess {
   readonly store = createAppStore();
   readonly sessions: SessionManager;
+  readonly getFirebase: () => FirebaseClients;
   /** Set by a kill. It resolves when the Firebase app is deleted. */
   termination: Promise<void> | null = null;
   /** Kills the process when it reaches 0. Each storage write has a kill point before it and one after it. */
   remainingKillPointCount = Infinity;
   private readonly killListeners = new Set<() => void>();
-  private readonly getFirebase: () => FirebaseClients;
 
   constructor(private readonly environment: ProcessEnvironment) {
     const { user, network, connectivity, lifecycle, clock } = environment;

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { subscribeToCorruptStreams } from '../../support/subscribeToCorruptStreams';
+import { Counter } from '../Counter';
+import type { SimulatedDevice } from './SimulatedDevice';
+
+const PROBE_INTERVAL_MS = 10_000;
+
+/** A read uses the listen stream but none of the app's listeners, so a fault of the app cannot make it hang. */
+function isStreamSilent({ process }: SimulatedDevice): Promise<boolean> {
+  const read = getDocFromServer(doc(process.getFirebase().firestore, 'todos', randomUUID()));
+  const readResult = process.waitForTask(Promise.allSettled([read]));
+  return Promise.race([readResult.then(() => false), delay(PROBE_INTERVAL_MS, true, { ref: false })]);
+}
+
+/**
+ * Reopens the gRPC listen streams that the emulator corrupts. The client reads a corrupt frame's first bytes
+ * as a length: it rejects the stream if that length is over its limit, and otherwise waits forever.
+ */
+export class StreamWatchdog {
+  readonly corruptStreams = new Counter(['rejected', 'silent']);
+  private devices: SimulatedDevice[] = [];
+
+  constructor() {
+    subscribeToCorruptStreams(() => {
+      this.corruptStreams.countEvent('rejected');
+      this.devices.forEach(device => this.reopenStreams(device));
+    });
+    setInterval(() => this.devices.forEach(device => this.probeStream(device)), PROBE_INTERVAL_MS).unref();
+  }
+
+  setDevices(devices: SimulatedDevice[]): void {
+    this.devices = devices;
+  }
+
+  private async probeStream(device: SimulatedDevice): Promise<void> {
+    if (device.session && (await isStreamSilent(device))) {
+      this.corruptStreams.countEvent('silent');
+      this.reopenStreams(device);
+    }
+  }
+
+  private reopenStreams(device: SimulatedDevice): void {
+    if (device.canReachServer) {
+      device.connectivity.reportNetworkChange();
+    }
+  }
+}
