@@ -14,6 +14,9 @@ export const CONTROL_ROLES = [
   'combobox',
 ] as const;
 
+/** How long a finger stays down. Without it, the page handles the press only after the release. */
+const TAP_DURATION_MS = 80;
+
 type Text = string | RegExp;
 
 /** A service, or one callable of the functions. */
@@ -72,16 +75,18 @@ export class PreviewDevice {
   async pressControl(name: Text): Promise<void> {
     await this.getControl(name).first().waitFor();
     const exactMatches = this.findControls(name);
-    await ((await exactMatches.count()) > 0 ? exactMatches : this.getControl(name)).first().click();
+    await ((await exactMatches.count()) > 0 ? exactMatches : this.getControl(name))
+      .first()
+      .click({ delay: TAP_DURATION_MS });
   }
 
   async pressText(text: Text): Promise<void> {
-    await this.getTopLayer().locator(this.getText(text)).first().click();
+    await this.getTopLayer().locator(this.getText(text)).first().click({ delay: TAP_DURATION_MS });
   }
 
   /** Presses a tab of the tab bar or of a segmented control. */
   async pressTab(name: Text): Promise<void> {
-    await this.getControl(name).and(this.page.getByRole('tab')).last().click();
+    await this.getControl(name).and(this.page.getByRole('tab')).last().click({ delay: TAP_DURATION_MS });
   }
 
   async fillField(label: Text, value: string): Promise<void> {

@@ -1,6 +1,7 @@
 const os = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { transformer: phoneTransformer } = require('../../metro.config');
 
 const projectRoot = path.resolve(__dirname, '../..');
 
@@ -25,6 +26,8 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
     // Part of the cache key: the default, an absolute path, would give each checkout its own entries.
     asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
-    getTransformOptions: async () => ({ transform: { inlineRequires: true } }),
+    // With the phone's transform, the preview loads each module when the phone would.
+    babelTransformerPath: phoneTransformer.babelTransformerPath,
+    getTransformOptions: phoneTransformer.getTransformOptions,
   },
 });
