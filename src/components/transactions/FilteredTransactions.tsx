@@ -17,14 +17,19 @@ interface FilteredTransactionsProps {
 }
 
 /** The transactions that match `filter`, grouped by day. */
-export const FilteredTransactions = memo(function FilteredTransactionsView({
+export function FilteredTransactions(props: FilteredTransactionsProps): ReactElement {
+  // An edit shows on the detail screen before this list, which is under it, renders.
+  const transactions = useDeferredValue(useAppSelector(selectTransactions));
+  return <FilterResults {...props} transactions={transactions} />;
+}
+
+const FilterResults = memo(function FilterResultsView({
+  transactions,
   filter,
   selection,
   onFilterChange,
-}: FilteredTransactionsProps): ReactElement {
+}: FilteredTransactionsProps & { transactions: Transaction[] }): ReactElement {
   const { selectedIds, pressRow } = selection;
-  // An edit shows on the detail screen before this list, which is under it, renders.
-  const transactions = useDeferredValue(useAppSelector(selectTransactions));
   const hasReceipt = useAppSelector(selectReceiptPredicate);
   const results = useMemo(
     () => filterTransactions(transactions, filter, hasReceipt),
