@@ -4,7 +4,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { AppLockProvider } from './components/account/AppLockProvider';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
-import { ToastHost } from './components/common/ToastHost';
 import { useAppSelector } from './hooks/useAppSelector';
 import { DependenciesContext } from './hooks/useDependencies';
 import { RuntimeContext } from './hooks/useRuntime';
@@ -41,7 +40,6 @@ function ThemedApp(): ReactElement {
         <ErrorBoundary>
           <RootNavigator />
         </ErrorBoundary>
-        <ToastHost />
       </AppLockProvider>
     </ThemeProvider>
   );

@@ -4,31 +4,39 @@ import { scheduleAfterPaint } from '../utils/scheduleAfterPaint';
 import { useDependencies } from './useDependencies';
 import { useRuntime } from './useRuntime';
 
-/** Restores the saved session, and starts Firebase after the first paint. Returns true once it is restored. */
-export function useStartup(): boolean {
+/** `restored` renders the first screen, and `started` follows its paint. */
+type StartupPhase = 'restoring' | 'restored' | 'started';
+
+/** Restores the saved session, and starts Firebase after the first paint. */
+export function useStartup(): StartupPhase {
   const { storage } = useDependencies();
   const { store, sessions } = useRuntime();
-  const [isRestored, setIsRestored] = useState(false);
+  const [phase, setPhase] = useState<StartupPhase>('restoring');
   const [storageError, setStorageError] = useState<unknown>(null);
 
   useEffect(() => {
     Promise.all([restorePreferences(storage, store), sessions.restoreSession()]).then(
-      () => setIsRestored(true),
+      () => setPhase('restored'),
       setStorageError,
     );
     return () => {
-      setIsRestored(false);
+      setPhase('restoring');
       void sessions.stopSync();
     };
   }, [storage, store, sessions]);
 
-  useEffect(
-    () => (isRestored ? scheduleAfterPaint(() => sessions.startSync()) : undefined),
-    [isRestored, sessions],
-  );
+  useEffect(() => {
+    if (phase !== 'restored') {
+      return undefined;
+    }
+    return scheduleAfterPaint(() => {
+      setPhase('started');
+      sessions.startSync();
+    });
+  }, [phase, sessions]);
 
   if (storageError) {
     throw storageError;
   }
-  return isRestored;
+  return phase;
 }

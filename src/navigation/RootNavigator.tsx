@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ToastHost } from '../components/common/ToastHost';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useRuntime } from '../hooks/useRuntime';
 import { useStartup } from '../hooks/useStartup';
@@ -12,25 +13,29 @@ import { SignedInNavigator } from './SignedInNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function RootNavigator(): ReactElement {
-  const isRestored = useStartup();
+  const startupPhase = useStartup();
   const userId = useAppSelector(selectUserId);
   const session = useRuntime().sessions.currentSession;
   const link = useIncomingLink();
 
-  if (!isRestored) {
+  if (startupPhase === 'restoring') {
     return <LaunchScreen />;
   }
+  const isStarted = startupPhase === 'started';
   // The key discards one user's navigation and screen state before the next user's is created.
   return (
-    <ThemedNavigationContainer key={userId}>
-      {session?.userId === userId ? (
-        <UserSessionContext value={session}>
-          <SignedInNavigator />
-          <SessionEffects link={link} />
-        </UserSessionContext>
-      ) : (
-        <AuthNavigator />
-      )}
-    </ThemedNavigationContainer>
+    <>
+      <ThemedNavigationContainer key={userId}>
+        {session?.userId === userId ? (
+          <UserSessionContext value={session}>
+            <SignedInNavigator />
+            {isStarted && <SessionEffects link={link} />}
+          </UserSessionContext>
+        ) : (
+          <AuthNavigator />
+        )}
+      </ThemedNavigationContainer>
+      {isStarted && <ToastHost />}
+    </>
   );
 }

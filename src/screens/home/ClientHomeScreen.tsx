@@ -9,10 +9,12 @@ import { UploadCard } from '../../components/home/UploadCard';
 import { UpNext } from '../../components/home/UpNext';
 import { useRefreshControl } from '../../components/sync/useRefreshControl';
 import { useGreeting } from '../../hooks/home/useGreeting';
+import { useHasPainted } from '../../hooks/useHasPainted';
 
 export function ClientHomeScreen(): ReactElement {
   const greeting = useGreeting();
   const refreshControl = useRefreshControl();
+  const hasPainted = useHasPainted();
 
   return (
     <Screen hasTabBar header={<CompanyTabHeader title={greeting} />}>
@@ -20,8 +22,8 @@ export function ClientHomeScreen(): ReactElement {
         <CountTiles />
         <UploadCard />
         <UpNext />
-        <MonthProgressCard />
-        <AccountantList />
+        {hasPainted && <MonthProgressCard />}
+        {hasPainted && <AccountantList />}
       </ScreenScrollView>
     </Screen>
   );
