@@ -7,7 +7,11 @@ import type { RootState } from '../store/createAppStore';
 export type SyncDependencies = Pick<
   AppDependencies,
   'storage' | 'connectivity' | 'lifecycle' | 'clock' | 'fileStore' | 'localFiles'
-> & { backend: Backend };
+> & {
+  backend: Backend;
+  /** Defers work that would delay the frame that shows the user's action. */
+  scheduleAfterPaint: (task: () => void) => void;
+};
 
 /** What the parts of one user's session share. */
 export interface SessionContext extends SyncDependencies {

@@ -128,8 +128,7 @@ export class UserSession {
       throw new DomainError('session-expired', `The session of userId=${this.userId} has stopped`);
     }
     await this.outbox.addItems(mutations);
-    // The screen shows the items at the end of this task, which preparing their requests would delay.
-    setTimeout(() => this.processor.sendReadyItems(), 0);
+    this.context.scheduleAfterPaint(() => this.processor.sendReadyItems());
   }
 
   retryItem(itemId: string): Promise<void> {
@@ -140,8 +139,9 @@ export class UserSession {
     return this.processor.discardItem(itemId);
   }
 
-  selectCompany(companyId: string): Promise<void> {
-    return this.account.selectCompany(companyId);
+  /** A navigation in `onSelected` renders together with the company's records, and not in a second pass. */
+  selectCompany(companyId: string, onSelected?: () => void): Promise<void> {
+    return this.account.selectCompany(companyId, onSelected);
   }
 
   /** Reopens the listeners and retries the outbox. Resolves when the server has answered or failed to. */

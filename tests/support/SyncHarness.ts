@@ -56,7 +56,15 @@ export class SyncHarness {
     const { backend, storage, connectivity, lifecycle, clock, localFiles } = this;
     this.store = createAppStore();
     this.sessions = new SessionManager(
-      { backend, storage, connectivity, lifecycle, clock, localFiles },
+      {
+        backend,
+        storage,
+        connectivity,
+        lifecycle,
+        clock,
+        localFiles,
+        scheduleAfterPaint: task => setTimeout(task, 0),
+      },
       this.store,
     );
     await this.sessions.restoreSession();

@@ -31,8 +31,7 @@ export const ConversationRow = memo(function ConversationRowView({
   const unreadText = isUnread ? t('list.unreadCount', { count: unreadMessageCount }) : '';
 
   async function openConversation(): Promise<void> {
-    await session.selectCompany(companyId);
-    navigation.navigate('Conversation');
+    await session.selectCompany(companyId, () => navigation.navigate('Conversation'));
   }
 
   return (

@@ -36,8 +36,7 @@ export function useOpenQueueList(): OpenQueueList {
   return useCallback(
     async (companyId, listName) => {
       Keyboard.dismiss();
-      await session.selectCompany(companyId);
-      LIST_OPENERS[listName](navigation);
+      await session.selectCompany(companyId, () => LIST_OPENERS[listName](navigation));
     },
     [navigation, session],
   );

@@ -41,9 +41,9 @@ export class AccountSync {
     this.storage.saveAccount(fields);
   }
 
-  selectCompany(companyId: string): Promise<void> {
+  selectCompany(companyId: string, onSelected?: () => void): Promise<void> {
     this.updateAccount({ selectedCompanyId: companyId });
-    return this.replicas.activateCompany(companyId);
+    return this.replicas.activateCompany(companyId, onSelected);
   }
 
   subscribeToServer(): void {

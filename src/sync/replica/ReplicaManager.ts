@@ -16,19 +16,21 @@ export class ReplicaManager {
 
   constructor(private readonly context: SessionContext) {}
 
-  /** Resolves when the company's priority records are in the store. */
-  activateCompany(companyId: string | null): Promise<void> {
+  /** Calls `onActivated` and resolves when the company's priority records are in the store. */
+  activateCompany(companyId: string | null, onActivated?: () => void): Promise<void> {
     return this.activationQueue.runTask(async () => {
-      if (companyId === (this.activeReplica?.companyId ?? null)) {
-        return;
+      if (companyId !== (this.activeReplica?.companyId ?? null)) {
+        await this.activeReplica?.stopSync();
+        this.activeReplica = null;
+        const replica = companyId === null ? null : new CompanyReplica(this.context, companyId);
+        const updates = (await replica?.restorePriorityRecords()) ?? [];
+        this.activeReplica = replica;
+        this.context.dispatch(companyActivated({ companyId, updates }));
+        if (this.isStarted) {
+          this.context.scheduleAfterPaint(() => this.syncActiveReplica());
+        }
       }
-      await this.activeReplica?.stopSync();
-      this.activeReplica = null;
-      const replica = companyId === null ? null : new CompanyReplica(this.context, companyId);
-      const updates = (await replica?.restorePriorityRecords()) ?? [];
-      this.activeReplica = replica;
-      this.context.dispatch(companyActivated({ companyId, updates }));
-      this.syncActiveReplica();
+      onActivated?.();
     });
   }
 

@@ -17,8 +17,17 @@ import type { Counter } from '../Counter';
 import type { FaultName } from './faultNames';
 import type { LossyNetwork } from './LossyNetwork';
 
+const FRAME_MS = 16;
+
+function scheduleAfterPaint(task: () => void): void {
+  setTimeout(task, FRAME_MS);
+}
+
 /** What outlives a process. */
-export interface ProcessEnvironment extends Omit<SyncDependencies, 'backend' | 'fileStore'> {
+export interface ProcessEnvironment extends Omit<
+  SyncDependencies,
+  'backend' | 'fileStore' | 'scheduleAfterPaint'
+> {
   user: { id: string };
   network: LossyNetwork;
   faults: Counter<FaultName>;
@@ -50,7 +59,7 @@ export class AppProcess {
     const fileStore = createFileStore({ getFirebase, connectivity, localFiles });
     this.getFirebase = getFirebase;
     this.sessions = new SessionManager(
-      { backend, fileStore, storage, localFiles, connectivity, lifecycle, clock },
+      { backend, fileStore, storage, localFiles, connectivity, lifecycle, clock, scheduleAfterPaint },
       this.store,
     );
   }
