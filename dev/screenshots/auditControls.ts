@@ -7,7 +7,7 @@ const AUDITED_ROLES = [...CONTROL_ROLES, 'textbox', 'searchbox'] as const;
 
 // react-native-web gives every enabled Pressable a tab index, whether or not it has a role.
 const PRESSABLE_WITHOUT_ROLE = 'div[tabindex="0"]:not([role]):visible';
-const HIDDEN_OR_GROUPED = '[aria-hidden="true"], [aria-hidden="true"] *, [role="group"][aria-label] *';
+const HIDDEN_ELEMENT = '[aria-hidden="true"], [aria-hidden="true"] *';
 // react-native-element-dropdown wraps its list and each option in touchables that accept no role. The
 // options themselves are audited.
 const DROPDOWN_LIST = '[data-testid="dropdown flatlist"]';
@@ -38,9 +38,7 @@ function describeElements(locator: Locator): Promise<string[]> {
 /** Checks the controls that are exposed to a screen reader. */
 export async function auditControls(page: Page): Promise<ControlAudit> {
   const [withoutRole, withoutName, targets] = await Promise.all([
-    describeElements(
-      page.locator(`${PRESSABLE_WITHOUT_ROLE}:not(${HIDDEN_OR_GROUPED}, ${DROPDOWN_WRAPPER})`),
-    ),
+    describeElements(page.locator(`${PRESSABLE_WITHOUT_ROLE}:not(${HIDDEN_ELEMENT}, ${DROPDOWN_WRAPPER})`)),
     describeElements(findByRoles(page, AUDITED_ROLES, /^$/)),
     findByRoles(page, CONTROL_ROLES).evaluateAll(measureTouchTargets),
   ]);

@@ -1,10 +1,10 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@footing/domain/auth/signInCode';
 import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/useTheme';
+import { AppTextInput } from '../common/AppTextInput';
 
 interface CodeInputProps {
   code: string;
@@ -13,12 +13,11 @@ interface CodeInputProps {
 
 export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const { t } = useTranslation('auth');
-  const inputRef = useRef<OtpInputRef>(null);
+  const cellsRef = useRef<OtpInputRef>(null);
 
   // OtpInput draws its cells from its own state, which only its ref can set.
-  useLayoutEffect(() => inputRef.current?.setValue(code), [code]);
+  useLayoutEffect(() => cellsRef.current?.setValue(code), [code]);
 
   function handleTextChange(text: string): void {
     const digits = normalizeSignInCode(text);
@@ -28,29 +27,33 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
     onChange(digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH));
   }
 
-  // The library makes each cell an unlabelled control, so the group presents them as one.
+  // OtpInput makes each cell an unlabelled control, and can be hidden from screen readers only as a whole.
+  // So it draws the cells, and one labelled input on top of them takes the text.
   return (
-    <View accessible role="group" aria-label={t('codeDigits', { digits: [...code].join(' ') })}>
-      <OtpInput
-        ref={inputRef}
-        numberOfDigits={SIGN_IN_CODE_LENGTH}
-        hideStick
-        textInputProps={{
-          'aria-label': t('codeLabel'),
-          value: code,
-          onChangeText: handleTextChange,
-          // The default limit would cut "012 345" before its space is removed.
-          maxLength: undefined,
-          caretHidden: true,
-          keyboardAppearance: isDark ? 'dark' : 'light',
-          style: styles.input,
-        }}
-        theme={{
-          containerStyle: styles.cells,
-          pinCodeContainerStyle: styles.cell,
-          focusedPinCodeContainerStyle: styles.focusedCell,
-          pinCodeTextStyle: styles.digit,
-        }}
+    <View>
+      <View aria-hidden>
+        <OtpInput
+          ref={cellsRef}
+          numberOfDigits={SIGN_IN_CODE_LENGTH}
+          hideStick
+          textInputProps={{ autoFocus: false, style: styles.unusedInput }}
+          theme={{
+            containerStyle: styles.cells,
+            pinCodeContainerStyle: styles.cell,
+            focusedPinCodeContainerStyle: styles.focusedCell,
+            pinCodeTextStyle: styles.digit,
+          }}
+        />
+      </View>
+      <AppTextInput
+        aria-label={t('codeLabel')}
+        value={code}
+        onChangeText={handleTextChange}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        caretHidden
+        style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
   );
@@ -68,6 +71,7 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing, typography }
   },
   focusedCell: { borderWidth: 2, borderColor: colors.primary, boxShadow: shadows.focus },
   digit: { ...typography.title, color: colors.text },
-  // The input covers the cells. TalkBack skips a view whose opacity is 0, the library's default on Android.
+  unusedInput: { display: 'none' },
+  // At an opacity of 0, screen readers would skip the input and iOS would not pass touches to it.
   input: { opacity: 0.02, color: 'transparent' },
 }));

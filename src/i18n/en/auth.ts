@@ -15,7 +15,6 @@ export const auth = {
 
   codeTitle: 'Check your e-mail',
   codeText: 'Enter the 6-digit code we sent to',
-  codeDigits: 'Six-digit code {{digits}}',
   codeLabel: 'Sign-in code',
   signingIn: 'Signing you in…',
   resendCountdown: 'Resend code in {{time}}',
