@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getMemberName } from '@footing/domain/companies/membership';
 import type { User } from '@footing/domain/users/types';
 import { useSheet } from '../../hooks/useSheet';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListGroup } from '../common/ListGroup';
@@ -19,7 +20,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
       <ListGroup>
         <ListRow
           title={user.displayName || t('profile.addName')}
-          subtitle={user.email}
+          subtitle={addEmailBreakPoints(user.email)}
           accessibilityLabel={t('profile.editLabel', { name })}
           leading={<Avatar name={name} tone={user.role === 'client' ? 'primary' : 'accent'} size={52} />}
           trailing={

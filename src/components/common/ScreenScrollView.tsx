@@ -7,7 +7,7 @@ interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: RefObject<ScrollView | null>;
 }
 
-/** A screen's scrolling content, with the standard padding and the standard gap between its children. */
+/** The scrolling content of a screen or a sheet, with the standard padding and gap. It reveals a focused input. */
 export function ScreenScrollView({
   ref,
   onScroll,

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDragToClose } from '../../hooks/useDragToClose';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from './AppText';
+import { ScreenScrollView } from './ScreenScrollView';
 import type { SheetProps } from './types';
 
 export interface SheetPanelProps extends SheetProps {
@@ -59,13 +60,12 @@ function Panel({
       {isFullHeight ? (
         <View style={[styles.content, styles.fullHeight]}>{content}</View>
       ) : (
-        <ScrollView
+        <ScreenScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.scrollContent]}
         >
           {content}
-        </ScrollView>
+        </ScreenScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>

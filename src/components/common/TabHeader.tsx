@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { AppText } from './AppText';
@@ -9,6 +9,9 @@ import { Avatar } from './Avatar';
 import { MAX_HEADER_FONT_SCALE } from './HeaderButton';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+
+/** The window width at which the longest title fits beside its buttons at the default text size. */
+const MIN_WINDOW_WIDTH = 320;
 
 export interface TabHeaderProps {
   title: string;
@@ -33,6 +36,8 @@ export function TabHeader({
 }: TabHeaderProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const widthRatio = useWindowDimensions().width / MIN_WINDOW_WIDTH;
+  const maxTitleScale = Math.min(Math.max(widthRatio, 1), MAX_HEADER_FONT_SCALE);
 
   const companyText = (
     <AppText
@@ -61,12 +66,7 @@ export function TabHeader({
         ) : (
           <View style={styles.companyLine}>{companyText}</View>
         )}
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={maxTitleScale}>
           {title}
         </AppText>
       </View>

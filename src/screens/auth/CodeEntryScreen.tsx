@@ -17,6 +17,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import type { AuthScreenProps } from '../../navigation/routes/authRoutes';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 
 export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntry'>): ReactElement {
   const { email, resendAt } = route.params;
@@ -50,7 +51,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
             {t('codeTitle')}
           </AppText>
           <AppText color="textSecondary">{t('codeText')}</AppText>
-          <AppText variant="label">{email}</AppText>
+          <AppText variant="label">{addEmailBreakPoints(email)}</AppText>
         </View>
         <CodeInput code={code} onChange={handleCodeChange} />
         {error && <AuthErrorNotice error={error} onRetry={code ? () => enterCode(code) : undefined} />}

@@ -1,7 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '../../components/common/Avatar';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -9,7 +8,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { MAX_OPTIONS_WITHOUT_SEARCH } from '../../components/common/OptionSheet';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
-import { SearchableOptionList } from '../../components/common/SearchableOptionList';
+import { SearchablePage } from '../../components/common/SearchablePage';
 import { TabHeader } from '../../components/common/TabHeader';
 import type { SelectOption } from '../../components/common/types';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
@@ -23,7 +22,6 @@ import {
   selectIsOffline,
   selectDisplayName,
 } from '../../store/selectors/accountSelectors';
-import { createStyles } from '../../theme/createStyles';
 
 /** Shown while there is no active company: the account is loading, has several to choose from, or has none. */
 export function CompanyPickerScreen(): ReactElement {
@@ -73,7 +71,6 @@ export function CompanyPickerScreen(): ReactElement {
 
 function CompanyList({ options }: { options: SelectOption<string>[] }): ReactElement {
   const { t } = useTranslation('navigation');
-  const styles = useStyles();
   const session = useUserSession();
 
   function renderOption({ value, label, description }: SelectOption<string>): ReactElement {
@@ -90,20 +87,14 @@ function CompanyList({ options }: { options: SelectOption<string>[] }): ReactEle
   }
 
   return options.length > MAX_OPTIONS_WITHOUT_SEARCH ? (
-    <View style={styles.searchableList}>
-      <SearchableOptionList
-        options={options}
-        searchPlaceholder={t('companyPicker.search')}
-        renderOption={renderOption}
-      />
-    </View>
+    <SearchablePage
+      options={options}
+      searchPlaceholder={t('companyPicker.search')}
+      renderOption={renderOption}
+    />
   ) : (
     <ScreenScrollView>
       <ListGroup>{options.map(renderOption)}</ListGroup>
     </ScreenScrollView>
   );
 }
-
-const useStyles = createStyles(({ layout, spacing }) => ({
-  searchableList: { flex: 1, gap: spacing.md, paddingHorizontal: layout.screenPadding },
-}));

@@ -18,6 +18,7 @@ import type { StackRouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectUser, selectUserId } from '../../store/selectors/accountSelectors';
 import { selectHasCompany, selectIsTargetMissing } from '../../store/selectors/notificationSelectors';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 
 /** Stands for a link whose company or record is not on the phone. It opens the link once they arrive. */
 export function PendingLinkScreen({
@@ -58,7 +59,7 @@ function MissingCompany({ companyId }: { companyId: string }): ReactElement {
             icon={LockKeyhole}
             tone="neutral"
             title={t('link.noAccessTitle')}
-            text={t('link.noAccessText', { email })}
+            text={t('link.noAccessText', { email: addEmailBreakPoints(email) })}
             action={{ label: t('common:goBack'), onPress: goBack }}
           />
         </LoadPlaceholder>

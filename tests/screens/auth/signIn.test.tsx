@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import { MINUTE_MS } from '@footing/domain/dates';
 import { hashSignInCode } from '../../../functions/src/auth/hashSignInCode';
+import { addEmailBreakPoints } from '../../../src/utils/addEmailBreakPoints';
 import { launchAs, pressButton, pressTab, pressText, restartApp, typeText } from '../../support/app';
 import { readSignInCode, seedCompany, updateRecord } from '../../support/server';
 import {
@@ -86,7 +87,7 @@ describe('Sign-in', () => {
     device.network.setReachable(true);
     await pressButton('Send code');
 
-    expect(await screen.findByText(client.email)).toBeOnTheScreen();
+    expect(await screen.findByText(addEmailBreakPoints(client.email))).toBeOnTheScreen();
   });
 
   it('leads to code entry with the countdown after a second request within 60 seconds', async () => {
