@@ -1,21 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message } from '@footing/domain/messages/types';
+import type { Mutation } from '@footing/domain/mutations';
 import { UNCONFIRMED_UPDATED_AT } from '@footing/domain/records/types';
-import { useUnreadMessages } from '../../hooks/messages/useUnreadMessages';
+import { useDividerMessageId } from '../../hooks/messages/useDividerMessageId';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDrawDistance } from '../../hooks/useDrawDistance';
+import { useReadTracking } from '../../hooks/useReadTracking';
 import { selectRecords } from '../../store/selectors/recordSelectors';
+import { selectUnreadMessages } from '../../store/selectors/summarySelectors';
 import { createStyles } from '../../theme/createStyles';
-import { Button } from '../common/Button';
+import { ScrollToUnreadButton } from '../thread/ScrollToUnreadButton';
 import { isFirstOfDay, isLastOfGroup } from './messageGroups';
 import { MessageRow } from './MessageRow';
 
 /** The list follows new messages only while the reader is within this fraction of a page from its end. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.15 };
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 export function MessageList(): ReactElement {
   const { t } = useTranslation('messages');
@@ -23,7 +24,12 @@ export function MessageList(): ReactElement {
   const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<Message>>(null);
   const messages = useAppSelector(state => selectRecords(state, 'messages'));
-  const { dividerMessageId, unseenIdsBelow, onViewableItemsChanged } = useUnreadMessages();
+  const unreadMessages = useAppSelector(selectUnreadMessages);
+  const dividerMessageId = useDividerMessageId(unreadMessages[0]?.id);
+  const { hasVisibleRows, unreadIdsBelow, viewabilityProps } = useReadTracking(
+    unreadMessages,
+    buildReadMarker,
+  );
   const lastMessage = messages.at(-1);
   const justSentId = lastMessage?.updatedAt === UNCONFIRMED_UPDATED_AT ? lastMessage.id : undefined;
 
@@ -73,42 +79,35 @@ export function MessageList(): ReactElement {
     <>
       <FlashList
         {...drawDistanceProps}
+        {...viewabilityProps}
         ref={listRef}
         data={messages}
         keyExtractor={getMessageId}
         renderItem={renderMessage}
         initialScrollIndex={initialDivider.index}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={onViewableItemsChanged}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {unseenIdsBelow.length > 0 ? (
-        <Button
-          size="small"
-          icon={ArrowDown}
-          label={t('newMessages', { count: unseenIdsBelow.length })}
-          onPress={() => scrollToMessage(unseenIdsBelow[0])}
-          style={styles.newMessagesButton}
+      {hasVisibleRows && unreadIdsBelow.length > 0 ? (
+        <ScrollToUnreadButton
+          label={t('newMessages', { count: unreadIdsBelow.length })}
+          onPress={() => scrollToMessage(unreadIdsBelow[0])}
         />
       ) : null}
     </>
   );
 }
 
+function buildReadMarker(messageIds: string[]): Mutation {
+  return { type: 'markMessagesRead', payload: { messageIds } };
+}
+
 function getMessageId(message: Message): string {
   return message.id;
 }
 
-const useStyles = createStyles(({ layout, radius, shadows, spacing }) => ({
+const useStyles = createStyles(({ layout, spacing }) => ({
   content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.md },
-  newMessagesButton: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignSelf: 'center',
-    borderRadius: radius.pill,
-    boxShadow: shadows.raised,
-  },
 }));

@@ -14,6 +14,7 @@ import { getFirstName } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { StatusLine } from '../sync/StatusLine';
 import { ThreadBubble } from '../thread/ThreadBubble';
+import { UnreadDivider } from '../thread/UnreadDivider';
 
 interface MessageRowProps {
   message: Message;
@@ -28,7 +29,6 @@ export const MessageRow = memo(function MessageRowView({
   isFirstUnread,
   isLastOfGroup,
 }: MessageRowProps): ReactElement {
-  const { t } = useTranslation('messages');
   const styles = useStyles();
   const { formatDayLabel, formatTime } = useFormatters();
 
@@ -45,15 +45,7 @@ export const MessageRow = memo(function MessageRowView({
           {formatDayLabel(toCalendarDate(message.createdAt))}
         </AppText>
       ) : null}
-      {isFirstUnread ? (
-        <View style={styles.divider}>
-          <View style={styles.dividerLine} />
-          <AppText variant="chip" color="primary">
-            {t('newDivider')}
-          </AppText>
-          <View style={styles.dividerLine} />
-        </View>
-      ) : null}
+      {isFirstUnread ? <UnreadDivider /> : null}
       <ThreadBubble
         collection="messages"
         record={message}
@@ -91,10 +83,8 @@ function DeliveryStatus({ message }: { message: Message }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   dayLabel: { paddingTop: spacing.lg },
-  divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.md },
-  dividerLine: { flex: 1, height: 1, opacity: 0.35, backgroundColor: colors.primary },
   deliveryStatus: {
     flexDirection: 'row',
     flexWrap: 'wrap',

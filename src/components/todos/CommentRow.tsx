@@ -5,12 +5,25 @@ import type { Comment } from '@footing/domain/comments/types';
 import { useMemberName } from '../../hooks/useMemberName';
 import { AppText } from '../common/AppText';
 import { ThreadBubble } from '../thread/ThreadBubble';
+import { UnreadDivider } from '../thread/UnreadDivider';
 
-export const CommentRow = memo(function CommentRowView({ comment }: { comment: Comment }): ReactElement {
-  return comment.kind === 'user' ? (
-    <ThreadBubble collection="comments" record={comment} />
-  ) : (
-    <SystemComment comment={comment} />
+interface CommentRowProps {
+  comment: Comment;
+  isFirstUnread: boolean;
+}
+
+export const CommentRow = memo(function CommentRowView({
+  comment,
+  isFirstUnread,
+}: CommentRowProps): ReactElement {
+  if (comment.kind === 'system') {
+    return <SystemComment comment={comment} />;
+  }
+  return (
+    <>
+      {isFirstUnread ? <UnreadDivider /> : null}
+      <ThreadBubble collection="comments" record={comment} />
+    </>
   );
 });
 

@@ -1,31 +1,35 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Comment } from '@footing/domain/comments/types';
+import type { Mutation } from '@footing/domain/mutations';
 import type { Todo } from '@footing/domain/todos/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useMarkAsRead } from '../../hooks/useMarkAsRead';
+import { useReadTracking } from '../../hooks/useReadTracking';
 import { selectUserId } from '../../store/selectors/accountSelectors';
-import { selectTodoComments, selectUnreadCommentIds } from '../../store/selectors/todoSelectors';
+import { selectTodoComments, selectUnreadTodoComments } from '../../store/selectors/todoSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { TodoAttachments } from '../documents/TodoAttachments';
+import { ScrollToUnreadButton } from '../thread/ScrollToUnreadButton';
 import { CommentRow } from './CommentRow';
 import { TodoSummaryCard } from './TodoSummaryCard';
 
 /** The to-do, its attachments and its comments, as one scrolling list. */
 export function TodoThread({ todo }: { todo: Todo }): ReactElement {
+  const { t } = useTranslation('todos');
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const userId = useAppSelector(selectUserId);
   const comments = useAppSelector(state => selectTodoComments(state, todo.id), shallowEqual);
-  const unreadIds = useAppSelector(state => selectUnreadCommentIds(state, todo.id), shallowEqual);
+  const unreadComments = useAppSelector(state => selectUnreadTodoComments(state, todo.id), shallowEqual);
+  const { unreadIdsBelow, viewabilityProps } = useReadTracking(unreadComments, buildReadMarker);
   const ownCommentCount = comments.filter(
     ({ kind, authorUserId }) => kind === 'user' && authorUserId === userId,
   ).length;
-  const [initialState] = useState({ firstUnreadId: unreadIds[0], ownCommentCount });
-
-  useMarkAsRead(unreadIds, commentIds => ({ type: 'markCommentsRead', payload: { commentIds } }));
+  const [initialState] = useState({ firstUnreadId: unreadComments[0]?.id, ownCommentCount });
+  const [isInitialScrollDone, setIsInitialScrollDone] = useState(unreadComments.length === 0);
 
   useEffect(() => {
     if (ownCommentCount > initialState.ownCommentCount) {
@@ -33,12 +37,27 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
     }
   }, [ownCommentCount, initialState]);
 
-  function scrollToFirstUnread(): void {
-    const index = comments.findIndex(comment => comment.id === initialState.firstUnreadId);
-    if (index >= 0) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
-    }
-  }
+  const scrollToComment = useCallback(
+    async (commentId: string | undefined) => {
+      const index = comments.findIndex(comment => comment.id === commentId);
+      if (index >= 0) {
+        await listRef.current?.scrollToIndex({ index });
+      }
+    },
+    [comments],
+  );
+
+  const scrollToFirstUnread = useCallback(async () => {
+    await scrollToComment(initialState.firstUnreadId);
+    setIsInitialScrollDone(true);
+  }, [scrollToComment, initialState]);
+
+  const renderComment = useCallback(
+    ({ item }: { item: Comment }) => (
+      <CommentRow comment={item} isFirstUnread={item.id === initialState.firstUnreadId} />
+    ),
+    [initialState],
+  );
 
   // A new comment then renders only its row.
   const header = useMemo(
@@ -52,25 +71,42 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={comments}
-      keyExtractor={comment => comment.id}
-      getItemType={comment => comment.kind}
-      renderItem={renderComment}
-      ListHeaderComponent={header}
-      onLoad={scrollToFirstUnread}
-      // Anchoring on a comment would scroll the to-do away whenever an attachment is added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        {...viewabilityProps}
+        ref={listRef}
+        data={comments}
+        keyExtractor={getCommentId}
+        getItemType={getCommentKind}
+        renderItem={renderComment}
+        ListHeaderComponent={header}
+        onLoad={scrollToFirstUnread}
+        // Anchoring on a comment would scroll the to-do away whenever an attachment is added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isInitialScrollDone && unreadIdsBelow.length > 0 ? (
+        <ScrollToUnreadButton
+          label={t('detail.newComments', { count: unreadIdsBelow.length })}
+          onPress={() => scrollToComment(unreadIdsBelow[0])}
+        />
+      ) : null}
+    </>
   );
 }
 
-function renderComment({ item }: { item: Comment }): ReactElement {
-  return <CommentRow comment={item} />;
+function buildReadMarker(commentIds: string[]): Mutation {
+  return { type: 'markCommentsRead', payload: { commentIds } };
+}
+
+function getCommentId(comment: Comment): string {
+  return comment.id;
+}
+
+function getCommentKind(comment: Comment): string {
+  return comment.kind;
 }
 
 const useStyles = createStyles(({ layout, spacing }) => ({

@@ -36,6 +36,7 @@ export const common = {
   overLimit_one: 'This is 1 character over the limit of {{maxLength, number}}.',
   overLimit_other: 'This is {{count, number}} characters over the limit of {{maxLength, number}}.',
 
+  unreadDivider: 'New',
   draftTitle: 'Keep this draft?',
   keepDraft: 'Keep draft',
   discardDraft: 'Discard draft',

@@ -3,7 +3,6 @@ export const messages = {
   clientPlaceholder: 'Message your team',
   staffPlaceholder: 'Message the client',
   send: 'Send message',
-  newDivider: 'New',
   newMessages_one: '1 new message',
   newMessages_other: '{{count, number}} new messages',
   sent: 'Sent',

@@ -53,6 +53,8 @@ export const todos = {
     statusAnnouncement: 'This to-do is now {{status}}',
     statusChanged: 'Status changed to {{status}} by {{name}}',
     commentPlaceholder: 'Add a comment',
+    newComments_one: '1 new comment',
+    newComments_other: '{{count, number}} new comments',
     unsentComment: 'Your unsent comment',
     sendComment: 'Send comment',
   },

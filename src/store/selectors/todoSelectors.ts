@@ -60,10 +60,8 @@ export function selectHasUnreadComments(state: RootState, todoId: string): boole
   return selectUnreadComments(state).some(comment => comment.todoId === todoId);
 }
 
-export function selectUnreadCommentIds(state: RootState, todoId: string): string[] {
-  return selectUnreadComments(state)
-    .filter(comment => comment.todoId === todoId)
-    .map(comment => comment.id);
+export function selectUnreadTodoComments(state: RootState, todoId: string): Comment[] {
+  return selectUnreadComments(state).filter(comment => comment.todoId === todoId);
 }
 
 export function selectCanDeleteTodo(state: RootState, todoId: string): boolean {

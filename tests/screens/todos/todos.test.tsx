@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { DAY_MS, toCalendarDate } from '@footing/domain/dates';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS, MINUTE_MS, toCalendarDate } from '@footing/domain/dates';
 import { generateId } from '../../../dev/fixtures/builders';
 import { launchAs, pressButton, pressTab, restartApp, typeText } from '../../support/app';
 import {
@@ -141,6 +141,38 @@ describe('comments', () => {
 
     await screen.findByText('This company is inactive');
     expect(screen.queryByRole('button', { name: /Mark as submitted|Attach file|Send comment/ })).toBeNull();
+  });
+});
+
+describe('more unread comments than fit on the screen', () => {
+  beforeEach(async () => {
+    const todoId = generateId();
+    const comments = Array.from({ length: 12 }, (_, index) => ({
+      todoId,
+      body: `Comment ${index + 1}`,
+      createdAt: Date.now() - (12 - index) * MINUTE_MS,
+    }));
+    const { accountant } = await seedCompany({
+      records: { todos: [{ id: todoId, title: TITLE }], comments },
+    });
+    await launchAs(accountant);
+    await openTodo(TITLE);
+    // Under Jest, a list is 900 points high and each row 100.
+    await screen.findByRole('button', { name: '3 new comments' });
+  });
+
+  it('leaves those below the screen unread', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('New reply')).toBeOnTheScreen();
+  });
+
+  it('marks the rest read once the user scrolls to them', async () => {
+    fireEvent.scroll(screen.getByText('Comment 1'), { nativeEvent: { contentOffset: { x: 0, y: 300 } } });
+    await pressButton('Back');
+
+    await screen.findByLabelText('12 comments');
+    await waitFor(() => expect(screen.queryByLabelText('New reply')).toBeNull());
   });
 });
 
