@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, initializeFirestore, type Firestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { FirebaseClients } from '../../src/platform/AppDependencies';
 import { getServiceUrl, type ServiceAddresses } from '../services/ServiceAddresses';
@@ -19,13 +19,16 @@ function connectClients({ addresses, appName, getPersistence }: EmulatorFirebase
   const auth = initializeAuth(app, { persistence: getPersistence() });
   connectAuthEmulator(auth, getServiceUrl(addresses, 'auth'), { disableWarnings: true });
 
-  const firestore = initializeFirestore(app, {});
-  connectFirestoreEmulator(firestore, host, ports.firestore);
-
   const functions = getFunctions(app);
   connectFunctionsEmulator(functions, host, ports.functions);
 
-  return { auth, firestore, functions };
+  function createFirestore(): Firestore {
+    const firestore = initializeFirestore(app, {});
+    connectFirestoreEmulator(firestore, host, ports.firestore);
+    return firestore;
+  }
+
+  return { auth, functions, createFirestore };
 }
 
 /** Returns `AppDependencies.getFirebase`. With inline requires, the SDK loads on its first call. */

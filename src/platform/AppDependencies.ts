@@ -20,7 +20,8 @@ export interface AppConfig {
 
 export interface FirebaseClients {
   auth: Auth;
-  firestore: Firestore;
+  /** Each session has its own instance. The previous one must be terminated. */
+  createFirestore: () => Firestore;
   functions: Functions;
 }
 

@@ -123,4 +123,8 @@ export interface Backend {
   callMutation(name: string, request: MutationRequest<object>): Promise<MutationResponse>;
   /** Opens or closes Firestore's streams. Calls take effect in order, before any later read or write. */
   setNetworkEnabled(isEnabled: boolean): void;
+  /** Discards the SDK's cache and unsent writes. Reads and writes fail until `resetFirestore`. */
+  terminateFirestore(): void;
+  /** Makes the next read or write use a new Firestore instance. */
+  resetFirestore(): void;
 }

@@ -1,12 +1,12 @@
 import { collection, doc, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import type { AdminService } from './Backend';
-import type { ServerConnection } from './callFunction';
+import type { FirestoreConnection } from './FirestoreConnection';
 import { subscribeToDocument, subscribeToQuery } from './subscriptions';
 
 // The queries have only equality filters, so they need no composite index.
-export function createAdminService({ getFirebase }: ServerConnection): AdminService {
+export function createAdminService(database: FirestoreConnection): AdminService {
   function buildQuery(collectionName: string, ...constraints: QueryConstraint[]): Query {
-    return query(collection(getFirebase().firestore, collectionName), ...constraints);
+    return query(collection(database.getInstance(), collectionName), ...constraints);
   }
 
   function buildCurrentMembershipsQuery(filter: QueryConstraint): Query {
@@ -16,7 +16,7 @@ export function createAdminService({ getFirebase }: ServerConnection): AdminServ
   return {
     subscribeToCompanies: observer => subscribeToQuery(buildQuery('companies'), observer),
     subscribeToCompany: (companyId, observer) =>
-      subscribeToDocument(doc(getFirebase().firestore, 'companies', companyId), observer),
+      subscribeToDocument(doc(database.getInstance(), 'companies', companyId), observer),
     subscribeToMembers: (companyId, observer) =>
       subscribeToQuery(buildCurrentMembershipsQuery(where('companyId', '==', companyId)), observer),
     subscribeToClassifications: (companyId, collectionName, observer) =>

@@ -14,8 +14,8 @@ import { decodeRecord } from '@footing/domain/records/decodeRecord';
 import { requireFound } from '@footing/domain/records/requireFound';
 import type { CompanyRecord } from '@footing/domain/records/types';
 import type { OwnerWrite, OwnerWriteService, RecordKey } from './Backend';
-import type { ServerConnection } from './callFunction';
 import { throwDomainError, toDomainError } from './firebaseErrors';
+import type { FirestoreConnection } from './FirestoreConnection';
 import { withTimeout } from './withTimeout';
 
 async function fetchRecord<Fetched extends { id: string }>(
@@ -70,10 +70,10 @@ function hasFieldValues(record: object, fields: object): boolean {
   return Object.entries(fields).every(([name, value]) => Reflect.get(record, name) === value);
 }
 
-export function createOwnerWriteService({ getFirebase }: ServerConnection): OwnerWriteService {
+export function createOwnerWriteService(database: FirestoreConnection): OwnerWriteService {
   return {
     async createRecord(write) {
-      const { firestore } = getFirebase();
+      const firestore = database.getInstance();
       const { collection, id, companyId, fields, references = [] } = write;
       const data = { ...fields, companyId, createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
       if (await isWriteAllowed(setDoc(doc(firestore, collection, id), data))) {
@@ -87,7 +87,7 @@ export function createOwnerWriteService({ getFirebase }: ServerConnection): Owne
     },
 
     async updateRecord(write) {
-      const { firestore } = getFirebase();
+      const firestore = database.getInstance();
       const { collection, id, companyId, fields, references = [] } = write;
       const data = { ...fields, updatedAt: serverTimestamp() };
       if (await isWriteAllowed(updateDoc(doc(firestore, collection, id), data))) {

@@ -17,8 +17,8 @@ import {
 import { decodeRecord } from '@footing/domain/records/decodeRecord';
 import type { CompanyRecord } from '@footing/domain/records/types';
 import type { BackfillPosition, CollectionScope, ReplicaService } from './Backend';
-import type { ServerConnection } from './callFunction';
 import { throwDomainError, toDomainError } from './firebaseErrors';
+import type { FirestoreConnection } from './FirestoreConnection';
 import { withTimeout } from './withTimeout';
 
 const BACKFILL_PAGE_SIZE = 1000;
@@ -40,9 +40,9 @@ async function fetchDocuments(recordsQuery: Query): Promise<QueryDocumentSnapsho
   return snapshot.docs;
 }
 
-export function createReplicaService({ getFirebase }: ServerConnection): ReplicaService {
+export function createReplicaService(database: FirestoreConnection): ReplicaService {
   function buildQuery(scope: CollectionScope, ...constraints: QueryConstraint[]): Query {
-    const records = collection(getFirebase().firestore, scope.collection);
+    const records = collection(database.getInstance(), scope.collection);
     return query(records, where('companyId', '==', scope.companyId), ...constraints);
   }
 

@@ -1,14 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/** After `expired`, the user's unsent work is still stored. After `accountDeleted`, nothing of theirs is. */
+type SessionEndReason = 'expired' | 'accountDeleted';
+
 interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Empty unless `status` is `signedIn`. */
   userId: string;
-  /** True when the server ended the last session. That user's unsent work is still stored. */
-  hasExpired: boolean;
+  /** Null unless the server ended the last session. */
+  endReason: SessionEndReason | null;
 }
 
-const initialState: SessionState = { status: 'restoring', userId: '', hasExpired: false };
+const initialState: SessionState = { status: 'restoring', userId: '', endReason: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,14 +20,14 @@ export const sessionSlice = createSlice({
     sessionStarted: (_state, { payload: userId }: PayloadAction<string>): SessionState => ({
       status: 'signedIn',
       userId,
-      hasExpired: false,
+      endReason: null,
     }),
-    sessionEnded: (_state, { payload }: PayloadAction<{ hasExpired: boolean }>): SessionState => ({
-      status: 'signedOut',
-      userId: '',
-      hasExpired: payload.hasExpired,
+    sessionEnded: (): SessionState => ({ status: 'signedOut', userId: '', endReason: null }),
+    endReasonResolved: (state, { payload: endReason }: PayloadAction<SessionEndReason>): SessionState => ({
+      ...state,
+      endReason,
     }),
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded, endReasonResolved } = sessionSlice.actions;

@@ -83,7 +83,7 @@ describe('AppLock', () => {
 
   it('does not lock a user who fetched their code from the mail app and signed in', async () => {
     const { lock, store, visitBackground } = await launchLock();
-    store.dispatch(sessionEnded({ hasExpired: false }));
+    store.dispatch(sessionEnded());
 
     await visitBackground();
     store.dispatch(sessionStarted('user-2'));

@@ -80,6 +80,23 @@ describe('with unsent work', () => {
     expect(harness.backend.ownerWrites.createRecord).toHaveBeenCalledTimes(1);
   });
 
+  it('deletes it when the session ends because the account was deleted', async () => {
+    harness.backend.users = [];
+    harness.backend.isReachable = true;
+
+    await expireSession();
+
+    expect(listUserKeys()).toEqual([]);
+  });
+
+  it('keeps it when the session ends and the account status is unavailable', async () => {
+    harness.backend.users = [];
+
+    await expireSession();
+
+    expect(listUserKeys()).toContainEqual(expect.stringContaining('/outbox/'));
+  });
+
   describe('when another user signs in after session expiry', () => {
     beforeEach(async () => {
       await expireSession();

@@ -1,12 +1,15 @@
 import type { Unsubscribe } from '../platform/device';
 import type { AppStore } from '../store/createAppStore';
-import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import { endReasonResolved, sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { SerialQueue } from './SerialQueue';
 import { removeUserCopies } from './serverCopies';
 import type { SyncDependencies } from './SessionContext';
 import { getUserDirectory, SESSION_KEY } from './storage/storageKeys';
 import { readValue, removeMatchingValues, removeValues, writeValues } from './storage/storedValues';
 import { UserSession } from './UserSession';
+
+/** The next sign-in waits for this request. */
+const ACCOUNT_STATUS_TIMEOUT_MS = 10_000;
 
 /** Starts and ends user sessions. The credential is Firebase's; storage holds only whose data to show. */
 export class SessionManager {
@@ -27,7 +30,7 @@ export class SessionManager {
       if (userId) {
         await this.openSession(userId);
       } else {
-        this.store.dispatch(sessionEnded({ hasExpired: false }));
+        this.store.dispatch(sessionEnded());
       }
     });
   }
@@ -48,6 +51,7 @@ export class SessionManager {
       this.authUserId = userId;
       await writeValues(storage, { [SESSION_KEY]: userId });
       const session = await this.openSession(userId);
+      await session.markItemsAsRefused();
       session.restoreHistory();
       session.connectToServer();
     });
@@ -58,7 +62,8 @@ export class SessionManager {
     const session = this.currentSession;
     return this.transitionQueue.runTask(async () => {
       if (session) {
-        await this.eraseSession(session);
+        await this.closeSession(session);
+        await this.eraseUserData(session.userId);
       }
     });
   }
@@ -69,7 +74,8 @@ export class SessionManager {
     return this.transitionQueue.runTask(async () => {
       if (session) {
         await this.dependencies.backend.callFunction('deleteAccount', {});
-        await this.eraseSession(session);
+        await this.closeSession(session);
+        await this.eraseUserData(session.userId);
       }
     });
   }
@@ -79,7 +85,10 @@ export class SessionManager {
     this.unsubscribeFromAuth?.();
     this.unsubscribeFromAuth = null;
     void this.currentSession?.stopSession();
-    await this.transitionQueue.runTask(async () => this.currentSession?.stopSession());
+    await this.transitionQueue.runTask(async () => {
+      await this.currentSession?.stopSession();
+      this.dependencies.backend.terminateFirestore();
+    });
   }
 
   private async applyAuthState(): Promise<void> {
@@ -87,11 +96,12 @@ export class SessionManager {
     if (session?.userId === this.authUserId) {
       session.connectToServer();
     } else if (session) {
-      await this.closeSession(session, { hasExpired: true });
+      await this.closeRefusedSession(session);
     }
   }
 
   private async openSession(userId: string): Promise<UserSession> {
+    this.dependencies.backend.resetFirestore();
     const session: UserSession = new UserSession(userId, this.dependencies, this.store, () =>
       this.expireSession(session),
     );
@@ -104,24 +114,38 @@ export class SessionManager {
   private expireSession(session: UserSession): void {
     void this.transitionQueue.runTask(async () => {
       if (this.currentSession === session) {
-        await this.closeSession(session, { hasExpired: true });
+        await this.closeRefusedSession(session);
       }
     });
   }
 
-  private async eraseSession(session: UserSession): Promise<void> {
-    const userDirectory = getUserDirectory(session.userId);
-    await this.closeSession(session, { hasExpired: false });
+  /** Firebase reports a deleted account like an expired credential, so the server tells them apart. */
+  private async closeRefusedSession(session: UserSession): Promise<void> {
+    const { userId } = session;
+    await this.closeSession(session);
+    const { isDeleted } = await this.dependencies.backend
+      .callFunction('getAccountStatus', { userId }, { timeoutMs: ACCOUNT_STATUS_TIMEOUT_MS })
+      // Unsent work is erased only on the server's answer.
+      .catch(() => ({ isDeleted: false }));
+    if (isDeleted) {
+      await this.eraseUserData(userId);
+    }
+    this.store.dispatch(endReasonResolved(isDeleted ? 'accountDeleted' : 'expired'));
+  }
+
+  private async eraseUserData(userId: string): Promise<void> {
+    const userDirectory = getUserDirectory(userId);
     await removeMatchingValues(this.dependencies.storage, key => key.startsWith(`${userDirectory}/`));
     await this.dependencies.localFiles.removePath(userDirectory);
   }
 
-  private async closeSession(session: UserSession, reason: { hasExpired: boolean }): Promise<void> {
+  private async closeSession(session: UserSession): Promise<void> {
     await session.stopSession();
     this.currentSession = null;
-    this.store.dispatch(sessionEnded(reason));
-    // Firebase reports a deleted account like an expired credential, so no copy outlives its session.
-    // SESSION_KEY is removed afterwards, so that the next launch repeats an interrupted removal.
+    this.store.dispatch(sessionEnded());
+    // The SDK would otherwise keep this user's unsent writes, and send them after their next sign-in.
+    this.dependencies.backend.terminateFirestore();
+    // SESSION_KEY is removed after the copies, so that the next launch repeats an interrupted removal.
     await removeUserCopies({ ...this.dependencies, userId: session.userId }).catch(() => undefined);
     await removeValues(this.dependencies.storage, [SESSION_KEY]);
     await this.dependencies.backend.auth.signOut();

@@ -84,6 +84,15 @@ export class UserSession {
     }
   }
 
+  /**
+   * Call after a sign-in, which finds items only if the server ended the previous session.
+   * The mark keeps Sign-in from looping. Set here, it holds also when the storage refuses it.
+   */
+  markItemsAsRefused(): Promise<void> {
+    const itemIds = this.outbox.items.map(item => item.id);
+    return this.outbox.updateItems(itemIds, { wasSessionRefused: true });
+  }
+
   /** Loads the rest of the saved records. */
   restoreHistory(): void {
     this.replicas.startSync();

@@ -62,17 +62,20 @@ describe.each([
 
     expect(filePaths).toEqual([]);
   });
+});
 
-  it('keeps the file of unsent work', async () => {
-    const unsentPath = getLocalFilePath(harness.user.id, document);
-    filePaths = [unsentPath];
-    harness.session.drafts.setDraft('upload', { files: [{ id: document.id }] });
-    await advanceTime();
+it.each([
+  ['the session expires', expireSession],
+  ['the membership ends', endMembership],
+])('keeps the file of unsent work when %s', async (_description, endAccess) => {
+  const unsentPath = getLocalFilePath(harness.user.id, document);
+  filePaths = [unsentPath];
+  harness.session.drafts.setDraft('upload', { files: [{ id: document.id }] });
+  await advanceTime();
 
-    await endAccess();
+  await endAccess();
 
-    expect(filePaths).toEqual([unsentPath]);
-  });
+  expect(filePaths).toEqual([unsentPath]);
 });
 
 it('keeps a file that is being picked while a membership ends', async () => {

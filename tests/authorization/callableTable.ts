@@ -64,6 +64,7 @@ export const CALLABLE_TABLE = {
     ...defineCall(CALLERS, ids => ({ email: ids.spareClientEmail, code: '000000' })),
     allowedOutcome: 'sign-in-code-expired',
   },
+  getAccountStatus: defineCall(CALLERS, ids => ({ userId: ids.spareClientId })),
   getServerTime: defineCall(SIGNED_IN, () => ({})),
 
   remindClient: defineWrite(ACCOUNTANT, addCompanyId()),

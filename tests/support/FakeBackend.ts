@@ -53,16 +53,20 @@ export class FakeBackend {
 
   ownerWrites = { createRecord: jest.fn(async () => {}), updateRecord: jest.fn() };
 
-  callFunction = jest.fn(async () => {
+  callFunction = jest.fn(async (name, request) => {
     if (!this.isReachable) {
       throw new DomainError('offline', 'isReachable=false');
     }
-    return { now: Date.now() };
+    return name === 'getAccountStatus'
+      ? { isDeleted: !this.users.some(user => user.id === request.userId) }
+      : { now: Date.now() };
   });
 
   callMutation = jest.fn(async () => ({ changes: [], warning: null }));
 
   setNetworkEnabled = jest.fn();
+  terminateFirestore = jest.fn();
+  resetFirestore = jest.fn();
 
   setSignedInUser(userId) {
     this.signedInUserId = userId;

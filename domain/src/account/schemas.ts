@@ -1,7 +1,9 @@
 import { object } from 'yup';
 import { MAX_DISPLAY_NAME_LENGTH } from '../limits';
-import { buildLineSchema } from '../validation';
+import { buildLineSchema, recordIdSchema } from '../validation';
 
 export const profileNameSchema = object({
   displayName: buildLineSchema(MAX_DISPLAY_NAME_LENGTH).required('required'),
 });
+
+export const accountStatusSchema = object({ userId: recordIdSchema });

@@ -1,2 +1,3 @@
 export { deleteAccount } from './deleteAccount';
 export { finishAccountDeletion } from './finishAccountDeletion';
+export { getAccountStatus } from './getAccountStatus';

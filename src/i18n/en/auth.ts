@@ -4,8 +4,16 @@ import type { ErrorMessages } from '../ErrorMessages';
 export const auth = {
   welcomeTitle: 'Welcome to Footing',
   welcomeText: 'Your books, taxes and accounting team, all in one place.',
-  sessionExpiredTitle: 'Your session ended',
-  sessionExpiredText: 'Anything waiting to send is still on this phone and will be sent once you sign in.',
+  sessionEnd: {
+    expired: {
+      title: 'Your session ended',
+      text: 'Anything waiting to send is still on this phone and will be sent once you sign in.',
+    },
+    accountDeleted: {
+      title: 'This account was deleted',
+      text: 'Its records and anything that was waiting to send have been removed from this phone.',
+    },
+  },
   emailLabel: 'Work e-mail',
   emailPlaceholder: 'name@company.com',
   sendCode: 'Send code',

@@ -9,7 +9,7 @@ function initializeClients(options: FirebaseOptions): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: createSessionPersistence() }),
-    firestore: getFirestore(app),
+    createFirestore: () => getFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -19,7 +19,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   const styles = useStyles();
   const { t } = useTranslation('auth');
   const openPrivacyPolicy = usePrivacyPolicyLink();
-  const hasSessionExpired = useAppSelector(state => state.session.hasExpired);
+  const endReason = useAppSelector(state => state.session.endReason);
   const isKeyboardVisible = useKeyboardVisible();
   const isNarrow = useIsNarrowLayout();
 
@@ -35,8 +35,12 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
             {t('welcomeText')}
           </AppText>
         </View>
-        {hasSessionExpired && (
-          <Notice tone="primary" title={t('sessionExpiredTitle')} text={t('sessionExpiredText')} />
+        {endReason && (
+          <Notice
+            tone="primary"
+            title={t(`sessionEnd.${endReason}.title`)}
+            text={t(`sessionEnd.${endReason}.text`)}
+          />
         )}
         <SignInForm onCodeSent={sentCode => navigation.navigate('CodeEntry', sentCode)} />
         {!isKeyboardVisible && (

@@ -22,7 +22,7 @@ export interface OutboxItem extends CompanyMutation {
   status: 'pending' | 'failed';
   /** Why the item failed. */
   error: ErrorDetails | null;
-  /** The item was waiting when a refusal ended the session. Another refusal fails it, so Sign-in cannot loop. */
+  /** The item has waited through a refused session and a new sign-in. Another refusal fails it. */
   wasSessionRefused: boolean;
   /** Estimated server time. It increases from item to item, even when the phone's clock is set back. */
   createdAt: EpochMs;

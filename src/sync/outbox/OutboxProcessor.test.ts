@@ -280,7 +280,7 @@ describe('a denial without a known cause', () => {
   });
 
   it('returns to Sign-in', () => {
-    expect(harness.state.session).toMatchObject({ status: 'signedOut', hasExpired: true });
+    expect(harness.state.session).toMatchObject({ status: 'signedOut', endReason: 'expired' });
   });
 
   it('sends the items after a fresh sign-in', async () => {
@@ -296,5 +296,20 @@ describe('a denial without a known cause', () => {
     await harness.signIn();
 
     expect(harness.outboxItems).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
+  });
+});
+
+describe('a denial without a known cause while the storage is full', () => {
+  it('fails the item when it is denied again after a fresh sign-in', async () => {
+    createRecord.mockImplementation(rejectWith('permission-denied'));
+    await harness.setConnected(false);
+    await harness.enqueueMutations(buildCommentMutation(todo.id));
+    harness.storage.isFull = true;
+    await harness.setConnected(true);
+    await harness.restartApp();
+
+    await harness.signIn();
+
+    expect(harness.outboxItems).toMatchObject([{ status: 'failed' }]);
   });
 });

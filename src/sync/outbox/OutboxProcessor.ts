@@ -166,10 +166,6 @@ export class OutboxProcessor {
       this.listener.onUnreachable();
     } else if (isSessionRefusal && !item.wasSessionRefused) {
       this.stopSending();
-      await this.outbox.updateItems(
-        this.outbox.items.map(({ id }) => id),
-        { wasSessionRefused: true },
-      );
       this.context.expireSession();
     } else if (getDefinition(item.mutation).isBackground) {
       await this.outbox.removeItem(item.id).catch(() => this.scheduleRetry(item));

@@ -126,7 +126,7 @@ export class SimulatedDevice implements ProcessEnvironment {
     let previousState = store.getState();
     store.subscribe(() => {
       const state = store.getState();
-      if (state.session.hasExpired && !previousState.session.hasExpired) {
+      if (state.session.endReason === 'expired' && previousState.session.endReason === null) {
         this.faults.countEvent('sessionExpiry');
       }
       if (state.outbox.items !== previousState.outbox.items) {
