@@ -16,7 +16,10 @@ export interface UploadDraftState {
   clearDraft: () => void;
 }
 
-/** The Upload form's state. It is saved whenever it holds any of the user's work. */
+/**
+ * The Upload form's state. It is saved whenever it holds any of the user's work. Unlike `useDraftForm`, it
+ * also saves after the form has unmounted, because a picked file can still be copying then.
+ */
 export function useUploadDraft(companyId: string, origin: UploadOrigin): UploadDraftState {
   const { drafts } = useUserSession();
   const draftKey = getUploadDraftKey(companyId, origin);

@@ -14,7 +14,7 @@ import { DocumentFields } from '../../components/documents/DocumentFields';
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
 import { DocumentThumbnail } from '../../components/documents/DocumentThumbnail';
 import { KindPills } from '../../components/documents/KindPills';
-import { useDocumentEdit } from '../../hooks/documents/useDocumentEdit';
+import { useDocumentEditForm } from '../../hooks/documents/useDocumentEditForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StackRouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -32,8 +32,7 @@ export function DocumentEditScreen({ route }: StackRouteProps<'DocumentEdit'>): 
 function DocumentEditForm({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation(['documents', 'common', 'errors']);
   const navigation = useAppNavigation();
-  // The form stays pressable while it animates out.
-  const edit = useDocumentEdit(document, () => navigation.isFocused() && navigation.goBack());
+  const edit = useDocumentEditForm(document);
   const canEdit = useAppSelector(
     state => !selectIsReadOnly(state) && canEditDocument(document, selectUserId(state)),
   );
@@ -43,7 +42,7 @@ function DocumentEditForm({ document }: { document: Document }): ReactElement {
       header={
         <DraftFormHeader title={t('detail.edit')} hasDraft={edit.hasDraft} clearDraft={edit.clearDraft} />
       }
-      footer={<Button label={t('common:save')} isDisabled={!canEdit} onPress={edit.saveEdits} />}
+      footer={<Button label={t('common:save')} isDisabled={!canEdit} onPress={edit.submitForm} />}
     >
       <ScreenScrollView>
         {document.status === 'processed' && (
