@@ -113,8 +113,8 @@ export function inferDecimalSeparator(text: string): DecimalSeparator | null {
   return reading && !otherReading ? reading.decimalSeparator : null;
 }
 
-/** Returns a locale-independent decimal without grouping, such as `-1234.50`. */
-export function formatDecimalAmount(amountCents: number): string {
+/** Returns a decimal without grouping, such as `-1234.50`. */
+export function formatDecimalAmount(amountCents: number, decimalSeparator: DecimalSeparator = '.'): string {
   const digits = String(Math.abs(amountCents)).padStart(3, '0');
-  return `${amountCents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  return `${amountCents < 0 ? '-' : ''}${digits.slice(0, -2)}${decimalSeparator}${digits.slice(-2)}`;
 }

@@ -54,7 +54,7 @@ export function toDetailsInput(details: DocumentDetails, decimalSeparator: Decim
   const { vendor, amountCents, billDate, dueDate, taxYear, note } = details;
   return {
     vendor: vendor ?? '',
-    amountCents: amountCents === null ? '' : formatDecimalAmount(amountCents).replace('.', decimalSeparator),
+    amountCents: amountCents === null ? '' : formatDecimalAmount(amountCents, decimalSeparator),
     billDate,
     dueDate,
     taxYear: taxYear === null ? '' : String(taxYear),

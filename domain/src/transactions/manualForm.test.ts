@@ -1,12 +1,16 @@
 import { buildManualFormSchema, toFormValues, toLedgerFields } from './manualForm';
 
 const FIELDS = { date: '2024-03-04', payee: 'Market', amountCents: -2050, currency: 'USD', account: 'Cash' };
-const VALUES = toFormValues(FIELDS);
+const VALUES = toFormValues(FIELDS, '.');
 const manualFormSchema = buildManualFormSchema('.');
 
 describe('the manual transaction form', () => {
   it('round-trips the ledger fields', () => {
     expect(toLedgerFields(VALUES, '.')).toEqual(FIELDS);
+  });
+
+  it("writes the amount with the phone's decimal separator", () => {
+    expect(toFormValues(FIELDS, ',').amount).toBe('20,50');
   });
 
   it.each([

@@ -38,13 +38,11 @@ export function toLedgerFields(values: ManualFormValues, decimalSeparator: Decim
   return { date, payee, currency, account, amountCents: getSignedCents(values, decimalSeparator) };
 }
 
-export function toFormValues({
-  date,
-  payee,
-  currency,
-  account,
-  amountCents,
-}: LedgerFields): ManualFormValues {
+export function toFormValues(
+  { date, payee, currency, account, amountCents }: LedgerFields,
+  decimalSeparator: DecimalSeparator,
+): ManualFormValues {
   const direction = amountCents > 0 ? 'inflow' : 'outflow';
-  return { date, payee, currency, account, direction, amount: formatDecimalAmount(Math.abs(amountCents)) };
+  const amount = formatDecimalAmount(Math.abs(amountCents), decimalSeparator);
+  return { date, payee, currency, account, direction, amount };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatDecimalAmount } from '@footing/domain/money';
 import type { ManualFormValues } from '@footing/domain/transactions/manualForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormatters } from '../../hooks/useFormatters';
 import { selectAccountNames } from '../../store/selectors/transactionSelectors';
 import { useTheme } from '../../theme/useTheme';
 import { DateField } from '../common/DateField';
@@ -16,6 +18,7 @@ export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFo
   const { control, setFocus, setValue } = form;
   const { t } = useTranslation('transactions');
   const { layout } = useTheme();
+  const { getDecimalSeparator } = useFormatters();
   const accountNames = useAppSelector(selectAccountNames).slice(0, MAX_SUGGESTED_ACCOUNT_COUNT);
   const { field: direction } = useController({ control, name: 'direction' });
   const { field: date } = useController({ control, name: 'date' });
@@ -45,8 +48,9 @@ export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFo
         control={control}
         name="amount"
         label={t('form.amountLabel', { currency })}
-        placeholder={t('form.amountPlaceholder')}
+        placeholder={formatDecimalAmount(0, getDecimalSeparator())}
         inputMode="decimal"
+        returnKeyType="done"
       />
       <DateField label={t('field.date')} value={date.value} isClearable={false} onChange={date.onChange} />
       <FormTextField

@@ -37,55 +37,49 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
   const draftForm = useDraftForm<ManualFormValues>({
     draftKey: `transactionForm/${transaction?.id ?? companyId}`,
     initialValues: transaction
-      ? toFormValues(transaction)
+      ? toFormValues(transaction, decimalSeparator)
       : { date: today, payee: '', currency, account: '', direction: 'outflow', amount: '' },
     resolver: yupResolver(buildManualFormSchema(decimalSeparator)),
   });
   const { form, initialValues, clearDraft } = draftForm;
 
-  async function saveMutation(mutation: Mutation, toastText: string): Promise<boolean> {
-    // The form stays pressable while it animates out.
-    const isSaved = navigation.isFocused() && (await enqueueWithToast([mutation], toastText));
-    if (isSaved) {
-      clearDraft();
-    }
-    return isSaved;
-  }
-
   async function createTransaction(fields: LedgerFields): Promise<void> {
     const externalId = createId();
-    if (
-      await saveMutation({ type: 'createTransaction', payload: { externalId, fields } }, t('toast.created'))
-    ) {
+    const mutation: Mutation = { type: 'createTransaction', payload: { externalId, fields } };
+    if (await enqueueWithToast([mutation], t('toast.created'))) {
+      clearDraft();
       navigation.replace('TransactionDetail', { transactionId: getTransactionId(companyId, externalId) });
     }
   }
 
   async function correctTransaction(transactionId: string, newFields: LedgerFields): Promise<void> {
     const fields = pickChangedFields(toLedgerFields(initialValues, decimalSeparator), newFields);
-    if (
-      await saveMutation(
-        { type: 'correctTransaction', payload: { transactionId, fields } },
-        t('toast.corrected'),
-      )
-    ) {
+    const mutation: Mutation = { type: 'correctTransaction', payload: { transactionId, fields } };
+    const isUnchanged = Object.keys(fields).length === 0;
+    if (isUnchanged || (await enqueueWithToast([mutation], t('toast.corrected')))) {
+      clearDraft();
       navigation.goBack();
     }
   }
 
   async function deleteTransaction(transactionId: string): Promise<void> {
-    if (await saveMutation({ type: 'deleteTransaction', payload: { transactionId } }, t('toast.deleted'))) {
+    const mutation: Mutation = { type: 'deleteTransaction', payload: { transactionId } };
+    if (await enqueueWithToast([mutation], t('toast.deleted'))) {
+      clearDraft();
       // Also closes the transaction's detail screen, which opened this form.
       navigation.pop(2);
     }
   }
 
-  const submitForm = useExclusiveAction(
-    form.handleSubmit(values => {
+  async function saveValues(values: ManualFormValues): Promise<void> {
+    // The form stays pressable while it animates out.
+    if (navigation.isFocused()) {
       const fields = toLedgerFields(values, decimalSeparator);
-      return transaction ? correctTransaction(transaction.id, fields) : createTransaction(fields);
-    }),
-  );
+      await (transaction ? correctTransaction(transaction.id, fields) : createTransaction(fields));
+    }
+  }
+
+  const submitForm = useExclusiveAction(form.handleSubmit(saveValues));
 
   return { ...draftForm, submitForm, deleteTransaction };
 }

@@ -177,7 +177,6 @@ export const transactions = {
     outflow: 'Money out',
     inflow: 'Money in',
     amountLabel: 'Amount ({{currency}})',
-    amountPlaceholder: '0.00',
     payeePlaceholder: 'Who was paid, or who paid',
     accountPlaceholder: 'The bank account or card',
     create: 'Add transaction',
