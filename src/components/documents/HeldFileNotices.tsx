@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectAttachment } from '../../hooks/documents/useDirectAttachment';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
 import { selectDuplicateDocument } from '../../store/selectors/documentSelectors';
 import type { StagedFile } from '../../sync/uploads/stageFiles';
 import { Button } from '../common/Button';
@@ -30,14 +31,17 @@ function HeldFileNotice({
 }): ReactElement {
   const { t } = useTranslation('documents');
   const isDuplicate = useAppSelector(state => selectDuplicateDocument(state, file) !== undefined);
+  const canSend = !useAppSelector(selectIsReadOnly);
   const buttons = (
     <>
-      <Button
-        size="small"
-        variant="plain"
-        label={isDuplicate ? t('duplicate.sendAgain') : t('held.send')}
-        onPress={() => attachment.sendHeldFile(file)}
-      />
+      {canSend && (
+        <Button
+          size="small"
+          variant="plain"
+          label={isDuplicate ? t('duplicate.sendAgain') : t('held.send')}
+          onPress={() => attachment.sendHeldFile(file)}
+        />
+      )}
       <Button
         size="small"
         variant="plain"
@@ -47,7 +51,7 @@ function HeldFileNotice({
     </>
   );
 
-  return isDuplicate ? (
+  return isDuplicate && canSend ? (
     <DuplicateNotice
       file={file}
       links={attachment.links}

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerDraft } from '../../hooks/transactions/useAnswerDraft';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useEnqueue } from '../../hooks/useEnqueue';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
@@ -11,6 +13,7 @@ import { Notice } from '../common/Notice';
 export function UnsentAnswerNotice({ transactionId }: { transactionId: string }): ReactElement | null {
   const { t } = useTranslation(['transactions', 'common']);
   const enqueueMutations = useEnqueue();
+  const isReadOnly = useAppSelector(selectIsReadOnly);
   const [draft, setDraft] = useAnswerDraft(transactionId);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
 
@@ -20,9 +23,11 @@ export function UnsentAnswerNotice({ transactionId }: { transactionId: string })
     }
   });
 
-  return draft ? (
+  return draft?.answer.trim() ? (
     <Notice tone="warning" title={t('answer.unsentTitle')} text={draft.answer}>
-      <Button label={t('answer.sendAnyway')} variant="plain" size="small" onPress={sendAnswer} />
+      {!isReadOnly && (
+        <Button label={t('answer.sendAnyway')} variant="plain" size="small" onPress={sendAnswer} />
+      )}
       <Button
         label={t('common:discard')}
         variant="dangerPlain"

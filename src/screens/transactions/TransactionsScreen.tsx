@@ -13,7 +13,10 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useValueChange } from '../../hooks/useValueChange';
 import type { TabRouteProps } from '../../navigation/types';
 import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
-import { selectActionableFlags } from '../../store/selectors/transactionSelectors';
+import {
+  selectActionableFlags,
+  selectCanManageTransactions,
+} from '../../store/selectors/transactionSelectors';
 import { createStyles } from '../../theme/createStyles';
 
 const PAGE_INDEXES = { flagged: 0, all: 1 };
@@ -24,6 +27,7 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
   const { Pager } = useDependencies().views;
   const companyId = useAppSelector(selectActiveCompanyId);
   const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
+  const canManage = useAppSelector(selectCanManageTransactions);
   const selection = useTransactionSelection();
   const [pageIndex, setPageIndex] = useState(PAGE_INDEXES[params?.page ?? 'flagged']);
   const [flagFilter, setFlagFilter] = useState(params?.flagState ?? null);
@@ -33,6 +37,7 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
     selection.setSelectedIds(null);
     setFlagFilter(null);
   });
+  useValueChange(canManage, () => selection.setSelectedIds(null));
   useValueChange(params, () => {
     setPageIndex(params?.page ? PAGE_INDEXES[params.page] : pageIndex);
     setFlagFilter(params?.flagState ?? null);
