@@ -28,11 +28,16 @@ interface DateWindow {
   lastDate: CalendarDate;
 }
 
-function getDateWindow({ billDate, createdAt }: MatchableDocument): DateWindow {
-  const expectedDate = billDate ?? toCalendarDate(createdAt);
+/** Returns the date on the document, or else the date of its upload. */
+export function getDocumentDate({ billDate, createdAt }: MatchableDocument): CalendarDate {
+  return billDate ?? toCalendarDate(createdAt);
+}
+
+function getDateWindow(document: MatchableDocument): DateWindow {
+  const expectedDate = getDocumentDate(document);
   return {
     // A bank in another time zone can date a charge one day before the receipt.
-    firstDate: addCalendarDays(expectedDate, billDate ? -1 : -MAX_UPLOAD_DELAY_DAYS),
+    firstDate: addCalendarDays(expectedDate, document.billDate ? -1 : -MAX_UPLOAD_DELAY_DAYS),
     expectedDate,
     lastDate: addCalendarDays(expectedDate, MAX_POSTING_DELAY_DAYS),
   };

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { DETAIL_FIELDS_BY_KIND, type DetailsInput } from '@footing/domain/documents/detailFields';
 import type { DetailErrors } from '@footing/domain/documents/detailsInput';
 import type { DocumentKind } from '@footing/domain/documents/types';
@@ -26,6 +26,7 @@ export function DocumentFields({ kind, input, errors, onChange }: DocumentFields
   const styles = useStyles();
   const { formatAmount } = useFormatters();
   const currency = useAppSelector(selectCurrency);
+  const amountInputRef = useRef<TextInput>(null);
   const fields = DETAIL_FIELDS_BY_KIND[kind];
 
   return (
@@ -40,11 +41,14 @@ export function DocumentFields({ kind, input, errors, onChange }: DocumentFields
             maxLength={MAX_VENDOR_LENGTH}
             autoCapitalize="words"
             autoCorrect={false}
-            returnKeyType="done"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => amountInputRef.current?.focus()}
             onChangeText={vendor => onChange({ ...input, vendor })}
             style={styles.textColumn}
           />
           <TextField
+            ref={amountInputRef}
             label={t('field.amountCents')}
             value={input.amountCents}
             error={errors.amountCents}

@@ -10,7 +10,7 @@ import { CheckboxMark } from '../common/CheckboxMark';
 import { ListRow } from '../common/ListRow';
 import { DocumentRow } from './DocumentRow';
 import { DocumentThumbnail } from './DocumentThumbnail';
-import { joinCaptions } from './joinCaptions';
+import { joinUnbreakableDetails } from './joinUnbreakableDetails';
 
 interface DocumentListRowProps {
   document: Document;
@@ -29,13 +29,13 @@ export const DocumentListRow = memo(function DocumentListRowView({
   const currency = useAppSelector(selectCurrency);
   const { id, kind, vendor, fileName, amountCents, dueDate, taxYear, sizeBytes } = document;
 
-  const details = joinCaptions([
+  const details = joinUnbreakableDetails([
     amountCents !== null && formatAmount(amountCents, currency),
     dueDate !== null && t('list.due', { date: formatDate(dueDate) }),
     taxYear !== null && String(taxYear),
     kind === 'receipt' && t(isLinked(document) ? 'list.linked' : 'list.notLinked'),
   ]);
-  const subtitle = `${t(`kind.${kind}`)} · ${details || joinCaptions([formatFileSize(sizeBytes)])}`;
+  const subtitle = `${t(`kind.${kind}`)} · ${details || joinUnbreakableDetails([formatFileSize(sizeBytes)])}`;
   const title = vendor !== null && isStored(document) ? vendor : fileName;
 
   if (isSelected === undefined) {

@@ -1,3 +1,4 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_FILE_SIZE_MEGABYTES } from '@footing/domain/documents/fileLimits';
@@ -13,12 +14,15 @@ interface FileSourceSheetProps extends SheetProps {
   onSelect: (source: FileSource) => void;
   /** Listed after the three sources. */
   extraActions?: SheetAction[];
+  /** Adds a last action, which leads to the Upload form. */
+  onOpenForm?: () => void;
 }
 
 export function FileSourceSheet({
   picker,
   onSelect,
   extraActions = [],
+  onOpenForm,
   ...sheetProps
 }: FileSourceSheetProps): ReactElement {
   const { t } = useTranslation('documents');
@@ -30,12 +34,22 @@ export function FileSourceSheet({
     isDisabled: isSourceBlocked(source, statuses),
     onPress: () => onSelect(source),
   }));
+  const actions: SheetAction[] = [...sourceActions, ...extraActions];
+  if (onOpenForm) {
+    actions.push({
+      label: t('attach.withDetails'),
+      description: t('attach.withDetailsHelp'),
+      icon: FilePen,
+      tone: 'neutral',
+      onPress: onOpenForm,
+    });
+  }
 
   return (
     <ActionSheet
       {...sheetProps}
       text={t('allowedFiles', { limit: MAX_FILE_SIZE_MEGABYTES })}
-      actions={[...sourceActions, ...extraActions]}
+      actions={actions}
     >
       <PermissionNotice name="camera" statuses={statuses} />
       <PermissionNotice name="photos" statuses={statuses} />

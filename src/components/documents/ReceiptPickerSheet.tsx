@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toCalendarDate } from '@footing/domain/dates';
 import { searchDocuments } from '@footing/domain/documents/filtering';
+import { getDocumentDate } from '@footing/domain/documents/matching';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectCurrency } from '../../store/selectors/accountSelectors';
@@ -33,7 +33,7 @@ export function ReceiptPickerSheet({ onSelect, ...sheetProps }: ReceiptPickerShe
         renderItem={receipt => (
           <ListRow
             title={receipt.vendor ?? receipt.fileName}
-            subtitle={formatDate(receipt.billDate ?? toCalendarDate(receipt.createdAt))}
+            subtitle={formatDate(getDocumentDate(receipt))}
             value={receipt.amountCents === null ? undefined : formatAmount(receipt.amountCents, currency)}
             leading={<DocumentThumbnail document={receipt} />}
             onPress={() => {

@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useUserSession } from '../../hooks/useUserSession';
 import { getLocalFilePath } from '../../sync/uploads/localPaths';
 import type { StagedFile } from '../../sync/uploads/stageFiles';
+import { joinDetails } from '../../utils/joinDetails';
 import { IconButton } from '../common/IconButton';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { FileThumbnail } from './FileThumbnail';
@@ -20,7 +21,7 @@ interface StagedFileRowProps extends Pick<
   /** The image to show for a PDF of scans. */
   coverFile?: StagedFile;
   /** Follows the size. */
-  captions?: string[];
+  detail?: string;
   onRemove: () => void;
 }
 
@@ -28,7 +29,7 @@ interface StagedFileRowProps extends Pick<
 export function StagedFileRow({
   file,
   coverFile = file,
-  captions = [],
+  detail,
   onRemove,
   ...rowProps
 }: StagedFileRowProps): ReactElement {
@@ -44,7 +45,7 @@ export function StagedFileRow({
     <ListRow
       {...rowProps}
       title={file.fileName}
-      subtitle={[formatFileSize(file.sizeBytes), ...captions].join(' · ')}
+      subtitle={joinDetails([formatFileSize(file.sizeBytes), detail])}
       subtitleLines={2}
       leading={<FileThumbnail file={file} uri={uri} />}
       trailingControl={

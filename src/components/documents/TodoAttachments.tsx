@@ -1,4 +1,3 @@
-import FilePen from 'lucide-react-native/icons/file-pen';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,15 +49,7 @@ export function TodoAttachments({ todoId }: { todoId: string }): ReactElement | 
         isVisible={isSheetVisible}
         title={t('attach.fileTitle')}
         picker={picker}
-        extraActions={[
-          {
-            label: t('attach.withDetails'),
-            description: t('attach.withDetailsHelp'),
-            icon: FilePen,
-            tone: 'neutral',
-            onPress: () => navigation.navigate('Upload', { todoId }),
-          },
-        ]}
+        onOpenForm={() => navigation.navigate('Upload', { todoId })}
         onSelect={attachment.attachFiles}
         onClose={() => setIsSheetVisible(false)}
       />

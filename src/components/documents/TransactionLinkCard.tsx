@@ -5,13 +5,13 @@ import type { Transaction } from '@footing/domain/transactions/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecord, selectRecords } from '../../store/selectors/recordSelectors';
+import { joinDetails } from '../../utils/joinDetails';
 import { ActionRow } from '../common/ActionRow';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { SectionLabel } from '../common/SectionLabel';
+import { joinUnbreakableDetails } from './joinUnbreakableDetails';
 import { LinkedRecordRow, type LinkCardProps } from './LinkedRecordRow';
+import { MatchRow } from './MatchRow';
 import { TransactionPickerSheet } from './TransactionPickerSheet';
 
 interface TransactionLinkCardProps extends LinkCardProps {
@@ -33,56 +33,49 @@ export function TransactionLinkCard({
   const linkedTransaction = useAppSelector(state => selectRecord(state, 'transactions', linkedId));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { kind, vendor, amountCents, billDate, createdAt } = document;
+  // The transaction of an old document can be missing while the history loads.
+  const isLinked = linkedId !== null;
   const suggestion = useMemo(
     () =>
-      linkedId === null
-        ? suggestTransaction({ kind, vendor, amountCents, billDate, createdAt }, transactions)
-        : null,
-    [linkedId, kind, vendor, amountCents, billDate, createdAt, transactions],
+      isLinked ? null : suggestTransaction({ kind, vendor, amountCents, billDate, createdAt }, transactions),
+    [isLinked, kind, vendor, amountCents, billDate, createdAt, transactions],
   );
 
   function formatSummary(transaction: Transaction): string {
-    return `${formatDate(transaction.date)} · ${formatAmount(transaction.amountCents, transaction.currency)}`;
+    return joinUnbreakableDetails([
+      formatDate(transaction.date),
+      formatAmount(transaction.amountCents, transaction.currency),
+    ]);
   }
 
-  if (!linkedTransaction && !canChange) {
+  if (!isLinked && !canChange) {
     return null;
   }
   return (
     <>
-      <SectionLabel>{linkedTransaction ? t('link.transaction') : t('link.toTransaction')}</SectionLabel>
+      <SectionLabel>{isLinked ? t('link.transaction') : t('link.toTransaction')}</SectionLabel>
       <ListGroup>
-        {linkedTransaction && (
+        {isLinked && (
           <LinkedRecordRow
-            title={linkedTransaction.payee}
-            subtitle={formatSummary(linkedTransaction)}
+            title={linkedTransaction?.payee ?? t('link.unavailableTitle')}
+            subtitle={linkedTransaction ? formatSummary(linkedTransaction) : t('link.unavailableText')}
             unlinkAction={
               canChange ? { label: t('link.unlinkTransaction'), onPress: () => onChange(null) } : undefined
             }
-            onPress={onOpen && (() => onOpen(linkedTransaction.id))}
+            onPress={onOpen && (() => onOpen(linkedId))}
           />
         )}
         {suggestion && (
-          <ListRow
+          <MatchRow
             title={suggestion.record.payee}
             subtitle={formatSummary(suggestion.record)}
-            trailingControl={
-              <Button
-                size="small"
-                variant="soft"
-                label={t('link.link')}
-                onPress={() => onChange(suggestion.record.id)}
-              />
-            }
-          >
-            <AppText variant="captionStrong" color="success">
-              {`${t('match.best')} · ${t(`match.reason.${suggestion.reason}`)}`}
-            </AppText>
-          </ListRow>
+            reasonText={joinDetails([t('match.best'), t(`match.reason.${suggestion.reason}`)])}
+            onLink={() => onChange(suggestion.record.id)}
+          />
         )}
         {canChange && (
           <ActionRow
-            label={linkedTransaction || suggestion ? t('link.chooseAnother') : t('link.chooseTransaction')}
+            label={isLinked || suggestion ? t('link.chooseAnother') : t('link.chooseTransaction')}
             onPress={() => setIsSheetVisible(true)}
           />
         )}

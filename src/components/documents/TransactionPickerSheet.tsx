@@ -7,6 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { selectTransactions } from '../../store/selectors/transactionSelectors';
+import { joinDetails } from '../../utils/joinDetails';
 import { BottomSheet } from '../common/BottomSheet';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -42,9 +43,7 @@ export function TransactionPickerSheet({
     return (
       <ListRow
         title={payee}
-        subtitle={
-          hasReceipt(transaction) ? `${formatDate(date)} · ${t('link.hasReceipt')}` : formatDate(date)
-        }
+        subtitle={joinDetails([formatDate(date), hasReceipt(transaction) && t('link.hasReceipt')])}
         trailing={<TransactionAmount transaction={transaction} />}
         onPress={() => {
           sheetProps.onClose();

@@ -1,15 +1,13 @@
-import FilePen from 'lucide-react-native/icons/file-pen';
 import Link from 'lucide-react-native/icons/link';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toCalendarDate } from '@footing/domain/dates';
 import { suggestDocument } from '@footing/domain/documents/matching';
 import { useDirectAttachment } from '../../hooks/documents/useDirectAttachment';
 import { useDocumentActions } from '../../hooks/documents/useDocumentActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
 import { selectUnlinkedReceipts } from '../../store/selectors/documentSelectors';
@@ -17,22 +15,18 @@ import { selectRecord } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { ActionRow } from '../common/ActionRow';
 import type { SheetAction } from '../common/ActionSheet';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { DocumentRow } from './DocumentRow';
-import { DocumentThumbnail } from './DocumentThumbnail';
 import { FileSourceSheet } from './FileSourceSheet';
 import { HeldFileNotices } from './HeldFileNotices';
 import { ReceiptPickerSheet } from './ReceiptPickerSheet';
+import { ReceiptSuggestionRow } from './ReceiptSuggestionRow';
 
 /** The card of a transaction's receipts. It renders nothing for an inactive company without receipts. */
 export function TransactionReceipts({ transactionId }: { transactionId: string }): ReactElement | null {
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
   const { linkDocument } = useDocumentActions();
   const attachment = useDirectAttachment('transactionId', transactionId, 'receipt');
   const transaction = useAppSelector(state => selectRecord(state, 'transactions', transactionId));
@@ -45,6 +39,10 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
     [transaction, receipts, unlinkedReceipts],
   );
 
+  const linkReceipt = useExclusiveAction(async (documentId: string) => {
+    await linkDocument(documentId, { transactionId });
+  });
+
   if (isReadOnly && receipts.length === 0) {
     return null;
   }
@@ -56,13 +54,6 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
     tone: 'neutral',
     onPress: () => setOpenSheet('receipt'),
   };
-  const formAction: SheetAction = {
-    label: t('attach.withDetails'),
-    description: t('attach.withDetailsHelp'),
-    icon: FilePen,
-    tone: 'neutral',
-    onPress: () => navigation.navigate('Upload', { kind: 'receipt', transactionId }),
-  };
 
   return (
     <View style={styles.container}>
@@ -70,31 +61,7 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
         {receipts.map(receipt => (
           <DocumentRow key={receipt.id} document={receipt} thumbnailSize="large" />
         ))}
-        {suggestion && (
-          <ListRow
-            title={t('match.receiptQuestion')}
-            subtitle={[
-              suggestion.record.vendor,
-              formatDate(suggestion.record.billDate ?? toCalendarDate(suggestion.record.createdAt)),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            leading={<DocumentThumbnail document={suggestion.record} />}
-            trailingControl={
-              <Button
-                size="small"
-                variant="soft"
-                label={t('link.link')}
-                onPress={() => linkDocument(suggestion.record.id, { transactionId })}
-              />
-            }
-            onPress={() => navigation.push('DocumentDetail', { documentId: suggestion.record.id })}
-          >
-            <AppText variant="captionStrong" color="success">
-              {t(`match.reason.${suggestion.reason}`)}
-            </AppText>
-          </ListRow>
-        )}
+        {suggestion && <ReceiptSuggestionRow suggestion={suggestion} onLink={linkReceipt} />}
         {!isReadOnly && (
           <ActionRow
             icon={ScanLine}
@@ -109,13 +76,14 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
         isVisible={openSheet === 'source'}
         title={t('attach.receiptTitle')}
         picker={picker}
-        extraActions={unlinkedReceipts.length > 0 ? [existingReceiptAction, formAction] : [formAction]}
+        extraActions={unlinkedReceipts.length > 0 ? [existingReceiptAction] : []}
+        onOpenForm={() => navigation.navigate('Upload', { kind: 'receipt', transactionId })}
         onSelect={attachment.attachFiles}
         onClose={() => setOpenSheet(null)}
       />
       <ReceiptPickerSheet
         isVisible={openSheet === 'receipt'}
-        onSelect={documentId => linkDocument(documentId, { transactionId })}
+        onSelect={linkReceipt}
         onClose={() => setOpenSheet(null)}
       />
     </View>

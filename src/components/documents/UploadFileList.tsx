@@ -88,7 +88,7 @@ export function UploadFileList({
             key={file.id}
             file={file}
             coverFile={file.pages[0]}
-            captions={file.pages.length > 1 ? [t('upload.pageCount', { count: file.pages.length })] : []}
+            detail={file.pages.length > 1 ? t('upload.pageCount', { count: file.pages.length }) : undefined}
             role="radio"
             isChecked={index === selectedIndex}
             trailing={

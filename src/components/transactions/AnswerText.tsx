@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { useClassificationName } from '../../hooks/transactions/useClassificationName';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText, type AppTextProps } from '../common/AppText';
 
 interface AnswerTextProps extends AppTextProps {
@@ -14,8 +15,7 @@ export function AnswerText({ transaction, ...textProps }: AnswerTextProps): Reac
   const { t } = useTranslation('transactions');
   const categoryName = useClassificationName(transaction, 'categoryId');
   const dimensionName = useClassificationName(transaction, 'dimensionId');
-  const details =
-    [categoryName, dimensionName, description].filter(Boolean).join(' · ') || t('uncategorized');
+  const details = joinDetails([categoryName, dimensionName, description]) || t('uncategorized');
 
   return (
     <AppText variant="bodyMedium" color={flagAnswer ? 'text' : 'textSecondary'} {...textProps}>

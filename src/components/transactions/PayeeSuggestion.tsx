@@ -8,6 +8,7 @@ import type { EditableFields, Transaction } from '@footing/domain/transactions/t
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectClassifications, selectTransactions } from '../../store/selectors/transactionSelectors';
 import { createStyles } from '../../theme/createStyles';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -34,7 +35,7 @@ export function PayeeSuggestion({ transaction, onApply }: PayeeSuggestionProps):
     return null;
   }
 
-  const names = [suggestion.category.name, suggestion.dimension?.name].filter(Boolean).join(' · ');
+  const names = joinDetails([suggestion.category.name, suggestion.dimension?.name]);
 
   return (
     <View style={styles.suggestion}>

@@ -32,15 +32,18 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
   const transactions = useAppSelector(selectTransactions);
   const [isQuestionVisible, setIsQuestionVisible] = useState(false);
 
-  const selected = useMemo(
+  const selectedTransactions = useMemo(
     () => transactions.filter(({ id }) => selectedIds.has(id)),
     [transactions, selectedIds],
   );
-  const flaggable = selected.filter(({ flagState }) => canTransitionFlag(flagState, 'flagged', 'accountant'));
-  const resolvable = selected.filter(({ flagState }) =>
+  const flaggableTransactions = selectedTransactions.filter(({ flagState }) =>
+    canTransitionFlag(flagState, 'flagged', 'accountant'),
+  );
+  const resolvableTransactions = selectedTransactions.filter(({ flagState }) =>
     canTransitionFlag(flagState, 'resolved', 'accountant'),
   );
-  const isAllSelected = selected.length > 0 && listedTransactions.every(({ id }) => selectedIds.has(id));
+  const isAllSelected =
+    selectedTransactions.length > 0 && listedTransactions.every(({ id }) => selectedIds.has(id));
 
   function toggleAll(): void {
     onChange(new Set(isAllSelected ? [] : [...selectedIds, ...listedTransactions.map(({ id }) => id)]));
@@ -51,7 +54,7 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
   }
 
   const resolveFlags = useExclusiveAction(async () => {
-    if (await transitionFlags(resolvable, 'resolved')) {
+    if (await transitionFlags(resolvableTransactions, 'resolved')) {
       onChange(null);
     }
   });
@@ -61,7 +64,7 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
       <View style={styles.line}>
         <Button label={t('common:cancel')} variant="plain" size="small" onPress={() => onChange(null)} />
         <AppText aria-live="polite" variant="label" align="center" style={styles.flexible}>
-          {t('selection.count', { count: selected.length })}
+          {t('selection.count', { count: selectedTransactions.length })}
         </AppText>
         <Button
           label={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
@@ -72,25 +75,25 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
       </View>
       <View style={styles.line}>
         <Button
-          label={getActionLabel(t('action.flag'), flaggable.length)}
+          label={getActionLabel(t('action.flag'), flaggableTransactions.length)}
           icon={Flag}
-          variant={resolvable.length > 0 ? 'soft' : 'primary'}
-          isDisabled={flaggable.length === 0}
+          variant={resolvableTransactions.length > 0 ? 'soft' : 'primary'}
+          isDisabled={flaggableTransactions.length === 0}
           onPress={() => setIsQuestionVisible(true)}
           style={styles.flexible}
         />
         <Button
-          label={getActionLabel(t('action.resolve'), resolvable.length)}
+          label={getActionLabel(t('action.resolve'), resolvableTransactions.length)}
           icon={Check}
-          variant={resolvable.length > 0 ? 'primary' : 'soft'}
-          isDisabled={resolvable.length === 0}
+          variant={resolvableTransactions.length > 0 ? 'primary' : 'soft'}
+          isDisabled={resolvableTransactions.length === 0}
           onPress={resolveFlags}
           style={styles.flexible}
         />
       </View>
       <QuestionSheet
         isVisible={isQuestionVisible}
-        transactions={flaggable}
+        transactions={flaggableTransactions}
         draftKey={`companies/${companyId}/flagQuestion`}
         onClose={() => setIsQuestionVisible(false)}
         onFlagged={() => onChange(null)}

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectHasReceipt } from '../../store/selectors/transactionSelectors';
 import { TONE_COLORS } from '../../theme/theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { GroupedCell } from '../common/GroupedCell';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -52,7 +53,7 @@ export const TransactionRow = memo(function TransactionRowView({
           isChecked={isSelected}
           title={payee}
           titleLines={1}
-          subtitle={[categoryName, dimensionName, description].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([categoryName, dimensionName, description])}
           subtitleLines={1}
           leading={<PayeeMark payee={payee} isSelected={isSelected} />}
           trailing={

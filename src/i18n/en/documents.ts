@@ -88,6 +88,8 @@ export const documents = {
     toTodo: 'Link to a to-do',
     transaction: 'Linked transaction',
     todo: 'Linked to-do',
+    unavailableTitle: 'Transaction',
+    unavailableText: "Its details aren't on this phone.",
     chooseTransaction: 'Choose a transaction',
     chooseTodo: 'Choose a to-do',
     chooseReceipt: 'Choose a receipt',

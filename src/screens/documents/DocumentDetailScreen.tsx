@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,9 @@ import type { Document } from '@footing/domain/documents/types';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
-import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
 import { DocumentDeletion } from '../../components/documents/DocumentDeletion';
 import { DocumentDetailsCard } from '../../components/documents/DocumentDetailsCard';
+import { DocumentHeader } from '../../components/documents/DocumentHeader';
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
 import { DocumentSummaryCard } from '../../components/documents/DocumentSummaryCard';
 import { TodoLinkCard } from '../../components/documents/TodoLinkCard';
@@ -47,17 +46,7 @@ function DocumentDetail({ document }: { document: Document }): ReactElement {
 
   return (
     <Screen
-      header={
-        <CompanyStackHeader
-          title={t('detail.title')}
-          action={{
-            label: t('viewer.share'),
-            icon: Share,
-            isDisabled: file.uri === null,
-            onPress: file.shareFile,
-          }}
-        />
-      }
+      header={<DocumentHeader title={t('detail.title')} file={file} />}
       footer={
         canProcess && (
           <Button

@@ -1,10 +1,8 @@
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isImageMimeType } from '@footing/domain/documents/fileTypes';
 import type { Document } from '@footing/domain/documents/types';
 import { Screen } from '../../components/common/Screen';
-import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
+import { DocumentHeader } from '../../components/documents/DocumentHeader';
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
 import { FileContent } from '../../components/documents/FileContent';
 import { ZoomableView } from '../../components/documents/ZoomableView';
@@ -21,14 +19,7 @@ export function DocumentViewerScreen({ route }: StackRouteProps<'DocumentViewer'
 }
 
 function DocumentViewer({ document }: { document: Document }): ReactElement {
-  const { t } = useTranslation('documents');
   const file = useDocumentFile(document);
-  const shareAction = {
-    label: t('viewer.share'),
-    icon: Share,
-    isDisabled: file.uri === null,
-    onPress: file.shareFile,
-  };
 
   /** The PDF view zooms by itself. */
   function renderFrame(content: ReactElement): ReactElement {
@@ -36,7 +27,7 @@ function DocumentViewer({ document }: { document: Document }): ReactElement {
   }
 
   return (
-    <Screen header={<CompanyStackHeader title={document.fileName} action={shareAction} />}>
+    <Screen header={<DocumentHeader title={document.fileName} file={file} />}>
       <FileContent document={document} file={file} renderFrame={renderFrame} />
     </Screen>
   );
