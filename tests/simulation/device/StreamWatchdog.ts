@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer, type Firestore } from 'firebase/firestore';
 import { subscribeToCorruptStreams } from '../../support/subscribeToCorruptStreams';
 import { Counter } from '../Counter';
 import type { SimulatedDevice } from './SimulatedDevice';
@@ -8,10 +8,22 @@ import type { SimulatedDevice } from './SimulatedDevice';
 const PROBE_INTERVAL_MS = 10_000;
 
 /** A read uses the listen stream but none of the app's listeners, so a fault of the app cannot make it hang. */
-function isStreamSilent({ process }: SimulatedDevice): Promise<boolean> {
-  const read = getDocFromServer(doc(process.getFirebase().firestore, 'todos', randomUUID()));
-  const readResult = process.waitForTask(Promise.allSettled([read]));
-  return Promise.race([readResult.then(() => false), delay(PROBE_INTERVAL_MS, true, { ref: false })]);
+async function readMissingDocument(firestore: Firestore): Promise<void> {
+  await getDocFromServer(doc(firestore, 'todos', randomUUID()));
+}
+
+async function isStreamSilent({ process }: SimulatedDevice): Promise<boolean> {
+  const { firestore } = process;
+  if (!firestore) {
+    return false;
+  }
+  const readResult = process.waitForTask(Promise.allSettled([readMissingDocument(firestore)]));
+  const hasTimedOut = await Promise.race([
+    readResult.then(() => false),
+    delay(PROBE_INTERVAL_MS, true, { ref: false }),
+  ]);
+  // The end of a session leaves its instance's reads unsettled.
+  return hasTimedOut && process.firestore === firestore;
 }
 
 /**
