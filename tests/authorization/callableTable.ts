@@ -20,7 +20,6 @@ const UPLOADER = ['client'];
 const ACCOUNTANT = ['accountant'];
 const ADMIN = ['admin'];
 
-const COMPANY_FIELDS = { name: 'Harbor Books', currency: 'USD', timeZone: 'America/Chicago' };
 const LEDGER_FIELDS = {
   date: '2024-03-04',
   payee: 'Hosting',
@@ -51,6 +50,10 @@ function addCompanyId(buildFields = () => ({})) {
 
 function addEnvelope(buildPayload) {
   return addCompanyId((ids, caller) => ({ mutationId: generateId(), ...buildPayload(ids, caller) }));
+}
+
+function buildCompanyFields() {
+  return { name: `Harbor Books ${generateId()}`, currency: 'USD', timeZone: 'America/Chicago' };
 }
 
 function requestFile(idName) {
@@ -203,14 +206,11 @@ export const CALLABLE_TABLE = {
   ),
 
   createCompany: defineCall(ADMIN, () => ({
-    ...COMPANY_FIELDS,
+    ...buildCompanyFields(),
     companyId: generateId(),
     sourceCompanyId: null,
   })),
-  updateCompany: defineCall(
-    ADMIN,
-    addCompanyId(() => COMPANY_FIELDS),
-  ),
+  updateCompany: defineCall(ADMIN, addCompanyId(buildCompanyFields)),
   saveCategory: defineWrite(
     ADMIN,
     addCompanyId(ids => ({ id: ids.categoryId, name: 'Rent', code: '7000' })),

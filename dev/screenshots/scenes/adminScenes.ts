@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
     login: 'admin',
     firstLoad: 'offline',
     async run({ device, capture }) {
-      await device.waitForText('Admin needs a connection');
+      await device.waitForText('Not on this phone yet');
       await capture();
     },
   },
@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
       await device.pressControl('New company');
       await device.pressControl('Create company');
       await capture('errors');
-      await device.fillField('Company name', 'Harbor Foods');
+      await device.fillField('Company name', 'Marlow Books');
       await device.pressControl('Time zone');
       await device.fillField('Search by', 'united states');
       await capture('time-zone');
@@ -60,6 +60,10 @@ export const scenes: Scene[] = [
       await device.fillField('Search by code', 'dollar');
       await capture('currency');
       await device.pressControl('CAD');
+      await device.pressControl('Create company');
+      await device.waitForText(/^An inactive company has this name/);
+      await capture('name-taken');
+      await device.fillField('Company name', 'Harbor Foods');
       await capture();
       await device.pressControl('Create company');
       await device.waitForText('Invite the client');
@@ -84,8 +88,13 @@ export const scenes: Scene[] = [
       await device.pressText('Northwind Labs');
       await device.waitForText('Dana Okafor');
       await capture();
-      await device.pressText('sam@northwind.example');
+      await device.pressText(/^Client · Invited/);
       await capture('member');
+      await device.pressControl('Withdraw invitation');
+      await device.waitForText('Withdraw this invitation?');
+      await capture('withdraw');
+      await device.pressControl('Cancel');
+      await device.pressText('Dana Okafor');
       await device.pressControl('Remove from company');
       await device.waitForText(/^They lose access/);
       await capture('remove');
@@ -95,6 +104,34 @@ export const scenes: Scene[] = [
       await getReference('users', demo.users.admin.id).update({ role: 'accountant' });
       await device.waitForText("You're no longer an admin");
       await capture('role-revoked');
+    },
+  },
+  {
+    name: 'company-offline',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.pressText('Northwind Labs');
+      await device.waitForText('Dana Okafor');
+      await device.pressControl('Edit');
+      await device.pressControl('Currency');
+      await device.pressControl('AUD');
+      await device.changeSettings({ isOffline: true });
+      await device.pressControl('Save');
+      await capture('edit');
+      await device.pressControl('Cancel');
+      await device.pressControl('Keep draft');
+      await device.waitForText('Invite someone');
+      await capture();
+    },
+  },
+  {
+    name: 'company-loading',
+    login: 'admin',
+    async run({ device, capture }) {
+      await device.waitForText('Northwind Labs');
+      await device.holdRequests('firestore');
+      await device.pressText('Northwind Labs');
+      await capture();
     },
   },
   {
@@ -154,10 +191,17 @@ export const scenes: Scene[] = [
       await device.waitForText(/is archived/);
       await capture('duplicate');
       await device.pressControl('Close');
+      await device.pressControl('Rent');
+      await capture('draft');
+      await device.pressControl('Close');
       await device.pressControl('Back');
       await device.pressControl('Dimensions');
       await device.pressControl('Add dimension');
       await capture('new-dimension');
+      await device.pressControl('Close');
+      await getDatabase().recursiveDelete(getDatabase().collection('dimensions'));
+      await device.waitForText('No dimensions');
+      await capture('empty');
     },
   },
   {
@@ -167,6 +211,8 @@ export const scenes: Scene[] = [
       northwind.addMember(
         buildUser({ role: 'accountant', displayName: 'Leo Marsh', email: 'leo@firm.example' }),
       );
+      const email = 'wilhelmina.vandersteen@firm.example';
+      northwind.addMember(buildUser({ role: 'accountant', email, displayName: '', firstSignedInAt: null }));
     },
     async run({ device, demo, capture }) {
       await device.pressTab('Staff');
@@ -186,9 +232,16 @@ export const scenes: Scene[] = [
       await device.pressControl('Hand over and remove');
       await device.waitForText('Leo Marsh has taken over');
       await capture('offboarded');
+      await device.pressControl('Add to a company');
+      await capture('add-to-company');
+      await device.pressControl('Close');
       await getReference('users', demo.users.accountant.id).update({ role: 'client' });
-      await device.waitForText('This is no longer here');
+      await device.waitForText('No longer on your staff');
       await capture('not-found');
+      await device.pressControl('Go back');
+      await device.pressText('Pending');
+      await device.waitForText('Firm admin');
+      await capture('pending');
     },
   },
 ];

@@ -41,4 +41,8 @@ export interface AdminCallables {
 }
 
 export type AdminErrorCode =
-  'user-is-client' | 'user-is-staff' | 'classification-name-taken' | 'category-code-taken';
+  | 'user-is-client'
+  | 'user-is-staff'
+  | 'company-name-taken'
+  | 'classification-name-taken'
+  | 'category-code-taken';

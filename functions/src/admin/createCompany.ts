@@ -10,6 +10,7 @@ import { defineAdminChange } from './adminTransaction';
 import { listClassifications } from './classifications';
 import { DEFAULT_CATEGORIES, DEFAULT_DIMENSIONS } from './defaultLists';
 import { requireCompany } from './requireCompany';
+import { requireUniqueCompanyName } from './requireUniqueCompanyName';
 
 interface StartingLists {
   categories: CategoryFields[];
@@ -35,7 +36,9 @@ async function readStartingLists(
 export const createCompany = defineAdminChange<'createCompany'>(
   createCompanySchema,
   async ({ companyId, sourceCompanyId, ...fields }, transaction) => {
-    if (await readDocument<Company>('companies', companyId, transaction)) {
+    const storedCompany = await readDocument<Company>('companies', companyId, transaction);
+    await requireUniqueCompanyName(fields.name, storedCompany, transaction);
+    if (storedCompany) {
       // The first response was lost, and the admin can have corrected the form before sending it again.
       updateRecord(transaction, 'companies', companyId, fields);
       return;

@@ -10,7 +10,7 @@ export function AdminHeader(props: StackHeaderProps): ReactElement {
   return (
     <>
       <StackHeader onBack={() => navigation.goBack()} {...props} />
-      <ConnectionRequiredBanner text={t('offline.banner')} />
+      <ConnectionRequiredBanner text={t('needsConnection')} />
     </>
   );
 }

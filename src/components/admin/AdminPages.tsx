@@ -1,20 +1,42 @@
-import { useState, type ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanies } from '../../hooks/admin/companySubscriptions';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/createStyles';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CompaniesPage } from './CompaniesPage';
+import { InviteAccountantButton } from './InviteAccountantButton';
 import { StaffPage } from './StaffPage';
 
-export function AdminPages(): ReactElement {
+/** The screen with the firm's companies and staff. */
+export function AdminPages({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation('admin');
   const styles = useStyles();
+  const navigation = useAppNavigation();
   // Held here, so that a visit to the staff page does not fetch every company again.
   const companies = useCompanies();
   const [page, setPage] = useState<'companies' | 'staff'>('companies');
 
+  function openCompanyForm(): void {
+    navigation.navigate('AdminCompanyForm', {});
+  }
+
+  function renderFooter(): ReactNode {
+    if (!companies.value?.length) {
+      return null;
+    }
+    return page === 'companies' ? (
+      <Button label={t('companies.create')} icon={Plus} onPress={openCompanyForm} />
+    ) : (
+      <InviteAccountantButton companies={companies.value} />
+    );
+  }
+
   return (
-    <>
+    <Screen header={header} footer={renderFooter()}>
       <SegmentedControl
         options={[
           { value: 'companies', label: t('companies.title'), count: companies.value?.length },
@@ -24,8 +46,12 @@ export function AdminPages(): ReactElement {
         onChange={setPage}
         style={styles.segments}
       />
-      {page === 'companies' ? <CompaniesPage companies={companies} /> : <StaffPage />}
-    </>
+      {page === 'companies' ? (
+        <CompaniesPage companies={companies} onCreate={openCompanyForm} />
+      ) : (
+        <StaffPage />
+      )}
+    </Screen>
   );
 }
 

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SkeletonList } from '../common/SkeletonList';
 import { AdminHeader } from './AdminHeader';
-import { AdminPlaceholder } from './AdminPlaceholder';
+import { AdminPlaceholder, type AdminPlaceholderProps } from './AdminPlaceholder';
 
-interface AdminPlaceholderScreenProps {
-  title: string;
-  subscription: AdminSubscription<unknown>;
-}
-
-export function AdminPlaceholderScreen({ title, subscription }: AdminPlaceholderScreenProps): ReactElement {
+export function AdminPlaceholderScreen({
+  title,
+  subscription,
+  skeleton = <SkeletonList hasLeading={false} />,
+}: AdminPlaceholderProps & { title: string }): ReactElement {
   return (
     <Screen header={<AdminHeader title={title} />}>
       <ScreenScrollView>
-        <AdminPlaceholder subscription={subscription} />
+        <AdminPlaceholder subscription={subscription} skeleton={skeleton} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,29 +1,47 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MAX_CATEGORY_CODE_LENGTH, MAX_CLASSIFICATION_NAME_LENGTH } from '@footing/domain/admin/limits';
 import { DIMENSION_TYPES } from '@footing/domain/admin/types';
 import {
   useClassificationForm,
   type ClassificationFormOptions,
 } from '../../hooks/admin/useClassificationForm';
+import { createStyles } from '../../theme/createStyles';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { FilterPills } from '../common/FilterPills';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
-import { SubmitFooter } from '../common/SubmitFooter';
 
 export function ClassificationSheet(props: ClassificationFormOptions): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  const styles = useStyles();
   const { collection, record, isVisible, onClose } = props;
-  const { form, action: saving, archiving, submitForm, toggleArchived } = useClassificationForm(props);
+  const {
+    form,
+    initialValues,
+    hasDraft,
+    action: saving,
+    archiving,
+    submitForm,
+    toggleArchived,
+  } = useClassificationForm(props);
   const { control } = form;
   const typeField = useController({ control, name: 'type' }).field;
+  // A closed sheet leaves no sign of its draft, which could otherwise be mistaken for the saved values.
+  const [isDraftRestored, setIsDraftRestored] = useState(hasDraft);
   const hasCode = collection === 'categories';
+  const error = saving.error ?? archiving.error;
+
+  function discardDraft(): void {
+    form.reset(initialValues);
+    setIsDraftRestored(false);
+  }
 
   return (
     <BottomSheet
@@ -33,20 +51,37 @@ export function ClassificationSheet(props: ClassificationFormOptions): ReactElem
       title={record ? t(`${collection}.editTitle`) : t(`${collection}.newTitle`)}
       footer={
         <>
-          {archiving.error && <Notice tone="danger" text={archiving.error.message} />}
-          <SubmitFooter label={t('common:save')} action={saving} onPress={submitForm} />
-          {record && (
+          {error && <Notice tone="danger" text={error.message} />}
+          <View style={styles.buttons}>
+            {record && (
+              <Button
+                label={record.archived ? t('lists.restore') : t('lists.archive')}
+                icon={record.archived ? ArchiveRestore : Archive}
+                variant="soft"
+                isLoading={archiving.isRunning}
+                isDisabled={saving.isRunning}
+                onPress={() => toggleArchived(record)}
+                style={styles.button}
+              />
+            )}
             <Button
-              label={record.archived ? t('lists.restore') : t('lists.archive')}
-              icon={record.archived ? ArchiveRestore : Archive}
-              variant="soft"
-              isLoading={archiving.isRunning}
-              onPress={() => toggleArchived(record)}
+              label={t('common:save')}
+              isLoading={saving.isRunning}
+              isDisabled={archiving.isRunning}
+              onPress={submitForm}
+              style={styles.button}
             />
-          )}
+          </View>
         </>
       }
     >
+      {isDraftRestored && (
+        <Notice
+          tone="primary"
+          text={t('lists.draftRestored')}
+          action={{ label: t('common:discard'), onPress: discardDraft }}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -85,3 +120,9 @@ export function ClassificationSheet(props: ClassificationFormOptions): ReactElem
     </BottomSheet>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  // One row leaves room for the fields above a small phone's keyboard.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+}));

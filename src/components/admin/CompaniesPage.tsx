@@ -3,16 +3,20 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Company } from '@footing/domain/companies/types';
 import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EmptyState } from '../common/EmptyState';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SearchablePage } from '../common/SearchablePage';
+import { SearchablePageSkeleton } from '../common/SearchablePageSkeleton';
 import { AdminPlaceholder } from './AdminPlaceholder';
 import { CompanyRow } from './CompanyRow';
 
-export function CompaniesPage({ companies }: { companies: AdminSubscription<Company[]> }): ReactElement {
+interface CompaniesPageProps {
+  companies: AdminSubscription<Company[]>;
+  onCreate: () => void;
+}
+
+export function CompaniesPage({ companies, onCreate }: CompaniesPageProps): ReactElement {
   const { t } = useTranslation('admin');
-  const navigation = useAppNavigation();
   const options = useMemo(
     () => companies.value?.map(company => ({ value: company.id, label: company.name, company })),
     [companies.value],
@@ -34,13 +38,10 @@ export function CompaniesPage({ companies }: { companies: AdminSubscription<Comp
           icon={Building2}
           title={t('companies.emptyTitle')}
           text={t('companies.emptyText')}
-          action={{
-            label: t('companies.emptyAction'),
-            onPress: () => navigation.navigate('AdminCompanyForm', {}),
-          }}
+          action={{ label: t('companies.emptyAction'), onPress: onCreate }}
         />
       ) : (
-        <AdminPlaceholder subscription={companies} />
+        <AdminPlaceholder subscription={companies} skeleton={<SearchablePageSkeleton />} />
       )}
     </ScreenScrollView>
   );

@@ -1,30 +1,20 @@
-import { code as findCurrency } from 'currency-codes';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMPANY_NAME_LENGTH } from '@footing/domain/admin/limits';
 import type { NewCompanyFields } from '@footing/domain/admin/types';
 import type { Company } from '@footing/domain/companies/types';
-import { CURRENCY_CODES } from '@footing/domain/currencies';
-import { joinDetails } from '../../utils/joinDetails';
+import { listCurrencyOptions } from '../../utils/currencies';
 import { listTimeZoneOptions } from '../../utils/timeZones';
 import { Card } from '../common/Card';
 import { FormTextField } from '../common/FormTextField';
 import { SelectField } from '../common/SelectField';
-import type { SelectOption } from '../common/types';
 import { ListSourceField } from './ListSourceField';
 
 interface CompanyFormFieldsProps {
   control: Control<NewCompanyFields>;
   /** Undefined for a new company. */
   company: Company | undefined;
-}
-
-function listCurrencyOptions(): SelectOption<string>[] {
-  return [...CURRENCY_CODES].map(code => ({
-    value: code,
-    label: joinDetails([code, findCurrency(code)?.currency]),
-  }));
 }
 
 export function CompanyFormFields({ control, company }: CompanyFormFieldsProps): ReactElement {

@@ -23,7 +23,7 @@ export const CompanyRow = memo(function CompanyListRow({ company }: { company: C
       subtitle={describeCompany(company)}
       leading={<Avatar name={company.name} tone={isInactive ? 'neutral' : undefined} />}
       trailing={isInactive && <StatusChip label={t('statuses.inactive')} tone="neutral" />}
-      hasChevron
+      hasChevron={!isInactive}
       onPress={() => navigation.navigate('AdminCompany', { companyId: company.id })}
     />
   );

@@ -4,13 +4,14 @@ import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMemberName } from '@footing/domain/companies/membership';
 import type { Company, Membership } from '@footing/domain/companies/types';
 import { toCalendarDate } from '@footing/domain/dates';
 import { useMemberActions } from '../../hooks/admin/useMemberActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSheet } from '../../hooks/useSheet';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
+import { formatMemberName } from '../../utils/formatMemberName';
 import { joinDetails } from '../../utils/joinDetails';
 import { ActionSheet } from '../common/ActionSheet';
 import { Avatar } from '../common/Avatar';
@@ -18,6 +19,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { StatusChip } from '../common/StatusChip';
 import { RowSpinner } from './RowSpinner';
 
@@ -28,11 +30,12 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
   const isNarrow = useIsNarrowLayout();
   const menu = useSheet();
   const confirmation = useSheet();
-  const name = getMemberName(member);
+  const name = formatMemberName(member);
   const roleName = t(`roles.${member.role}`);
   const isPending = member.acceptedAt === null;
   const isMailUnsent = member.invitationSentAt === null;
   const canResend = (isPending || isMailUnsent) && company.status === 'active';
+  const removal = isPending ? 'withdrawal' : 'removal';
 
   function getDetailText(): string | null {
     if (isMailUnsent) {
@@ -41,7 +44,9 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
     if (isPending) {
       return t('member.invitedOn', { date: formatDate(toCalendarDate(member.invitedAt)) });
     }
-    return member.role === 'client' && member.displayName ? member.email : null;
+    return member.role === 'client' && member.displayName && member.email
+      ? addEmailBreakPoints(member.email)
+      : null;
   }
 
   // In a narrow layout the chip would break the address, and the subtitle already says "Invited".
@@ -77,7 +82,7 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
         actions={[
           ...(canResend ? [{ label: t('member.resend'), icon: Send, onPress: resendInvitation }] : []),
           {
-            label: t('member.remove'),
+            label: t(`member.${removal}.action`),
             icon: UserMinus,
             isDestructive: true,
             onPress: confirmation.openSheet,
@@ -86,12 +91,14 @@ export function MemberRow({ company, member }: { company: Company; member: Membe
       />
       <ConfirmSheet
         {...confirmation.sheetProps}
-        title={t('member.removeTitle', { name })}
-        text={t(`member.removeText_${member.role}`, { companyName: company.name })}
-        confirmLabel={t('common:remove')}
+        title={t(`member.${removal}.title`, { name })}
+        text={t(`member.${removal}.text`, { name, companyName: company.name })}
+        confirmLabel={t(`member.${removal}.confirm`)}
         isDestructive
         onConfirm={removeMember}
-      />
+      >
+        {member.role === 'client' && <Notice tone="neutral" text={t('member.todosReassigned')} />}
+      </ConfirmSheet>
     </>
   );
 }

@@ -2,6 +2,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffMember } from '../../hooks/admin/useStaff';
+import { useStaffOption } from '../../hooks/admin/useStaffOption';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCallable } from '../../hooks/useCallable';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -26,6 +27,7 @@ export function OffboardingRow({ member, successors }: OffboardingRowProps): Rea
   const callFunction = useCallable();
   const { showSuccess, showError } = useFeedback();
   const { runAction, isRunning } = useServerAction();
+  const buildStaffOption = useStaffOption();
   const picker = useSheet();
   const [successorUserId, setSuccessorUserId] = useState<string | null>(null);
   const isOwnUser = useAppSelector(selectUserId) === member.id;
@@ -62,12 +64,7 @@ export function OffboardingRow({ member, successors }: OffboardingRowProps): Rea
         title={t('offboarding.successorTitle')}
         emptyText={t('offboarding.noSuccessors')}
         searchPlaceholder={t('staff.search')}
-        options={successors.map(({ id, name, companyIds }) => ({
-          value: id,
-          label: name,
-          description: t('staff.companyCount', { count: companyIds.length }),
-          tone: 'accent',
-        }))}
+        options={successors.map(buildStaffOption)}
         hasAvatars
         onSelect={setSuccessorUserId}
       />

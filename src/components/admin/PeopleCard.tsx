@@ -13,6 +13,7 @@ import { ActionRow } from '../common/ActionRow';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { SkeletonList } from '../common/SkeletonList';
 import { AdminPlaceholder } from './AdminPlaceholder';
 import { MemberRow } from './MemberRow';
 
@@ -26,7 +27,7 @@ export function PeopleCard({ company, members }: PeopleCardProps): ReactElement 
   const navigation = useAppNavigation();
 
   if (!members.value) {
-    return <AdminPlaceholder subscription={members} isCompact />;
+    return <AdminPlaceholder subscription={members} skeleton={<SkeletonList rowCount={2} />} />;
   }
   const isActive = company.status === 'active';
   const sortedMembers = sortByText(members.value, getMemberName);

@@ -5,6 +5,10 @@ import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { Skeleton } from '../common/Skeleton';
+import { SkeletonList } from '../common/SkeletonList';
+
+const AVATAR_SIZE = 56;
 
 interface ProfileHeadingProps {
   name: string;
@@ -20,7 +24,7 @@ export function ProfileHeading({ name, details, tone, chip }: ProfileHeadingProp
 
   return (
     <View style={styles.heading}>
-      <Avatar name={name} tone={tone} size={56} />
+      <Avatar name={name} tone={tone} size={AVATAR_SIZE} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
           {name}
@@ -37,8 +41,29 @@ export function ProfileHeading({ name, details, tone, chip }: ProfileHeadingProp
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+export function ProfileSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.heading}>
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE / 2} style={styles.skeleton} />
+        <Skeleton width="45%" height={18} style={styles.skeleton} />
+      </View>
+      <SkeletonList rowCount={4} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 2 },
-  text: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  // The default color suits a card, and is too faint on the screen's background.
+  skeleton: { backgroundColor: colors.border },
 }));

@@ -9,8 +9,9 @@ import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SearchablePage } from '../common/SearchablePage';
+import { SearchablePageSkeleton } from '../common/SearchablePageSkeleton';
 import { AdminPlaceholder } from './AdminPlaceholder';
-import { StaffChip } from './StaffChip';
+import { getStaffStatus, StaffChip } from './StaffChip';
 
 export function StaffPage(): ReactElement {
   const { t } = useTranslation('admin');
@@ -29,7 +30,7 @@ export function StaffPage(): ReactElement {
     />
   ) : (
     <ScreenScrollView>
-      <AdminPlaceholder subscription={staff} />
+      <AdminPlaceholder subscription={staff} skeleton={<SearchablePageSkeleton />} />
     </ScreenScrollView>
   );
 }
@@ -48,7 +49,7 @@ function StaffRow({ member }: { member: StaffMember }): ReactElement {
       ])}
       leading={<Avatar name={member.name} tone={member.hasAccess ? 'accent' : 'neutral'} />}
       trailing={<StaffChip member={member} />}
-      hasChevron
+      hasChevron={getStaffStatus(member) === null}
       onPress={() => navigation.navigate('AdminStaffMember', { userId: member.id })}
     />
   );

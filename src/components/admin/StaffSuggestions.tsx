@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { normalizeSearchText } from '@footing/domain/searchText';
 import { useStaff } from '../../hooks/admin/useStaff';
+import { useStaffOption } from '../../hooks/admin/useStaffOption';
 import { ListGroup } from '../common/ListGroup';
 import { OptionRow } from '../common/OptionRow';
 import { SectionLabel } from '../common/SectionLabel';
@@ -19,6 +20,7 @@ interface StaffSuggestionsProps {
 export function StaffSuggestions({ companyId, query, onSelect }: StaffSuggestionsProps): ReactElement | null {
   const { t } = useTranslation('admin');
   const staff = useStaff().value ?? [];
+  const buildStaffOption = useStaffOption();
   const normalizedQuery = normalizeSearchText(query);
   const suggestions = staff
     .filter(member => member.hasAccess && !member.companyIds.includes(companyId))
@@ -32,18 +34,13 @@ export function StaffSuggestions({ companyId, query, onSelect }: StaffSuggestion
     <>
       <SectionLabel>{t('invite.staffSuggestions')}</SectionLabel>
       <ListGroup>
-        {suggestions.map(({ id, name, email, companyIds }) => (
+        {suggestions.map(member => (
           <OptionRow
-            key={id}
-            option={{
-              value: id,
-              label: name,
-              description: t('staff.companyCount', { count: companyIds.length }),
-              tone: 'accent',
-            }}
-            isSelected={email === normalizedQuery}
+            key={member.id}
+            option={buildStaffOption(member)}
+            isSelected={member.email === normalizedQuery}
             hasAvatar
-            onPress={() => onSelect(email)}
+            onPress={() => onSelect(member.email)}
           />
         ))}
       </ListGroup>

@@ -10,6 +10,8 @@ import { SkeletonList } from '../common/SkeletonList';
 interface LoadPlaceholderProps {
   status: LoadStatus;
   skeleton?: ReactElement;
+  /** Retries after an error. The default reopens the replica's listeners. */
+  onRetry?: () => void;
   /** The empty or not-found state, which is true only once the server has said so. */
   children: ReactElement;
 }
@@ -18,6 +20,7 @@ interface LoadPlaceholderProps {
 export function LoadPlaceholder({
   status,
   skeleton = <SkeletonList />,
+  onRetry,
   children,
 }: LoadPlaceholderProps): ReactElement {
   const { t } = useTranslation(['outbox', 'common', 'errors']);
@@ -30,7 +33,7 @@ export function LoadPlaceholder({
     return skeleton;
   }
   if (status === 'error') {
-    return <ErrorState text={t('errors:server-unavailable')} onRetry={refreshData} />;
+    return <ErrorState text={t('errors:server-unavailable')} onRetry={onRetry ?? refreshData} />;
   }
   return (
     <EmptyState

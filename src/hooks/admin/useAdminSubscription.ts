@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
 import type { Unsubscribe } from '../../platform/device';
 import type { AdminService, Observer } from '../../services/Backend';
-import { selectIsAdmin } from '../../store/selectors/accountSelectors';
+import { selectIsAdmin, selectIsOffline } from '../../store/selectors/accountSelectors';
+import type { LoadStatus } from '../../store/selectors/recordSelectors';
 import { useAppSelector } from '../useAppSelector';
 import { useRuntime } from '../useRuntime';
 
@@ -11,21 +11,22 @@ type Subscribe<Value> = (service: AdminService, observer: Observer<Value>) => Un
 export interface AdminSubscription<Value> {
   /** Undefined until the server has answered, after an error, and once the user is no admin. */
   value: Value | undefined;
-  error: ErrorDetails | undefined;
+  status: LoadStatus;
   retrySubscription: () => void;
 }
 
-interface Delivery<Value> {
+interface SubscriptionResult<Value> {
   subscribe: Subscribe<Value>;
+  status: 'complete' | 'error';
   value?: Value;
-  error?: ErrorDetails;
 }
 
 /** Keeps a listener open while the component is mounted. `subscribe` must be memoized. */
 export function useAdminSubscription<Value>(subscribe: Subscribe<Value>): AdminSubscription<Value> {
   const { backend } = useRuntime();
   const isAdmin = useAppSelector(selectIsAdmin);
-  const [delivery, setDelivery] = useState<Delivery<Value>>();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [result, setResult] = useState<SubscriptionResult<Value>>();
   const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
@@ -33,16 +34,18 @@ export function useAdminSubscription<Value>(subscribe: Subscribe<Value>): AdminS
       return undefined;
     }
     return subscribe(backend.admin, {
-      onNext: value => setDelivery({ subscribe, value }),
-      onError: error => setDelivery({ subscribe, error: getErrorDetails(error) }),
+      onNext: value => setResult({ subscribe, status: 'complete', value }),
+      onError: () => setResult({ subscribe, status: 'error' }),
     });
   }, [backend, subscribe, isAdmin, attemptIndex]);
 
   function retrySubscription(): void {
-    setDelivery(undefined);
+    setResult(undefined);
     setAttemptIndex(index => index + 1);
   }
 
-  const currentDelivery = isAdmin && delivery?.subscribe === subscribe ? delivery : undefined;
-  return { value: currentDelivery?.value, error: currentDelivery?.error, retrySubscription };
+  if (isAdmin && result?.subscribe === subscribe) {
+    return { value: result.value, status: result.status, retrySubscription };
+  }
+  return { value: undefined, status: isOffline ? 'offline' : 'loading', retrySubscription };
 }

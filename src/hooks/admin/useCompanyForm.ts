@@ -47,5 +47,6 @@ export function useCompanyForm(company: Company | undefined): ServerForm<NewComp
     initialValues: getInitialValues(company),
     resolver: yupResolver(companyFormSchema),
     saveValues: saveCompany,
+    fieldsByErrorCode: { 'company-name-taken': 'name' },
   });
 }

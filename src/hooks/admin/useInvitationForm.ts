@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useTranslation } from 'react-i18next';
 import { invitationFormSchema } from '@footing/domain/admin/schemas';
 import type { InvitationFields } from '@footing/domain/admin/types';
-import type { MembershipRole } from '@footing/domain/companies/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCallable } from '../useCallable';
 import { useFeedback } from '../useFeedback';
@@ -10,7 +9,7 @@ import { useServerForm, type ServerForm } from '../useServerForm';
 
 export function useInvitationForm(
   companyId: string,
-  initialRole: MembershipRole,
+  initialValues: InvitationFields,
 ): ServerForm<InvitationFields> {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
@@ -32,9 +31,11 @@ export function useInvitationForm(
   }
 
   return useServerForm<InvitationFields>({
-    // A draft omits an unchanged role, so a shared key would turn a client's address into an accountant's.
-    draftKey: `admin/invitation/${companyId}/${initialRole}`,
-    initialValues: { email: '', role: initialRole },
+    // A draft omits unchanged values, so a shared key would turn a client's address into an accountant's.
+    draftKey: ['admin/invitation', companyId, initialValues.role, initialValues.email]
+      .filter(Boolean)
+      .join('/'),
+    initialValues,
     resolver: yupResolver(invitationFormSchema),
     saveValues: sendInvitation,
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getMemberName } from '@footing/domain/companies/membership';
 import type { Membership } from '@footing/domain/companies/types';
+import { formatMemberName } from '../../utils/formatMemberName';
 import { useCallable } from '../useCallable';
 import { useFeedback } from '../useFeedback';
 import { useServerAction } from '../useServerAction';
@@ -27,7 +27,7 @@ export function useMemberActions(member: Membership): MemberActions {
     removeMember: () =>
       runAction(async () => {
         await callFunction('removeMember', { companyId, userId });
-        showSuccess(t('member.removed', { name: getMemberName(member) }));
+        showSuccess(t('member.removed', { name: formatMemberName(member) }));
       }),
     isRunning,
   };

@@ -3,6 +3,7 @@ import type { Membership } from '@footing/domain/companies/types';
 import type { User } from '@footing/domain/users/types';
 import type { Unsubscribe } from '../../platform/device';
 import type { AdminService, Observer } from '../../services/Backend';
+import { formatMemberName } from '../../utils/formatMemberName';
 import { sortByText } from '../../utils/sortByText';
 import { useAdminSubscription, type AdminSubscription } from './useAdminSubscription';
 
@@ -19,7 +20,7 @@ function buildStaff(users: User[], memberships: Membership[]): StaffMember[] {
       .filter(({ userId }) => userId === user.id)
       .map(({ companyId }) => companyId);
     const hasAccess = user.role === 'admin' || companyIds.length > 0;
-    return { ...user, name: getMemberName(user), companyIds, hasAccess };
+    return { ...user, name: formatMemberName(user), companyIds, hasAccess };
   });
   return [...staff.filter(member => member.hasAccess), ...staff.filter(member => !member.hasAccess)];
 }

@@ -12,7 +12,7 @@ export type AdminRouteParams = {
   Admin: undefined;
   AdminCompany: { companyId: string };
   AdminCompanyForm: { companyId?: string };
-  AdminInvitation: { companyId: string; role: MembershipRole };
+  AdminInvitation: { companyId: string; role: MembershipRole; email?: string };
   AdminClassifications: { companyId: string; collection: ClassificationCollection };
   AdminStaffMember: { userId: string };
 };

@@ -1,9 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminPages } from '../../components/admin/AdminPages';
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -16,28 +13,17 @@ export function AdminHomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const userName = useAppSelector(selectDisplayName);
 
-  return (
-    <Screen
-      header={
-        <TabHeader
-          companyName={t('common:appName')}
-          title={t('title')}
-          userName={userName}
-          avatarTone="accent"
-          onAvatarPress={() => navigation.navigate('Settings')}
-          actions={
-            <IconButton
-              icon={Plus}
-              variant="soft"
-              accessibilityLabel={t('companies.create')}
-              onPress={() => navigation.navigate('AdminCompanyForm', {})}
-            />
-          }
-        />
-      }
-    >
-      <ConnectionRequiredBanner text={t('offline.banner')} />
-      <AdminPages />
-    </Screen>
+  const header = (
+    <>
+      <TabHeader
+        companyName={t('common:appName')}
+        title={t('title')}
+        userName={userName}
+        avatarTone="accent"
+        onAvatarPress={() => navigation.navigate('Settings')}
+      />
+      <ConnectionRequiredBanner text={t('needsConnection')} />
+    </>
   );
+  return <AdminPages header={header} />;
 }

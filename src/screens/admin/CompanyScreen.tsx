@@ -7,7 +7,7 @@ import { describeCompany } from '../../components/admin/CompanyRow';
 import { CompanyStatusCard } from '../../components/admin/CompanyStatusCard';
 import { ListsCard } from '../../components/admin/ListsCard';
 import { PeopleCard } from '../../components/admin/PeopleCard';
-import { ProfileHeading } from '../../components/admin/ProfileHeading';
+import { ProfileHeading, ProfileSkeleton } from '../../components/admin/ProfileHeading';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
@@ -17,14 +17,20 @@ import { useCompany, useMembers } from '../../hooks/admin/companySubscriptions';
 import type { StackRouteProps } from '../../navigation/types';
 
 export function CompanyScreen({ navigation, route }: StackRouteProps<'AdminCompany'>): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation(['admin', 'common', 'navigation']);
   const { companyId } = route.params;
   const subscription = useCompany(companyId);
   const members = useMembers(companyId);
   const company = subscription.value;
 
   if (!company) {
-    return <AdminPlaceholderScreen title={t('company.title')} subscription={subscription} />;
+    return (
+      <AdminPlaceholderScreen
+        title={t('company.title')}
+        subscription={subscription}
+        skeleton={<ProfileSkeleton />}
+      />
+    );
   }
   const isActive = company.status === 'active';
   const editAction = {
@@ -43,7 +49,14 @@ export function CompanyScreen({ navigation, route }: StackRouteProps<'AdminCompa
             <StatusChip label={t(`statuses.${company.status}`)} tone={isActive ? 'success' : 'neutral'} />
           }
         />
-        {!isActive && <Notice tone="neutral" icon={Lock} text={t('company.inactiveText')} />}
+        {!isActive && (
+          <Notice
+            tone="neutral"
+            icon={Lock}
+            title={t('navigation:readOnly.title')}
+            text={t('company.inactiveText')}
+          />
+        )}
         <SectionHeader title={t('company.people')} />
         <PeopleCard company={company} members={members} />
         <SectionHeader title={t('company.lists')} />

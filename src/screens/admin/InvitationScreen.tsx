@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { InvitationFields } from '@footing/domain/admin/types';
 import type { Company, MembershipRole } from '@footing/domain/companies/types';
 import { AdminHeader } from '../../components/admin/AdminHeader';
 import { AdminPlaceholderScreen } from '../../components/admin/AdminPlaceholderScreen';
@@ -21,9 +22,10 @@ const ROLES: readonly MembershipRole[] = ['client', 'accountant'];
 
 export function InvitationScreen({ route }: StackRouteProps<'AdminInvitation'>): ReactElement {
   const { t } = useTranslation('admin');
-  const company = useCompany(route.params.companyId);
+  const { companyId, role, email = '' } = route.params;
+  const company = useCompany(companyId);
   return company.value ? (
-    <InvitationForm company={company.value} initialRole={route.params.role} />
+    <InvitationForm company={company.value} initialValues={{ role, email }} />
   ) : (
     <AdminPlaceholderScreen title={t('invite.title')} subscription={company} />
   );
@@ -31,12 +33,12 @@ export function InvitationScreen({ route }: StackRouteProps<'AdminInvitation'>):
 
 interface InvitationFormProps {
   company: Company;
-  initialRole: MembershipRole;
+  initialValues: InvitationFields;
 }
 
-function InvitationForm({ company, initialRole }: InvitationFormProps): ReactElement {
+function InvitationForm({ company, initialValues }: InvitationFormProps): ReactElement {
   const { t } = useTranslation('admin');
-  const { form, hasDraft, clearDraft, action, submitForm } = useInvitationForm(company.id, initialRole);
+  const { form, hasDraft, clearDraft, action, submitForm } = useInvitationForm(company.id, initialValues);
   const { control } = form;
   const roleField = useController({ control, name: 'role' }).field;
   const email = useWatch({ control, name: 'email' });

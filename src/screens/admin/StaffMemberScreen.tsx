@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,20 +7,25 @@ import { AdminHeader } from '../../components/admin/AdminHeader';
 import { AdminPlaceholderScreen } from '../../components/admin/AdminPlaceholderScreen';
 import { AdminRoleRow } from '../../components/admin/AdminRoleRow';
 import { CompanyRow } from '../../components/admin/CompanyRow';
+import { InviteAccountantButton } from '../../components/admin/InviteAccountantButton';
 import { OffboardingRow } from '../../components/admin/OffboardingRow';
-import { ProfileHeading } from '../../components/admin/ProfileHeading';
+import { ProfileHeading, ProfileSkeleton } from '../../components/admin/ProfileHeading';
 import { StaffChip } from '../../components/admin/StaffChip';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
 import { GroupedCell } from '../../components/common/GroupedCell';
 import { ListGroup } from '../../components/common/ListGroup';
-import { Notice } from '../../components/common/Notice';
+import { NotFoundState } from '../../components/common/NotFoundState';
 import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { useCompanies } from '../../hooks/admin/companySubscriptions';
 import { useStaff } from '../../hooks/admin/useStaff';
 import type { StackRouteProps } from '../../navigation/types';
 import { createStyles } from '../../theme/createStyles';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 
-export function StaffMemberScreen({ route }: StackRouteProps<'AdminStaffMember'>): ReactElement {
+export function StaffMemberScreen({ navigation, route }: StackRouteProps<'AdminStaffMember'>): ReactElement {
   const { t } = useTranslation('admin');
   const styles = useStyles();
   const staff = useStaff();
@@ -27,11 +33,27 @@ export function StaffMemberScreen({ route }: StackRouteProps<'AdminStaffMember'>
   const title = t('staff.memberTitle');
 
   if (!staff.value || !companies.value) {
-    return <AdminPlaceholderScreen title={title} subscription={staff.value ? companies : staff} />;
+    return (
+      <AdminPlaceholderScreen
+        title={title}
+        subscription={staff.value ? companies : staff}
+        skeleton={<ProfileSkeleton />}
+      />
+    );
   }
   const member = staff.value.find(({ id }) => id === route.params.userId);
   if (!member) {
-    return <AdminPlaceholderScreen title={title} subscription={{ ...staff, value: null }} />;
+    return (
+      <Screen header={<AdminHeader title={title} />}>
+        <ScreenScrollView>
+          <NotFoundState
+            title={t('staff.notFoundTitle')}
+            text={t('staff.notFoundText')}
+            onBack={navigation.goBack}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
   }
   const companyIds = new Set(member.companyIds);
   const memberCompanies = companies.value.filter(company => companyIds.has(company.id));
@@ -41,7 +63,7 @@ export function StaffMemberScreen({ route }: StackRouteProps<'AdminStaffMember'>
     <View style={styles.header}>
       <ProfileHeading
         name={member.name}
-        details={member.displayName ? member.email : t('roles.accountant')}
+        details={member.displayName ? addEmailBreakPoints(member.email) : t('roles.accountant')}
         tone={member.hasAccess ? 'accent' : 'neutral'}
         chip={<StaffChip member={member} />}
       />
@@ -49,17 +71,31 @@ export function StaffMemberScreen({ route }: StackRouteProps<'AdminStaffMember'>
         <AdminRoleRow member={member} />
         {companyIds.size > 0 && <OffboardingRow member={member} successors={successors} />}
       </ListGroup>
-      <SectionHeader title={t('staff.companyCount', { count: companyIds.size })} />
+      {companyIds.size > 0 && <SectionHeader title={t('staff.companyCount', { count: companyIds.size })} />}
     </View>
+  );
+  const emptyState = (
+    <Card>
+      <EmptyState
+        icon={Building2}
+        tone="neutral"
+        title={t('staff.companyCount', { count: 0 })}
+        text={t(member.hasAccess ? 'staff.adminOnlyText' : 'staff.noAccessText')}
+        isCompact
+      />
+    </Card>
   );
 
   return (
-    <Screen header={<AdminHeader title={title} />}>
+    <Screen
+      header={<AdminHeader title={title} />}
+      footer={<InviteAccountantButton companies={companies.value} member={member} />}
+    >
       <FlashList
         data={memberCompanies}
         keyExtractor={company => company.id}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<Notice tone="neutral" text={t('staff.noCompaniesText')} />}
+        ListEmptyComponent={emptyState}
         renderItem={({ item, index }) => (
           <GroupedCell isFirst={index === 0} isLast={index === memberCompanies.length - 1}>
             <CompanyRow company={item} />

@@ -4,7 +4,10 @@ import * as adminFunctions from '../../../functions/src/admin';
 import { DEFAULT_CATEGORIES, DEFAULT_DIMENSIONS } from '../../../functions/src/admin/defaultLists';
 import { callAs, queryRecords, readRecord, seedAdmin, seedCompany, waitUntil } from '../../support/server';
 
-const COMPANY_FIELDS = { name: 'Kelp Bio', currency: 'EUR', timeZone: 'Europe/Berlin' };
+// Company names are unique in the firm, which every test shares.
+function buildCompanyFields() {
+  return { name: `Kelp Bio ${generateId()}`, currency: 'EUR', timeZone: 'Europe/Berlin' };
+}
 
 let admin;
 beforeAll(async () => {
@@ -12,7 +15,7 @@ beforeAll(async () => {
 });
 
 async function createCompany(overrides = {}) {
-  const request = { companyId: generateId(), ...COMPANY_FIELDS, sourceCompanyId: null, ...overrides };
+  const request = { companyId: generateId(), ...buildCompanyFields(), sourceCompanyId: null, ...overrides };
   await callAs(admin, 'createCompany', request);
   return request.companyId;
 }
@@ -24,7 +27,7 @@ describe('every admin callable', () => {
     const seededCompany = await seedCompany();
     accountant = seededCompany.accountant;
     request = {
-      ...COMPANY_FIELDS,
+      ...buildCompanyFields(),
       companyId: seededCompany.company.id,
       sourceCompanyId: null,
       status: 'inactive',
@@ -49,9 +52,11 @@ describe('every admin callable', () => {
 
 describe('createCompany', () => {
   it('creates an active company with the default lists', async () => {
-    const companyId = await createCompany();
+    const fields = buildCompanyFields();
 
-    expect(await readRecord('companies', companyId)).toMatchObject({ ...COMPANY_FIELDS, status: 'active' });
+    const companyId = await createCompany(fields);
+
+    expect(await readRecord('companies', companyId)).toMatchObject({ ...fields, status: 'active' });
     expect(await queryRecords('categories', { companyId })).toHaveLength(DEFAULT_CATEGORIES.length);
     expect(await queryRecords('dimensions', { companyId })).toHaveLength(DEFAULT_DIMENSIONS.length);
   });
@@ -78,17 +83,27 @@ describe('createCompany', () => {
   });
 
   it('creates the lists once when it is repeated', async () => {
-    const companyId = await createCompany();
+    const { name } = buildCompanyFields();
+    const companyId = await createCompany({ name });
 
-    await createCompany({ companyId });
+    await createCompany({ companyId, name });
 
     expect(await queryRecords('categories', { companyId })).toHaveLength(DEFAULT_CATEGORIES.length);
   });
 
-  it('stores a pasted name on one line', async () => {
-    const companyId = await createCompany({ name: ' Kelp\r\n  Bio ' });
+  it('refuses a creation that is repeated with a new id', async () => {
+    const { name } = buildCompanyFields();
+    await createCompany({ name });
 
-    expect(await readRecord('companies', companyId)).toMatchObject({ name: 'Kelp Bio' });
+    await expect(createCompany({ name })).rejects.toMatchObject({ code: 'company-name-taken' });
+  });
+
+  it('stores a pasted name on one line', async () => {
+    const suffix = generateId();
+
+    const companyId = await createCompany({ name: ` Kelp\r\n  ${suffix} ` });
+
+    expect(await readRecord('companies', companyId)).toMatchObject({ name: `Kelp ${suffix}` });
   });
 
   it.each([
@@ -107,19 +122,42 @@ describe('createCompany', () => {
 describe('updateCompany', () => {
   it("reaches the members' summaries", async () => {
     const { company, client } = await seedCompany();
+    const fields = buildCompanyFields();
 
-    await callAs(admin, 'updateCompany', { companyId: company.id, ...COMPANY_FIELDS });
+    await callAs(admin, 'updateCompany', { companyId: company.id, ...fields });
 
     const summaryId = getMembershipId(company.id, client.id);
-    await waitUntil(async () => (await readRecord('companySummaries', summaryId)).companyName === 'Kelp Bio');
+    await waitUntil(
+      async () => (await readRecord('companySummaries', summaryId)).companyName === fields.name,
+    );
     expect(await readRecord('companySummaries', summaryId)).toMatchObject({
       currency: 'EUR',
       timeZone: 'Europe/Berlin',
     });
   });
 
+  it("refuses another company's name", async () => {
+    const fields = buildCompanyFields();
+    await createCompany(fields);
+    const companyId = await createCompany();
+
+    const call = callAs(admin, 'updateCompany', { companyId, ...fields });
+
+    await expect(call).rejects.toMatchObject({ code: 'company-name-taken' });
+  });
+
+  it('accepts an unchanged name that another company shares', async () => {
+    const fields = buildCompanyFields();
+    await createCompany(fields);
+    const { company } = await seedCompany({ company: { name: fields.name, currency: 'USD' } });
+
+    await callAs(admin, 'updateCompany', { companyId: company.id, ...fields });
+
+    expect(await readRecord('companies', company.id)).toMatchObject({ currency: 'EUR' });
+  });
+
   it('refuses an unknown company', async () => {
-    const call = callAs(admin, 'updateCompany', { companyId: generateId(), ...COMPANY_FIELDS });
+    const call = callAs(admin, 'updateCompany', { companyId: generateId(), ...buildCompanyFields() });
 
     await expect(call).rejects.toMatchObject({ code: 'record-not-found' });
   });
