@@ -24,6 +24,8 @@ export interface DateFormatters {
   formatDate(date: CalendarDate): string;
   /** "Fri, Jan 15", with the year when it is not this year. */
   formatWeekdayDate(date: CalendarDate): string;
+  /** "Jan 4" */
+  formatMonthDay(date: CalendarDate): string;
   /** "Jan 4, 2027" */
   formatFullDate(date: CalendarDate): string;
   /** "Jan 2027". `month` is `YYYY-MM` or a calendar date. */
@@ -71,6 +73,7 @@ export function createDateFormatters(locale: string, clock: Clock): DateFormatte
     formatDate,
     formatWeekdayDate,
     formatTime,
+    formatMonthDay: date => applyFormat('date', date),
     formatFullDate: date => applyFormat('dateWithYear', date),
     formatMonth: month => applyFormat('month', getMonthStart(month)),
     formatMonthName: month =>

@@ -1,4 +1,6 @@
 import { formatDecimalAmount } from '@footing/domain/money';
+import { encodeFields } from '../../../functions/src/core/encodeRecord';
+import { getReference } from '../../../functions/src/core/records';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { buildCsv } from '../../fixtures/ledgerFiles';
 import type { Scene } from '../Scene';
@@ -61,7 +63,7 @@ export const scenes: Scene[] = [
     },
     async run({ device, capture }) {
       await openScreen(device, 'Import ledger');
-      await device.waitForText(/^Files that your team imports/);
+      await device.waitForText('No imports yet');
       await capture('start');
       await pickFile(device, 'checking-december.csv', CHECKING_LINES);
       await device.waitForText('Which account is this file from?');
@@ -77,11 +79,20 @@ export const scenes: Scene[] = [
       await device.pressControl('Done');
       await device.pressControl('Preview rows');
       await capture('rows');
-      await device.pressControl('Close');
+      await device.pressControl('Done');
+      await device.pressControl('More options');
+      await device.scrollToText('Default currency');
+      await capture('options');
       await device.pressControl('Import 31 transactions');
       await device.waitForText('Import complete');
       await capture('complete');
-      await device.pressControl('Back');
+      await device.pressControl('Import another file');
+      await pickFile(device, 'checking-december.csv', CHECKING_LINES);
+      await device.waitForText('This file has nothing new to import.');
+      await capture('nothing-new');
+      await device.pressControl('Cancel');
+      await capture('discard');
+      await device.pressControl('Discard');
       await device.waitForText('Undo');
       await capture('recent');
       await device.pressControl('Undo checking');
@@ -147,11 +158,31 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'unavailable',
+    login: 'accountant',
+    async run({ device, demo, capture }) {
+      await device.failRequests({ callable: 'getLedgerHistory' });
+      await openScreen(device, 'Import ledger');
+      await device.waitForText('Retry');
+      await capture('error');
+      await device.releaseRequests();
+      await device.changeSettings({ isOffline: true });
+      await device.waitForText('Importing needs a connection.');
+      await capture('offline');
+      await device.changeSettings({ isOffline: false });
+      await getReference('companies', demo.northwind.company.id).update(
+        encodeFields({ status: 'inactive', updatedAt: Date.now() }),
+      );
+      await device.waitForText('This company is inactive');
+      await capture('inactive');
+    },
+  },
+  {
     name: 'export',
     login: 'accountant',
     async run({ device, capture }) {
       await openScreen(device, 'Export');
-      await device.waitForText(/^Nothing is marked as exported/);
+      await device.waitForText('The first export includes everything');
       await capture();
       await device.pressControl('Export CSV');
       await device.waitForText('Mark as exported');
@@ -177,6 +208,17 @@ export const scenes: Scene[] = [
       await device.pressControl('Export');
       await device.waitForText('Export CSV');
       await capture();
+      await device.pressControl('One month');
+      await device.pressControl('Month');
+      await capture('months');
+      await device.pressControl('Close');
+      await device.failRequests({ callable: 'exportTransactions' });
+      await device.pressControl('Export CSV');
+      await capture('failed');
+      await device.holdRequests({ callable: 'exportTransactions' });
+      await device.pressControl('Export CSV');
+      await device.waitForText('Preparing your file…');
+      await capture('running');
     },
   },
 ];

@@ -61,7 +61,6 @@ export function AccountChecklist({ question, onSubmit }: AccountChecklistProps):
             ? t('question.chooseAccount')
             : t('question.confirmAccounts', { count: accounts.length })
         }
-        variant="soft"
         isDisabled={isIncomplete}
         onPress={() => onSubmit(accounts)}
       />

@@ -1,12 +1,16 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
 import type { LedgerQuestion } from '@footing/domain/ledger/reading';
 import { accountNameSchema } from '@footing/domain/ledger/schemas';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccountNames } from '../../store/selectors/transactionSelectors';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { SingleFieldForm } from './SingleFieldForm';
 
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -20,6 +24,11 @@ export function AccountNameForm({ question, onSubmit }: AccountNameFormProps): R
   const { t } = useTranslation('ledger');
   const companyAccounts = useAppSelector(selectAccountNames);
   const accounts = [...new Set([...question.choices.map(choice => choice.value), ...companyAccounts])];
+  const { control, handleSubmit } = useForm({
+    defaultValues: { accountName: '' },
+    resolver: yupResolver(object({ accountName: accountNameSchema })),
+  });
+  const submitForm = handleSubmit(({ accountName }) => onSubmit(accountName));
 
   return (
     <>
@@ -28,14 +37,18 @@ export function AccountNameForm({ question, onSubmit }: AccountNameFormProps): R
           <ListRow key={account} title={account} hasChevron onPress={() => onSubmit(account)} />
         ))}
       </ListGroup>
-      <SingleFieldForm
+      <FormTextField
+        control={control}
+        name="accountName"
         label={t(accounts.length > 0 ? 'question.otherAccountName' : 'question.accountName')}
         placeholder={t('question.accountPlaceholder')}
         autoCapitalize="sentences"
-        schema={accountNameSchema}
-        submitLabel={t('question.useAccountName')}
-        onSubmit={onSubmit}
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
       />
+      <Button label={t('question.useAccountName')} variant="soft" onPress={submitForm} />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assignColumn } from '@footing/domain/ledger/assignColumn';
 import type { ColumnField, ColumnMapping } from '@footing/domain/ledger/reading';
 import type { LedgerPreview } from '@footing/domain/ledger/types';
+import { useSheet } from '../../hooks/useSheet';
+import { joinDetails } from '../../utils/joinDetails';
 import { OptionSheet } from '../common/OptionSheet';
 import { ValueRow } from '../common/ValueRow';
 
@@ -16,7 +18,7 @@ interface ColumnRowProps {
 /** Names the column that a field is read from, and lets staff choose another. */
 export function ColumnRow({ field, preview, onChange }: ColumnRowProps): ReactElement {
   const { t } = useTranslation('ledger');
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const { columns, mapping, dateOrder } = preview;
   const columnOptions = columns.map(({ name, exampleText }, index) => ({
     value: index,
@@ -31,7 +33,7 @@ export function ColumnRow({ field, preview, onChange }: ColumnRowProps): ReactEl
   function describeSource(): string | undefined {
     const label = getColumnLabel(field);
     if (field === 'date' && label && dateOrder) {
-      return `${label} · ${t(`mapping.dateOrders.${dateOrder}`)}`;
+      return joinDetails([label, t(`mapping.dateOrders.${dateOrder}`)]);
     }
     if (field === 'amount' && !label) {
       const [first, second] = [getColumnLabel('debit'), getColumnLabel('credit')];
@@ -50,11 +52,10 @@ export function ColumnRow({ field, preview, onChange }: ColumnRowProps): ReactEl
         value={source ?? t('mapping.unmapped')}
         valueColor={source ? 'text' : 'textSecondary'}
         icon={ChevronDown}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionSheet<number | null>
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        {...sheetProps}
         title={t('mapping.chooseColumn', { field: t(`fields.${field}`) })}
         text={field === 'amount' ? t('mapping.amountHint') : undefined}
         options={

@@ -1,13 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { string } from 'yup';
-import { isCurrencyCode } from '@footing/domain/currencies';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useSheet } from '../../hooks/useSheet';
 import { selectCurrency } from '../../store/selectors/accountSelectors';
-import { BottomSheet } from '../common/BottomSheet';
+import { listCurrencyOptions } from '../../utils/currencies';
+import { OptionSheet } from '../common/OptionSheet';
 import { ValueRow } from '../common/ValueRow';
-import { SingleFieldForm } from './SingleFieldForm';
 
 interface DefaultCurrencyRowProps {
   /** Undefined means the company's currency. */
@@ -16,42 +15,25 @@ interface DefaultCurrencyRowProps {
 }
 
 export function DefaultCurrencyRow({ currency, onChange }: DefaultCurrencyRowProps): ReactElement {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation(['ledger', 'admin']);
   const companyCurrency = useAppSelector(selectCurrency);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function submitCurrency(code: string): void {
-    setIsOpen(false);
-    onChange(code);
-  }
+  const { openSheet, sheetProps } = useSheet();
+  const [options] = useState(listCurrencyOptions);
+  const value = currency ?? companyCurrency;
 
   return (
     <>
-      <ValueRow
-        label={t('mapping.defaultCurrency')}
-        value={currency ?? companyCurrency}
-        icon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <BottomSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+      <ValueRow label={t('mapping.defaultCurrency')} value={value} icon={ChevronDown} onPress={openSheet} />
+      <OptionSheet
+        {...sheetProps}
         title={t('mapping.defaultCurrency')}
         text={t('mapping.defaultCurrencyText')}
-      >
-        <SingleFieldForm
-          label={t('mapping.currencyCode')}
-          placeholder={companyCurrency}
-          autoCapitalize="characters"
-          schema={string()
-            .trim()
-            .uppercase()
-            .defined()
-            .test('currency', t('mapping.invalidCurrency'), isCurrencyCode)}
-          submitLabel={t('common:save')}
-          onSubmit={submitCurrency}
-        />
-      </BottomSheet>
+        searchPlaceholder={t('admin:companyForm.currencySearch')}
+        options={options}
+        value={value}
+        isImmediate
+        onSelect={onChange}
+      />
     </>
   );
 }

@@ -4,91 +4,74 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addCalendarDays } from '@footing/domain/dates';
 import type { LastExport } from '@footing/domain/ledger/types';
-import type { CalendarDate } from '@footing/domain/records/types';
-import { useLedgerExport, type ExportRequest } from '../../hooks/ledger/useLedgerExport';
+import {
+  buildExportRequest,
+  getDefaultPeriods,
+  type ExportContent,
+  type ExportRangeType,
+  type ExportSelection,
+} from '../../hooks/ledger/exportSelection';
+import { useLedgerExport } from '../../hooks/ledger/useLedgerExport';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToday } from '../../hooks/useToday';
 import { selectCompanyName, selectIsStaff } from '../../store/selectors/accountSelectors';
+import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { OptionRow } from '../common/OptionRow';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SectionLabel } from '../common/SectionLabel';
 import { SegmentedControl } from '../common/SegmentedControl';
 import type { SelectOption } from '../common/types';
-import { CompanyStackHeader } from '../company/CompanyStackHeader';
 import { BusyArea } from './BusyArea';
 import { ChangedScopeRow } from './ChangedScopeRow';
+import { ExportConfirmation } from './ExportConfirmation';
 import { ExportStatus } from './ExportStatus';
+import { LedgerHeader } from './LedgerHeader';
 import { OnlineButton } from './OnlineButton';
-import { PeriodField } from './PeriodField';
+import { PeriodRow } from './PeriodRow';
 
-type ExportContent = ExportRequest['content'];
-type RangeType = 'changed' | 'month' | 'all' | 'taxYear';
-
-interface Selection {
-  content: ExportContent;
-  rangeType: RangeType;
-  /** `YYYY-MM` */
-  month: string;
-  /** `YYYY` */
-  taxYear: string;
-}
-
-/** Books and taxes are prepared for the period that has just ended. */
-function getDefaultPeriods(today: CalendarDate): Pick<Selection, 'month' | 'taxYear'> {
-  const lastMonthEnd = addCalendarDays(`${today.slice(0, 7)}-01`, -1);
-  return { month: lastMonthEnd.slice(0, 7), taxYear: String(Number.parseInt(today, 10) - 1) };
-}
-
-function buildRequest({ content, rangeType, month, taxYear }: Selection): ExportRequest {
-  if (rangeType === 'taxYear') {
-    return { content: 'documents', period: { type: rangeType, taxYear: Number(taxYear) } };
-  }
-  if (rangeType !== 'month') {
-    return { content: 'transactions', scope: { type: rangeType } };
-  }
-  const period = { type: rangeType, month };
-  return content === 'documents' ? { content, period } : { content, scope: period };
-}
-
-export function ExportForm({
-  companyId,
-  initialContent,
-}: {
+interface ExportFormProps {
   companyId: string;
   initialContent: ExportContent;
-}): ReactElement {
+}
+
+export function ExportForm({ companyId, initialContent }: ExportFormProps): ReactElement {
   const { t } = useTranslation('ledger', { keyPrefix: 'export' });
+  const styles = useStyles();
   const today = useToday();
   const isStaff = useAppSelector(selectIsStaff);
   const companyName = useAppSelector(selectCompanyName);
   const { state, exportFile, shareFile, resetState } = useLedgerExport(companyId);
   const defaultRangeTypes = { transactions: isStaff ? 'changed' : 'all', documents: 'month' } as const;
-  const [selection, setSelection] = useState<Selection>({
+  const [selection, setSelection] = useState<ExportSelection>({
     content: initialContent,
     rangeType: defaultRangeTypes[initialContent],
     ...getDefaultPeriods(today),
   });
   const [confirmedExport, setConfirmedExport] = useState<LastExport | null>(null);
   const { content, rangeType } = selection;
-  const periodType = rangeType === 'month' || rangeType === 'taxYear' ? rangeType : null;
   const isTransactions = content === 'transactions';
 
-  function changeSelection(changes: Partial<Selection>): void {
+  function changeSelection(changes: Partial<ExportSelection>): void {
     setSelection({ ...selection, ...changes });
     resetState();
   }
 
   function startExport(): Promise<void> {
-    const date = periodType ? selection[periodType] : today;
+    const date = rangeType === 'month' || rangeType === 'taxYear' ? selection[rangeType] : today;
     const fileName = t(`fileNames.${rangeType === 'changed' ? rangeType : content}`, { companyName, date });
-    return exportFile(buildRequest(selection), fileName);
+    return exportFile(buildExportRequest(selection), fileName);
   }
 
-  function renderRangeRow(option: SelectOption<RangeType>): ReactElement {
+  function finishExport(lastExport: LastExport): void {
+    setConfirmedExport(lastExport);
+    resetState();
+  }
+
+  function renderRangeRow(option: SelectOption<ExportRangeType>): ReactElement {
     return (
       <OptionRow
         option={option}
@@ -99,30 +82,39 @@ export function ExportForm({
     );
   }
 
-  const footer = (
-    <ExportStatus
-      companyId={companyId}
-      content={content}
-      state={state}
-      emptyText={t(rangeType === 'changed' || rangeType === 'all' ? `emptyText_${rangeType}` : 'emptyText')}
-      onShare={shareFile}
-      onConfirmed={lastExport => {
-        setConfirmedExport(lastExport);
-        resetState();
-      }}
-    >
-      <OnlineButton
-        label={t(isTransactions ? 'exportCsv' : 'exportZip')}
-        icon={Download}
-        offlineText={t('offline')}
-        isLoading={state.status === 'running'}
-        onPress={startExport}
+  function renderPeriodRow(type: 'month' | 'taxYear'): ReactElement {
+    return (
+      <PeriodRow
+        type={type}
+        value={selection[type]}
+        today={today}
+        onChange={value => changeSelection({ [type]: value })}
       />
-    </ExportStatus>
+    );
+  }
+
+  const footer = (
+    <>
+      <ExportStatus selection={selection} state={state} onShare={shareFile} />
+      {isStaff && state.status === 'ready' && state.file.completeAt !== null ? (
+        <ExportConfirmation
+          companyId={companyId}
+          startedAt={state.file.completeAt}
+          onConfirmed={finishExport}
+        />
+      ) : (
+        <OnlineButton
+          label={t(isTransactions ? 'exportCsv' : 'exportZip')}
+          icon={Download}
+          isLoading={state.status === 'running'}
+          onPress={startExport}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen header={<CompanyStackHeader title={t('title')} />} footer={footer}>
+    <Screen header={<LedgerHeader title={t('title')} offlineText={t('offline')} />} footer={footer}>
       <ScreenScrollView>
         <BusyArea isBusy={state.status === 'running'}>
           <SegmentedControl<ExportContent>
@@ -133,7 +125,7 @@ export function ExportForm({
             value={content}
             onChange={value => changeSelection({ content: value, rangeType: defaultRangeTypes[value] })}
           />
-          <AppText color="textSecondary">{t(`${content}Text`)}</AppText>
+          <SectionLabel>{t('range')}</SectionLabel>
           <ListGroup>
             {isTransactions && isStaff && (
               <ChangedScopeRow
@@ -148,6 +140,7 @@ export function ExportForm({
               description: t(isTransactions ? 'transactionMonthText' : 'documentMonthText'),
               icon: CalendarDays,
             })}
+            {rangeType === 'month' && renderPeriodRow(rangeType)}
             {renderRangeRow(
               isTransactions
                 ? { value: 'all', label: t('all'), description: t('allText'), icon: Layers, tone: 'accent' }
@@ -159,17 +152,17 @@ export function ExportForm({
                     tone: 'accent',
                   },
             )}
+            {rangeType === 'taxYear' && renderPeriodRow(rangeType)}
           </ListGroup>
-          {periodType && (
-            <PeriodField
-              type={periodType}
-              value={selection[periodType]}
-              today={today}
-              onChange={value => changeSelection({ [periodType]: value })}
-            />
-          )}
+          <AppText variant="caption" color="textSecondary" style={styles.description}>
+            {t(`${content}Text`)}
+          </AppText>
         </BusyArea>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  description: { paddingHorizontal: spacing.xs },
+}));

@@ -1,71 +1,42 @@
-import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
-import type { LastExport } from '@footing/domain/ledger/types';
-import type { EpochMs } from '@footing/domain/records/types';
-import type { ExportedFile, ExportRequest, ExportState } from '../../hooks/ledger/useLedgerExport';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useCallable } from '../../hooks/useCallable';
-import { useFeedback } from '../../hooks/useFeedback';
-import { selectIsStaff } from '../../store/selectors/accountSelectors';
+import type { ExportSelection } from '../../hooks/ledger/exportSelection';
+import type { ExportedFile, ExportState } from '../../hooks/ledger/useLedgerExport';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { ErrorNotice } from './ErrorNotice';
-import { OnlineButton } from './OnlineButton';
 
 interface ExportStatusProps {
-  companyId: string;
-  content: ExportRequest['content'];
+  selection: ExportSelection;
   state: ExportState;
-  emptyText: string;
   onShare: (file: ExportedFile) => void;
-  onConfirmed: (lastExport: LastExport) => void;
-  /** The export button. "Mark as exported" replaces it while an export can be confirmed. */
-  children: ReactNode;
 }
 
-/** The share sheet does not report whether the file was saved, so staff confirm an export themselves. */
-export function ExportStatus({
-  companyId,
-  content,
-  state,
-  emptyText,
-  onShare,
-  onConfirmed,
-  children,
-}: ExportStatusProps): ReactElement {
+export function ExportStatus({ selection, state, onShare }: ExportStatusProps): ReactElement | null {
   const { t } = useTranslation('ledger', { keyPrefix: 'export' });
-  const callFunction = useCallable();
-  const { showSuccess } = useFeedback();
-  const isStaff = useAppSelector(selectIsStaff);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [confirmError, setConfirmError] = useState<ErrorDetails | null>(null);
-  const completeAt = isStaff && state.status === 'ready' ? state.file.completeAt : null;
+  const { content, rangeType } = selection;
 
-  async function confirmExport(startedAt: EpochMs): Promise<void> {
-    setIsConfirming(true);
-    setConfirmError(null);
-    try {
-      onConfirmed(await callFunction('confirmLedgerExport', { companyId, startedAt }));
-      showSuccess(t('confirmed'));
-    } catch (error) {
-      setConfirmError(getErrorDetails(error));
-    } finally {
-      setIsConfirming(false);
-    }
-  }
-
-  return (
-    <>
-      {state.status === 'running' && (
+  switch (state.status) {
+    case 'idle':
+      return null;
+    case 'running':
+      return (
         <AppText variant="caption" color="textSecondary" align="center" isTabular>
           {t('preparing', { count: state.itemCount })}
         </AppText>
-      )}
-      {state.status === 'empty' && <Notice tone="neutral" title={t('emptyTitle')} text={emptyText} />}
-      {state.status === 'failed' && <ErrorNotice error={state.error} />}
-      {state.status === 'ready' && (
+      );
+    case 'empty':
+      return (
+        <Notice
+          tone="neutral"
+          title={t('emptyTitle')}
+          text={t(`emptyText.${rangeType === 'changed' || rangeType === 'all' ? rangeType : content}`)}
+        />
+      );
+    case 'failed':
+      return <ErrorNotice error={state.error} />;
+    case 'ready':
+      return (
         <Notice
           tone="success"
           title={t(content === 'transactions' ? 'transactionCount' : 'documentCount', {
@@ -74,24 +45,6 @@ export function ExportStatus({
           text={state.file.fileName}
           action={{ label: t('share'), onPress: () => onShare(state.file) }}
         />
-      )}
-      {completeAt === null ? (
-        children
-      ) : (
-        <>
-          <ErrorNotice error={confirmError} />
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('confirmText')}
-          </AppText>
-          <OnlineButton
-            label={t('confirm')}
-            icon={Check}
-            offlineText={t('offline')}
-            isLoading={isConfirming}
-            onPress={() => confirmExport(completeAt)}
-          />
-        </>
-      )}
-    </>
-  );
+      );
+  }
 }

@@ -1,15 +1,14 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { LedgerPreview } from '@footing/domain/ledger/types';
+import type { CalendarDate } from '@footing/domain/records/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { ColorName } from '../../theme/colors';
-import { createStyles } from '../../theme/createStyles';
-import { AppText } from '../common/AppText';
+import { joinDetails } from '../../utils/joinDetails';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { CountsRow } from './CountsRow';
 
 interface FileSummaryCardProps {
   fileName: string;
@@ -18,57 +17,45 @@ interface FileSummaryCardProps {
 }
 
 export function FileSummaryCard({ fileName, preview }: FileSummaryCardProps): ReactElement {
-  const { t } = useTranslation(['ledger', 'common']);
-  const styles = useStyles();
-  const { formatCount, formatDate } = useFormatters();
+  const { t } = useTranslation('ledger', { keyPrefix: 'preview' });
+  const { formatFullDate, formatMonthDay } = useFormatters();
 
-  function describeRows({ rowCount, rowErrorCount, minDate, maxDate }: LedgerPreview): string {
-    const rowsText = t('preview.rowCount', { count: rowCount + rowErrorCount });
-    if (!minDate || !maxDate) {
-      return rowsText;
-    }
-    const rangeText = t('preview.dateRange', { minDate: formatDate(minDate), maxDate: formatDate(maxDate) });
-    return `${rowsText} · ${minDate === maxDate ? formatDate(minDate) : rangeText}`;
+  function describeDates(minDate: CalendarDate, maxDate: CalendarDate): string {
+    const isSameYear = minDate.startsWith(maxDate.slice(0, 'YYYY'.length));
+    const formatMinDate = isSameYear ? formatMonthDay : formatFullDate;
+    return minDate === maxDate
+      ? formatFullDate(maxDate)
+      : t('dateRange', { minDate: formatMinDate(minDate), maxDate: formatFullDate(maxDate) });
   }
 
-  function renderCount(label: string, count: number, color: ColorName = 'text'): ReactElement {
-    const value = formatCount(count);
-    return (
-      <View accessible aria-label={t('common:labelWithValue', { label, value })} style={styles.count}>
-        <AppText variant="heading" color={count > 0 ? color : 'text'} isTabular>
-          {value}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {label}
-        </AppText>
-      </View>
-    );
+  function describeRows({ rowCount, rowErrorCount, minDate, maxDate }: LedgerPreview): string {
+    return joinDetails([
+      t('rowCount', { count: rowCount + rowErrorCount }),
+      minDate && maxDate && describeDates(minDate, maxDate),
+    ]);
   }
 
   return (
     <ListGroup>
       <ListRow
         title={fileName}
-        subtitle={preview ? describeRows(preview) : t('preview.reading')}
+        subtitle={preview ? describeRows(preview) : t('reading')}
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}
       />
       {preview?.questions.every(question => !question.isOpen) && (
-        <View style={styles.counts}>
-          {renderCount(t('preview.outcomes.created'), preview.createdCount, 'success')}
-          {renderCount(t('preview.outcomes.updated'), preview.updatedCount)}
-          {renderCount(t('preview.outcomes.unchanged'), preview.unchangedCount)}
-          {renderCount(
-            t('preview.problems', { count: preview.rowErrorCount }),
-            preview.rowErrorCount,
-            'danger',
-          )}
-        </View>
+        <CountsRow
+          counts={[
+            { label: t('outcomes.created'), count: preview.createdCount, color: 'success' },
+            { label: t('outcomes.updated'), count: preview.updatedCount },
+            { label: t('outcomes.unchanged'), count: preview.unchangedCount },
+            {
+              label: t('problems', { count: preview.rowErrorCount }),
+              count: preview.rowErrorCount,
+              color: 'danger',
+            },
+          ]}
+        />
       )}
     </ListGroup>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
-  count: { flexGrow: 1, alignItems: 'center' },
-}));

@@ -38,7 +38,12 @@ export function ImportFlow({ companyId }: { companyId: string }): ReactElement {
     }
     if (draftControls.draft && !isReadOnly) {
       return (
-        <ImportPreviewStep draft={draftControls.draft} controls={draftControls} onStarted={handleStarted} />
+        <ImportPreviewStep
+          key={draftControls.draft.relativePath}
+          draft={draftControls.draft}
+          controls={draftControls}
+          onStarted={handleStarted}
+        />
       );
     }
     return (

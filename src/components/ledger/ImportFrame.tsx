@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import type { StackHeaderProps } from '../common/StackHeader';
-import { CompanyStackHeader } from '../company/CompanyStackHeader';
+import { LedgerHeader } from './LedgerHeader';
 
 interface ImportFrameProps extends Pick<StackHeaderProps, 'onBack' | 'backVariant'> {
   footer?: ReactNode;
@@ -14,7 +14,10 @@ export function ImportFrame({ footer, children, ...headerProps }: ImportFramePro
   const { t } = useTranslation('ledger');
 
   return (
-    <Screen header={<CompanyStackHeader title={t('importTitle')} {...headerProps} />} footer={footer}>
+    <Screen
+      header={<LedgerHeader title={t('importTitle')} offlineText={t('start.offline')} {...headerProps} />}
+      footer={footer}
+    >
       <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>
   );

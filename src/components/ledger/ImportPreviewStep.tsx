@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransientErrorCode } from '@footing/domain/errors';
 import type { LedgerOptions } from '@footing/domain/ledger/reading';
@@ -6,6 +6,7 @@ import type { LedgerImport } from '@footing/domain/ledger/types';
 import type { ImportDraft, ImportDraftControls } from '../../hooks/ledger/useImportDraft';
 import { useImportPreview } from '../../hooks/ledger/useImportPreview';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSheet } from '../../hooks/useSheet';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ErrorState } from '../common/ErrorState';
@@ -38,59 +39,65 @@ export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewS
   const { t } = useTranslation(['ledger', 'common']);
   const getErrorMessage = useErrorMessage();
   const { query, replacements, isStarting, startError, startImport } = useImportPreview(draft, onStarted);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardSheet = useSheet();
   const preview = query.data;
   const openQuestions = preview?.questions.filter(question => question.isOpen) ?? [];
   const changeCount = preview ? preview.createdCount + preview.updatedCount : 0;
   const hasAnswers = Object.keys(draft.options).length > 0 || replacements.length > 0;
   const isBusy = query.isLoading || isStarting;
+  const canReload = query.error !== null && isTransientErrorCode(query.error.code);
 
   function changeOptions(options: LedgerOptions): void {
     controls.editDraft({ options: { ...draft.options, ...options } });
   }
 
   function renderFooter(): ReactNode {
+    const fileButton = (
+      <>
+        <ErrorNotice error={controls.pickError} />
+        <Button label={t('preview.chooseAnother')} onPress={controls.pickFile} />
+      </>
+    );
     if (!preview) {
-      return (
-        query.error && (
-          <>
-            <ErrorNotice error={controls.pickError} />
-            <Button label={t('preview.chooseAnother')} onPress={controls.pickFile} />
-          </>
-        )
-      );
+      return query.error && !canReload && fileButton;
     }
-    const loadErrorNotice = query.error && <ErrorNotice error={query.error} onRetry={query.reloadData} />;
+    if (query.error) {
+      return <ErrorNotice error={query.error} onRetry={query.reloadData} />;
+    }
     // On a small phone, a disabled button would cover the question's answers.
     if (openQuestions.length > 0) {
-      return loadErrorNotice;
+      return null;
     }
-    return (
+    return changeCount === 0 ? (
       <>
-        {loadErrorNotice}
+        <Notice tone="neutral" text={t('preview.noChanges')} />
+        {fileButton}
+      </>
+    ) : (
+      <>
         <ErrorNotice error={startError} />
         <OnlineButton
           label={t('preview.import', { count: changeCount })}
-          offlineText={t('start.offline')}
           isLoading={isBusy}
-          isDisabled={changeCount === 0 || query.error !== null}
           onPress={startImport}
         />
       </>
     );
   }
 
+  const cancelProps = {
+    backVariant: 'cancel',
+    onBack: hasAnswers ? discardSheet.openSheet : controls.discardDraft,
+  } as const;
+
+  // The server starts the import once it has the request, so from then on the header offers Back, not Cancel.
   return (
-    <ImportFrame
-      backVariant="cancel"
-      onBack={hasAnswers ? () => setIsConfirmingDiscard(true) : controls.discardDraft}
-      footer={renderFooter()}
-    >
+    <ImportFrame {...(!isStarting && cancelProps)} footer={renderFooter()}>
       {!preview && query.error && (
         <ErrorState
           title={t('preview.errorTitle', { fileName: draft.fileName })}
           text={getErrorMessage(query.error)}
-          onRetry={isTransientErrorCode(query.error.code) ? query.reloadData : undefined}
+          onRetry={canReload ? query.reloadData : undefined}
         />
       )}
       {!preview && query.isLoading && (
@@ -123,8 +130,7 @@ export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewS
         </BusyArea>
       )}
       <ConfirmSheet
-        isVisible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
+        {...discardSheet.sheetProps}
         title={t('preview.discardTitle')}
         text={t('preview.discardText')}
         confirmLabel={t('common:discard')}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerFields } from '@footing/domain/transactions/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 
@@ -19,8 +20,8 @@ export function LedgerFieldsRow({ fields, status, ...rowProps }: LedgerFieldsRow
     <ListRow
       {...rowProps}
       title={payee}
-      subtitle={[formatFullDate(date), account].filter(Boolean).join(' · ')}
-      subtitleLines={2}
+      subtitle={joinDetails([formatFullDate(date), account])}
+      subtitleLines={1}
       trailing={
         <View style={styles.trailing}>
           <AppText variant="label" color={amountCents > 0 ? 'success' : 'text'} isTabular>

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerPreview, MissingRow, Replacement } from '@footing/domain/ledger/types';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
+import { useSheet } from '../../hooks/useSheet';
 import { Notice } from '../common/Notice';
 import { StatusChip } from '../common/StatusChip';
 import { LedgerFieldsRow } from './LedgerFieldsRow';
+import { ListSheet } from './ListSheet';
 import { ReplacementSheet } from './ReplacementSheet';
-import { SheetList } from './SheetList';
 
 interface MissingRowsNoticeProps {
   preview: LedgerPreview;
@@ -22,7 +21,7 @@ export function MissingRowsNotice({
   onChange,
 }: MissingRowsNoticeProps): ReactElement | null {
   const { t } = useTranslation(['ledger', 'common']);
-  const [isListVisible, setIsListVisible] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const [openRow, setOpenRow] = useState<MissingRow | null>(null);
   if (preview.missingRowCount === 0) {
     return null;
@@ -46,24 +45,23 @@ export function MissingRowsNotice({
         text={
           replacements.length > 0 ? t('missing.replacing', { count: replacements.length }) : t('missing.text')
         }
-        onPress={() => setIsListVisible(true)}
+        onPress={openSheet}
       />
-      <BottomSheet
-        isVisible={isListVisible}
-        onClose={() => setIsListVisible(false)}
+      <ListSheet
+        {...sheetProps}
         title={t('missing.sheetTitle')}
         text={t('missing.sheetText')}
-        footer={<Button label={t('common:done')} onPress={() => setIsListVisible(false)} />}
-        isFullHeight
+        items={preview.missingRows}
+        totalCount={preview.missingRowCount}
+        renderRow={renderRow}
       >
-        <SheetList items={preview.missingRows} totalCount={preview.missingRowCount} renderRow={renderRow} />
         <ReplacementSheet
           missingRow={openRow}
           replacements={replacements}
           onChange={onChange}
           onClose={() => setOpenRow(null)}
         />
-      </BottomSheet>
+      </ListSheet>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LedgerOptions, LedgerQuestion } from '@footing/domain/ledger/reading';
 import type { LedgerPreview } from '@footing/domain/ledger/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -20,6 +21,7 @@ export function QuestionCard({ questions, preview, onAnswer }: QuestionCardProps
   const { t } = useTranslation('ledger');
   const styles = useStyles();
   const [question] = questions;
+  useAnnouncement(question && t(`questions.${question.kind}.title`));
   if (!question) {
     return null;
   }

@@ -44,7 +44,6 @@ export function QuestionForm({ question, preview, onAnswer }: QuestionFormProps)
         return (
           <Button
             label={t('question.confirmColumns')}
-            variant="soft"
             onPress={() => onAnswer({ columns: preview.mapping })}
           />
         );

@@ -4,9 +4,10 @@ import type { LedgerImport } from '@footing/domain/ledger/types';
 import { isImportUnfinished } from '../../hooks/ledger/useImportRun';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
-import { Button } from '../common/Button';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
+import { OnlineButton } from './OnlineButton';
 
 interface RecentImportRowProps {
   record: LedgerImport;
@@ -24,11 +25,11 @@ export function RecentImportRow({ record, onPress, onUndo }: RecentImportRowProp
   return (
     <ListRow
       title={fileName}
-      subtitle={[
+      subtitle={joinDetails([
         t('status.createdCount', { count: createdCount }),
         formatConversationTime(createdAt),
         importerName,
-      ].join(' · ')}
+      ])}
       onPress={onPress}
       hasChevron={!canUndo}
       trailing={
@@ -39,7 +40,7 @@ export function RecentImportRow({ record, onPress, onUndo }: RecentImportRowProp
       }
       trailingControl={
         canUndo && (
-          <Button
+          <OnlineButton
             label={t('status.undo')}
             accessibilityLabel={t('status.undoFile', { fileName })}
             variant="soft"

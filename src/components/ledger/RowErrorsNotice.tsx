@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RowError } from '@footing/domain/ledger/reading';
 import type { LedgerPreview } from '@footing/domain/ledger/types';
-import { BottomSheet } from '../common/BottomSheet';
+import { useSheet } from '../../hooks/useSheet';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
-import { SheetList } from './SheetList';
+import { ListSheet } from './ListSheet';
 
 export function RowErrorsNotice({ preview }: { preview: LedgerPreview }): ReactElement | null {
   const { t } = useTranslation('ledger');
-  const [isListVisible, setIsListVisible] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const { rowErrors, rowErrorCount } = preview;
   const [firstError] = rowErrors;
 
@@ -41,16 +41,15 @@ export function RowErrorsNotice({ preview }: { preview: LedgerPreview }): ReactE
         tone="danger"
         title={t('preview.rowsLeftOut', { count: rowErrorCount })}
         text={t('preview.seeCauses')}
-        onPress={() => setIsListVisible(true)}
+        onPress={openSheet}
       />
-      <BottomSheet
-        isVisible={isListVisible}
-        onClose={() => setIsListVisible(false)}
+      <ListSheet
+        {...sheetProps}
         title={t('preview.problemRows')}
-        isFullHeight
-      >
-        <SheetList items={rowErrors} totalCount={rowErrorCount} renderRow={renderRow} />
-      </BottomSheet>
+        items={rowErrors}
+        totalCount={rowErrorCount}
+        renderRow={renderRow}
+      />
     </>
   );
 }

@@ -1,22 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerPreview, PreviewRow } from '@footing/domain/ledger/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSheet } from '../../hooks/useSheet';
+import { joinDetails } from '../../utils/joinDetails';
 import { ActionRow } from '../common/ActionRow';
-import { BottomSheet } from '../common/BottomSheet';
 import { ListGroup } from '../common/ListGroup';
 import { SectionLabel } from '../common/SectionLabel';
 import { StatusChip } from '../common/StatusChip';
 import { ValueRow } from '../common/ValueRow';
 import { LedgerFieldsRow } from './LedgerFieldsRow';
-import { SheetList } from './SheetList';
+import { ListSheet } from './ListSheet';
 
 const OUTCOME_TONES = { created: 'success', updated: 'primary', unchanged: 'neutral' } as const;
 
 export function TotalsSection({ preview }: { preview: LedgerPreview }): ReactElement | null {
   const { t } = useTranslation('ledger');
   const { formatAmount } = useFormatters();
-  const [areRowsVisible, setAreRowsVisible] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   if (preview.rowCount === 0) {
     return null;
   }
@@ -25,7 +26,7 @@ export function TotalsSection({ preview }: { preview: LedgerPreview }): ReactEle
     return (
       <ValueRow
         key={label + currency}
-        label={preview.totals.length > 1 ? `${label} · ${currency}` : label}
+        label={joinDetails([label, preview.totals.length > 1 && currency])}
         value={formatAmount(amountCents, currency, { showPlus: true })}
         valueColor={amountCents > 0 ? 'success' : 'text'}
         isTabular
@@ -48,16 +49,15 @@ export function TotalsSection({ preview }: { preview: LedgerPreview }): ReactEle
           renderTotal(t('preview.moneyIn'), inflowCents, currency),
           renderTotal(t('preview.moneyOut'), outflowCents, currency),
         ])}
-        <ActionRow label={t('preview.rows')} onPress={() => setAreRowsVisible(true)} />
+        <ActionRow label={t('preview.rows')} onPress={openSheet} />
       </ListGroup>
-      <BottomSheet
-        isVisible={areRowsVisible}
-        onClose={() => setAreRowsVisible(false)}
+      <ListSheet
+        {...sheetProps}
         title={t('preview.rows')}
-        isFullHeight
-      >
-        <SheetList items={preview.rows} totalCount={preview.rowCount} renderRow={renderRow} />
-      </BottomSheet>
+        items={preview.rows}
+        totalCount={preview.rowCount}
+        renderRow={renderRow}
+      />
     </>
   );
 }

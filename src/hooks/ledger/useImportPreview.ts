@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { MINUTE_MS } from '@footing/domain/dates';
 import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
 import type { LedgerImport, LedgerPreview, Replacement } from '@footing/domain/ledger/types';
 import { useCallable } from '../useCallable';
 import { useDependencies } from '../useDependencies';
-import { useExclusiveAction } from '../useExclusiveAction';
+import { useServerAction } from '../useServerAction';
 import { useServerQuery, type ServerQuery } from '../useServerQuery';
 import type { ImportDraft } from './useImportDraft';
 
@@ -32,8 +32,7 @@ export function useImportPreview(
   const { companyId, importId, fileName, relativePath, options } = draft;
   const { localFiles } = useDependencies();
   const callFunction = useCallable();
-  const [isStarting, setIsStarting] = useState(false);
-  const [startError, setStartError] = useState<ErrorDetails | null>(null);
+  const { runAction, isRunning: isStarting, error: startError } = useServerAction({ hasInlineError: true });
 
   const readFile = useCallback(
     () => localFiles.readBase64(localFiles.getUri(relativePath)),
@@ -53,34 +52,26 @@ export function useImportPreview(
     isReplacementOffered(replacement, query.data),
   );
 
-  const startImport = useExclusiveAction(async () => {
-    setIsStarting(true);
-    setStartError(null);
-    try {
+  function startImport(): Promise<void> {
+    return runAction(async () => {
       const request = {
         companyId,
         importId,
         fileName,
         replacements,
         options: query.data?.options ?? options,
+        fileBase64: await readFile(),
       };
-      onStarted(
-        await callFunction(
-          'startLedgerImport',
-          { ...request, fileBase64: await readFile() },
-          FILE_CALL_OPTIONS,
-        ),
-      );
-    } catch (error) {
-      const details = getErrorDetails(error);
-      setStartError(details);
-      if (details.code === 'ledger-replacement-stale') {
-        query.reloadData();
+      try {
+        onStarted(await callFunction('startLedgerImport', request, FILE_CALL_OPTIONS));
+      } catch (error) {
+        if (getErrorDetails(error).code === 'ledger-replacement-stale') {
+          query.reloadData();
+        }
+        throw error;
       }
-    } finally {
-      setIsStarting(false);
-    }
-  });
+    });
+  }
 
   return { query, replacements, isStarting, startError, startImport };
 }

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '@footing/domain/dates';
-import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
+import type { ErrorDetails } from '@footing/domain/errors';
 import type { LedgerImport } from '@footing/domain/ledger/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCallable } from '../useCallable';
 import { useDependencies } from '../useDependencies';
-import { useExclusiveAction } from '../useExclusiveAction';
+import { useFeedback } from '../useFeedback';
+import { useServerAction } from '../useServerAction';
 
 const BATCH_CALL_OPTIONS = { timeoutMs: 2 * MINUTE_MS };
 
@@ -22,37 +25,38 @@ export function isImportUnfinished({ status }: LedgerImport): boolean {
   return status === 'importing' || status === 'undoing';
 }
 
+/** The batches continue after the user has left the screen, and a toast then reports the result. */
 export function useImportRun(): ImportRun {
+  const { t } = useTranslation('ledger');
+  const navigation = useAppNavigation();
   const { haptics } = useDependencies();
+  const { showSuccess } = useFeedback();
   const callFunction = useCallable();
+  const { runAction, isRunning, error, clearError } = useServerAction({ hasInlineError: true });
   const [record, setRecord] = useState<LedgerImport | null>(null);
-  const [isRunning, setIsRunning] = useState(false);
-  const [error, setError] = useState<ErrorDetails | null>(null);
 
   function showImport(shownRecord: LedgerImport | null): void {
     setRecord(shownRecord);
-    setError(null);
+    clearError();
   }
 
-  const runBatches = useExclusiveAction(async (initialRecord: LedgerImport) => {
-    const key = { companyId: initialRecord.companyId, importId: initialRecord.id };
-    let latestRecord = initialRecord;
-    showImport(latestRecord);
-    setIsRunning(true);
-    try {
+  function runBatches(initialRecord: LedgerImport): Promise<void> {
+    return runAction(async () => {
+      const key = { companyId: initialRecord.companyId, importId: initialRecord.id };
+      let latestRecord = initialRecord;
+      setRecord(latestRecord);
       while (isImportUnfinished(latestRecord)) {
         const name = latestRecord.status === 'importing' ? 'importLedgerBatch' : 'undoLedgerImport';
         latestRecord = await callFunction(name, key, BATCH_CALL_OPTIONS);
         setRecord(latestRecord);
       }
-      haptics.playSuccess();
-    } catch (batchError) {
-      setError(getErrorDetails(batchError));
-      haptics.playError();
-    } finally {
-      setIsRunning(false);
-    }
-  });
+      if (navigation.isFocused()) {
+        haptics.playSuccess();
+      } else {
+        showSuccess(t(`status.${latestRecord.status}`));
+      }
+    });
+  }
 
   return { record, isRunning, error, showImport, runBatches };
 }

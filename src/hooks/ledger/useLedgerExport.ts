@@ -13,7 +13,9 @@ import { createId } from '../../sync/createId';
 import { getExportsDirectory } from '../../sync/storage/ledgerPaths';
 import { useCallable } from '../useCallable';
 import { useDependencies } from '../useDependencies';
+import { useErrorMessage } from '../useErrorMessage';
 import { useExclusiveAction } from '../useExclusiveAction';
+import { useFeedback } from '../useFeedback';
 import { useUserSession } from '../useUserSession';
 
 const PAGE_CALL_OPTIONS = { timeoutMs: MINUTE_MS };
@@ -54,6 +56,8 @@ export function useLedgerExport(companyId: string): LedgerExport {
   const { localFiles, sharing } = useDependencies();
   const navigation = useAppNavigation();
   const callFunction = useCallable();
+  const getErrorMessage = useErrorMessage();
+  const { showError } = useFeedback();
   const directory = `${getExportsDirectory(useUserSession().userId)}/${companyId}`;
   const [state, setState] = useState<ExportState>({ status: 'idle' });
 
@@ -92,7 +96,7 @@ export function useLedgerExport(companyId: string): LedgerExport {
     try {
       await sharing.shareFile({ uri, fileName, mimeType });
     } catch (error) {
-      setState({ status: 'failed', error: getErrorDetails(error) });
+      showError(getErrorMessage(getErrorDetails(error)));
     }
   }
 
@@ -117,7 +121,8 @@ export function useLedgerExport(companyId: string): LedgerExport {
         await shareFile(file);
       }
     } catch (error) {
-      setState({ status: 'failed', error: getErrorDetails(error) });
+      const details = getErrorDetails(error);
+      setState(details.code === 'archive-empty' ? { status: 'empty' } : { status: 'failed', error: details });
     }
   });
 

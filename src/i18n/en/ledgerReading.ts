@@ -36,8 +36,6 @@ export const ledgerReading = {
     accountColumn: 'Account column',
     defaultCurrency: 'Default currency',
     defaultCurrencyText: 'For rows that name no currency.',
-    currencyCode: 'Currency code',
-    invalidCurrency: 'Enter a three-letter code, such as EUR.',
     dateOrders: {
       'month-first': 'month first',
       'day-first': 'day first',
@@ -45,8 +43,8 @@ export const ledgerReading = {
     } satisfies Record<DateOrder, string>,
   },
   question: {
-    remaining_one: '1 question',
-    remaining_other: '{{count}} questions',
+    remaining_one: '1 question left',
+    remaining_other: '{{count}} questions left',
     suggested: 'Likely',
     confirmColumns: 'The columns are right',
     confirmAccounts_zero: 'None of them',
@@ -140,7 +138,7 @@ export const ledgerReading = {
   },
   rowErrors: {
     missingDate: 'It has no date.',
-    invalidDate: 'Its date, "{{text}}", is not a date.',
+    invalidDate: 'Its date, "{{text}}", is not a valid date.',
     missingAmount: 'It has no amount.',
     invalidAmount: 'Its amount, "{{text}}", is not a number.',
     fractionalCents: 'Its amount, "{{text}}", has a fraction of a cent.',

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildCsv } from '../../../dev/fixtures/ledgerFiles';
-import { HEADER, importFile, readTransactions, startImport } from '../../functions/ledger/ledgerCalls';
+import {
+  HEADER,
+  importFile,
+  readTransactions,
+  startImport,
+  undoImport,
+} from '../../functions/ledger/ledgerCalls';
+import { searchAndSelect } from '../../support/adminSteps';
 import {
   launchAs,
   pressButton,
@@ -12,12 +19,12 @@ import {
 } from '../../support/app';
 import { seedCompany, seedStoredDocument, updateRecord, waitUntil } from '../../support/server';
 
-const CAFE = '2026-03-14,Cafe,-4.50';
+const CAFE_LINE = '2026-03-14,Cafe,-4.50';
 
-async function openStaffScreen(actionName) {
+async function openExport() {
   await pressTab(/^Transactions/);
   await pressButton('More actions');
-  await pressButton(actionName);
+  await pressButton('Export');
 }
 
 async function openImport() {
@@ -56,7 +63,7 @@ describe('importing a ledger file', () => {
   });
 
   it('keeps the file and a changed mapping across a restart', async () => {
-    const device = await pickFile(await seedCompany(), buildCsv(`${HEADER},Converted`, `${CAFE},-5.25`));
+    const device = await pickFile(await seedCompany(), buildCsv(`${HEADER},Converted`, `${CAFE_LINE},-5.25`));
     await pressButton('Amount, Amount');
     await pressByRole('radio', /^Converted/);
     await screen.findByText('−$5.25');
@@ -72,7 +79,7 @@ describe('importing a ledger file', () => {
       { date: '2026-03-14', payee: 'Old cafe', account: 'Card', flagAnswer: 'Team lunch' },
     ];
     const seeded = await seedCompany({ records: { transactions } });
-    await pickFile(seeded, buildCsv(`${HEADER},Account`, `${CAFE},Card`));
+    await pickFile(seeded, buildCsv(`${HEADER},Account`, `${CAFE_LINE},Card`));
 
     await pressText('1 saved transaction is not in this file.');
     await pressText('Old cafe');
@@ -84,6 +91,45 @@ describe('importing a ledger file', () => {
     expect(await readTransactions(seeded)).toMatchObject([{ payee: 'Cafe', flagAnswer: 'Team lunch' }]);
   });
 
+  it('reads amounts in the chosen default currency', async () => {
+    await pickFile(await seedCompany(), buildCsv(HEADER, CAFE_LINE));
+
+    await pressButton('More options');
+    await searchAndSelect('Default currency, USD', 'Euro');
+
+    expect(await screen.findByText('−€4.50')).toBeOnTheScreen();
+  });
+
+  it('offers another file when one has nothing new', async () => {
+    const seeded = await seedCompany();
+    const lines = [`${HEADER},Account`, `${CAFE_LINE},Checking`];
+    await importFile(seeded, lines, { options: {} });
+
+    await pickFile(seeded, buildCsv(...lines));
+
+    await screen.findByText('This file has nothing new to import.');
+    expect(screen.getByRole('button', { name: 'Choose another file' })).toBeEnabled();
+  });
+
+  it('offers no Cancel while the import is starting', async () => {
+    await pickFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
+
+    await pressButton('Import 1 transaction');
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+    await screen.findByText('Import complete');
+  });
+
+  it('reports the result of an import after the user has left the screen', async () => {
+    await pickFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
+
+    await pressButton('Import 1 transaction');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Import complete')).toBeOnTheScreen();
+    expect(screen.queryByText('View transactions')).toBeNull();
+  });
+
   it('names the limit for a file over 10 MB', async () => {
     await pickFile(await seedCompany(), Buffer.alloc(10 * 1024 * 1024 + 1));
 
@@ -92,7 +138,7 @@ describe('importing a ledger file', () => {
 
   it('continues an interrupted import from the recent imports', async () => {
     const seeded = await seedCompany();
-    await startImport(seeded, [HEADER, CAFE]);
+    await startImport(seeded, [HEADER, CAFE_LINE]);
     await launchAs(seeded.accountant);
     await openImport();
 
@@ -103,9 +149,23 @@ describe('importing a ledger file', () => {
     expect(await readTransactions(seeded)).toHaveLength(1);
   });
 
+  it('offers no Continue for an import that a colleague has undone', async () => {
+    const seeded = await seedCompany();
+    const record = await startImport(seeded, [HEADER, CAFE_LINE]);
+    await launchAs(seeded.accountant);
+    await openImport();
+    await pressText('Paused');
+    await undoImport(seeded, record.id);
+
+    await pressButton('Continue');
+
+    await screen.findByText('Someone has undone this import.');
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  });
+
   it('says how many transactions remain after an undo', async () => {
     const seeded = await seedCompany();
-    await importFile(seeded, [HEADER, CAFE, CAFE]);
+    await importFile(seeded, [HEADER, CAFE_LINE, CAFE_LINE]);
     await updateRecord('transactions', (await readTransactions(seeded))[0].id, { flagVersion: 1 });
     await launchAs(seeded.accountant);
     await openImport();
@@ -144,13 +204,23 @@ describe('exporting', () => {
 
   it('starts the next export where staff marked the last one as exported', async () => {
     await launchAs((await seedCompany({ records })).accountant);
-    await openStaffScreen('Export');
+    await openExport();
     await pressButton('Export CSV');
 
     await pressButton('Mark as exported');
     await pressButton('Export CSV');
 
     expect(await screen.findByText('No transaction has changed since the last export.')).toBeOnTheScreen();
+  });
+
+  it('says that a month without documents has nothing to export', async () => {
+    await launchAs((await seedCompany()).accountant);
+    await openExport();
+
+    await pressTab('Documents');
+    await pressButton('Download ZIP');
+
+    expect(await screen.findByText('Nothing to export')).toBeOnTheScreen();
   });
 
   it("shares last tax year's documents as a ZIP file", async () => {
@@ -160,10 +230,10 @@ describe('exporting', () => {
       taxYear: new Date().getFullYear() - 1,
     });
     const device = await launchAs(seeded.accountant);
-    await openStaffScreen('Export');
+    await openExport();
 
     await pressTab('Documents');
-    await pressByRole('radio', /^A tax year/);
+    await pressByRole('radio', /^One tax year/);
     await pressButton('Download ZIP');
 
     expect(await readSharedFile(device)).toMatchObject({

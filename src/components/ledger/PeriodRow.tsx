@@ -1,14 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@footing/domain/records/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSheet } from '../../hooks/useSheet';
 import { selectDocumentTaxYears, selectRecordMonths } from '../../store/selectors/ledgerSelectors';
 import { OptionSheet } from '../common/OptionSheet';
-import { PickerField } from '../common/PickerField';
+import { ValueRow } from '../common/ValueRow';
 
-interface PeriodFieldProps {
+interface PeriodRowProps {
   type: 'month' | 'taxYear';
   /** `YYYY-MM` or `YYYY`. */
   value: string;
@@ -17,10 +18,10 @@ interface PeriodFieldProps {
 }
 
 /** Offers the current period and every period that has records, newest first. */
-export function PeriodField({ type, value, today, onChange }: PeriodFieldProps): ReactElement {
+export function PeriodRow({ type, value, today, onChange }: PeriodRowProps): ReactElement {
   const { t } = useTranslation('ledger');
   const { formatMonth } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const months = [today.slice(0, 'YYYY-MM'.length), ...useAppSelector(selectRecordMonths)];
   const years = [
     ...useAppSelector(selectDocumentTaxYears),
@@ -32,17 +33,9 @@ export function PeriodField({ type, value, today, onChange }: PeriodFieldProps):
 
   return (
     <>
-      <PickerField
-        label={label}
-        valueText={formatPeriod(value)}
-        placeholder={label}
-        icon={ChevronDown}
-        isOpen={isOpen}
-        onOpen={() => setIsOpen(true)}
-      />
+      <ValueRow label={label} value={formatPeriod(value)} icon={ChevronDown} onPress={openSheet} />
       <OptionSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        {...sheetProps}
         title={label}
         options={periods.map(period => ({ value: period, label: formatPeriod(period) }))}
         value={value}
