@@ -62,7 +62,6 @@ export const scenes: Scene[] = [
     },
     async run({ device, capture }) {
       await device.waitForText(LONG_COMPANY_NAME);
-      await device.scrollToText(LONG_COMPANY_NAME);
       await capture();
     },
   },
@@ -97,6 +96,10 @@ export const scenes: Scene[] = [
       await capture('edit');
       await device.pressControl('Delete template');
       await capture('delete');
+      await device.pressControl('Cancel');
+      await deleteAllTemplates();
+      await device.waitForText(/Saving creates it again/);
+      await capture('deleted-while-editing');
     },
   },
   {

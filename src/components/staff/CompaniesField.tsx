@@ -18,6 +18,8 @@ import { PickerField } from '../common/PickerField';
 import { SearchField } from '../common/SearchField';
 import { CompanySummaryList } from '../company/CompanySummaryList';
 
+const MAX_LISTED_NAME_COUNT = 2;
+
 interface CompanyChecklistProps {
   summaries: CompanySummary[];
   selectedSummaries: CompanySummary[];
@@ -32,12 +34,14 @@ export function CompaniesField({
   const { t } = useTranslation(['staff', 'common']);
   const { openSheet, sheetProps } = useSheet();
   const names = listProps.selectedSummaries.map(summary => summary.companyName);
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = Math.max(names.length - MAX_LISTED_NAME_COUNT, 0);
 
   return (
     <>
       <PickerField
         label={t('send.companies')}
-        valueText={names.length > 0 ? names.join(', ') : undefined}
+        valueText={names.length > 0 ? t('send.companyNames', { listedNames, count: otherCount }) : undefined}
         placeholder={t('send.chooseCompanies')}
         icon={ChevronDown}
         error={error}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import type { CalendarDate } from '@footing/domain/records/types';
 import { QUEUE_FILTERS, sumQueueCounts, type QueueFilter } from '@footing/domain/staff/workQueue';
@@ -11,6 +11,8 @@ import { GradientCard } from '../common/GradientCard';
 import { PressableScale } from '../common/PressableScale';
 
 const FILTER_NAMES = Object.keys(QUEUE_FILTERS) as QueueFilter[];
+/** Fits a count beside the longest label at the default text size. */
+const NARROW_TILE_WIDTH = 110;
 
 interface QueueTotalsCardProps {
   summaries: CompanySummary[];
@@ -29,6 +31,10 @@ export const QueueTotalsCard = memo(function QueueTotalsCardView({
   const { t } = useTranslation(['staff', 'common']);
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  const narrowStyle = isNarrow && [
+    styles.narrowTile,
+    { flexBasis: NARROW_TILE_WIDTH * PixelRatio.getFontScale() },
+  ];
   const tiles = FILTER_NAMES.map(name => ({
     name,
     count: sumQueueCounts(summaries, QUEUE_FILTERS[name], today),
@@ -45,7 +51,7 @@ export const QueueTotalsCard = memo(function QueueTotalsCardView({
         aria-label={t('common:labelWithValue', { label, value })}
         aria-selected={isSelected}
         onPress={() => onFilterChange(isSelected ? null : name)}
-        style={[styles.tile, isNarrow && styles.narrowTile, isSelected && styles.selectedTile]}
+        style={[styles.tile, narrowStyle, isSelected && styles.selectedTile]}
       >
         <AppText variant={isNarrow ? 'section' : 'title'} color={color} isTabular>
           {value}
@@ -79,8 +85,8 @@ const useStyles = createStyles(({ colors, layout, radius }) => ({
     backgroundColor: colors.gradientTile,
   },
   narrowTile: {
-    flexBasis: 'auto',
     minWidth: '48%',
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

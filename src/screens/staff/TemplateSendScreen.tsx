@@ -1,4 +1,3 @@
-import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
@@ -10,11 +9,11 @@ import { Card } from '../../components/common/Card';
 import { NotFoundState } from '../../components/common/NotFoundState';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { DraftFormHeader } from '../../components/company/DraftFormHeader';
 import { CompaniesField } from '../../components/staff/CompaniesField';
 import { FirmStackHeader } from '../../components/staff/FirmStackHeader';
 import { RepeatField } from '../../components/staff/RepeatField';
-import { StatusLine } from '../../components/sync/StatusLine';
 import { DueDateField } from '../../components/todos/DueDateField';
 import { useTemplateSendForm } from '../../hooks/staff/useTemplateSendForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -69,19 +68,6 @@ function TemplateSendForm({ template }: { template: TodoTemplate }): ReactElemen
       }
     >
       <ScreenScrollView>
-        <Card style={styles.preview}>
-          <AppText role="heading" variant="section">
-            {template.title}
-          </AppText>
-          {template.description ? (
-            <AppText color="textSecondary" numberOfLines={4}>
-              {template.description}
-            </AppText>
-          ) : null}
-          {template.nextStep ? (
-            <StatusLine icon={CircleArrowRight} color="primary" text={template.nextStep} />
-          ) : null}
-        </Card>
         <Card>
           <CompaniesField
             summaries={activeSummaries}
@@ -93,6 +79,16 @@ function TemplateSendForm({ template }: { template: TodoTemplate }): ReactElemen
             <DueDateField minimumDate={today} />
             <RepeatField />
           </FormProvider>
+        </Card>
+        <SectionLabel>{t('templates.todoSection')}</SectionLabel>
+        <Card style={styles.preview}>
+          <AppText role="heading" variant="section">
+            {template.title}
+          </AppText>
+          {template.description ? <AppText color="textSecondary">{template.description}</AppText> : null}
+          {template.nextStep ? (
+            <AppText>{t('send.nextStep', { nextStep: template.nextStep })}</AppText>
+          ) : null}
         </Card>
       </ScreenScrollView>
     </Screen>

@@ -9,15 +9,18 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SearchablePage } from '../../components/common/SearchablePage';
+import { SearchablePageSkeleton } from '../../components/common/SearchablePageSkeleton';
 import type { SelectOption } from '../../components/common/types';
 import { FirmStackHeader } from '../../components/staff/FirmStackHeader';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectTemplates, selectTemplatesLoadStatus } from '../../store/selectors/staffSelectors';
 
 export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>): ReactElement {
   const { t } = useTranslation('staff');
+  const isNarrow = useIsNarrowLayout();
   const templates = useAppSelector(selectTemplates);
   const loadStatus = useAppSelector(selectTemplatesLoadStatus);
 
@@ -30,8 +33,8 @@ export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>
       <ListRow
         title={label}
         subtitle={description}
-        subtitleLines={2}
-        leading={<IconTile icon={ClipboardList} tone="accent" />}
+        subtitleLines={1}
+        leading={!isNarrow && <IconTile icon={ClipboardList} tone="accent" />}
         accessibilityLabel={t('templates.editNamed', { name: label })}
         onPress={() => openForm(templateId)}
         trailingControl={
@@ -66,7 +69,7 @@ export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>
         />
       ) : (
         <ScreenScrollView>
-          <LoadPlaceholder status={loadStatus}>
+          <LoadPlaceholder status={loadStatus} skeleton={<SearchablePageSkeleton />}>
             <EmptyState
               icon={ClipboardList}
               title={t('templates.emptyTitle')}

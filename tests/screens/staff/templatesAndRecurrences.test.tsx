@@ -91,17 +91,27 @@ describe('a template pill', () => {
     expect(await screen.findByDisplayValue(template.title)).toBeOnTheScreen();
   });
 
-  it('replaces typed text only after the user agrees', async () => {
+  async function chooseTemplateOverTypedTitle(title) {
     const { template } = await launchWithTemplate();
     await openNewTodoForm();
-    await typeText('Title', 'My own title');
-
+    await typeText('Title', title);
     await pressButton(template.name);
+    return template;
+  }
+
+  it('keeps typed text when the user declines', async () => {
+    await chooseTemplateOverTypedTitle('My own title');
+
     await pressButton('Keep my text');
-    expect(await screen.findByDisplayValue('My own title')).toBeOnTheScreen();
 
-    await pressButton(template.name);
+    expect(await screen.findByDisplayValue('My own title')).toBeOnTheScreen();
+  });
+
+  it('replaces typed text when the user agrees', async () => {
+    const template = await chooseTemplateOverTypedTitle('My own title');
+
     await pressButton('Use template');
+
     expect(await screen.findByDisplayValue(template.title)).toBeOnTheScreen();
   });
 });
@@ -170,17 +180,29 @@ describe('a repeating to-do', () => {
     return waitForRecords('todoRecurrences', { companyId, nextCreationDate: null }, 1);
   }
 
-  it('needs a due date, and then shows the next one', async () => {
-    const { accountant } = await seedCompany();
-    await launchAs(accountant);
+  async function fillMonthlyTodo() {
+    await launchAs((await seedCompany()).accountant);
     await openNewTodoForm();
     await typeText('Title', 'Send the lease');
     await chooseFrequency('Every month');
+  }
 
+  it('asks for a due date until one is chosen', async () => {
+    await fillMonthlyTodo();
     await pressButton('Create to-do');
     await screen.findAllByText('Choose a due date to repeat from.');
+
     await chooseDueDate('2099-01-31');
-    await screen.findByText('The client gets each new one 10 days before it is due.');
+
+    expect(
+      await screen.findByText('The client gets each new one 10 days before it is due.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows its next due date', async () => {
+    await fillMonthlyTodo();
+    await chooseDueDate('2099-01-31');
+
     await pressButton('Create to-do');
     await pressButton(/^Send the lease/);
 

@@ -43,11 +43,19 @@ describe('the work queue', () => {
     expect(screen.queryByText('Alder Labs')).toBeNull();
   });
 
+  it('lists only the companies that a selected tile counts', async () => {
+    await launchWithKelp({ messages: [{}] });
+
+    await pressButton('Unread, 1');
+
+    expect(screen.getByText('Kelp Bio')).toBeOnTheScreen();
+    expect(screen.queryByText('Alder Labs')).toBeNull();
+  });
+
   it('opens the list of the selected tile from a row', async () => {
     await launchWithKelp({ todos: [{ status: 'submitted' }], messages: [{ body: 'The SAFE closed' }] });
 
     await pressButton('Unread, 1');
-    expect(screen.queryByText('Alder Labs')).toBeNull();
     await pressButton(/^Kelp Bio/);
 
     expect(await screen.findByText('The SAFE closed')).toBeOnTheScreen();
