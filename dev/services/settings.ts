@@ -6,6 +6,8 @@ export function buildSettings(addresses: ServiceAddresses): Record<EnvironmentSe
     MAIL_FROM: 'Footing <no-reply@footing.test>',
     FIRM_NAME: 'Alder & Finch',
     APP_LINK_URL: getFunctionUrl(addresses, 'openApp'),
+    IOS_INSTALL_URL: 'https://footing.test/ios',
+    ANDROID_INSTALL_URL: 'https://footing.test/android',
     OBJECT_STORE_ENDPOINT: getServiceUrl(addresses, 'objectStore'),
     OBJECT_STORE_BUCKET: 'footing',
     OBJECT_STORE_REGION: 'us-east-1',

@@ -1,6 +1,12 @@
 import type { MembershipRole } from '@footing/domain/companies/types';
+import { listInstallLinks } from '../core/listInstallLinks';
 import { getSetting } from '../core/settings';
 import type { MailBlock, MailContent } from '../mail/types';
+
+function buildInstallBlocks(): MailBlock[] {
+  const links = listInstallLinks();
+  return links.length > 0 ? [{ type: 'links', title: 'Get the app', links }] : [];
+}
 
 function buildSignInBlocks(email: string): MailBlock[] {
   return [
@@ -21,7 +27,7 @@ export function buildInvitationMail(email: string, role: MembershipRole, company
   return {
     subject: `${firmName} invited you to ${companyName} on Footing`,
     heading: `Join ${companyName} on Footing`,
-    blocks: [{ type: 'paragraph', text }, ...buildSignInBlocks(email)],
+    blocks: [{ type: 'paragraph', text }, ...buildInstallBlocks(), ...buildSignInBlocks(email)],
   };
 }
 

@@ -1,8 +1,12 @@
+function listUrls(html) {
+  return [...new Set([...html.matchAll(/href="([^"]*)"/g)].map(([, url]) => url))];
+}
+
 async function fetchPage(query) {
   const response = await fetch(`${process.env.APP_LINK_URL}${query}`, { redirect: 'manual' });
   const html = await response.text();
-  const urls = [...html.matchAll(/href="([^"]*)"/g)].map(([, url]) => url);
-  return { status: response.status, html, urls: [...new Set(urls)] };
+  const [urls, footerUrls] = html.split('<footer>').map(listUrls);
+  return { status: response.status, html, urls, footerUrls };
 }
 
 describe('openApp', () => {
@@ -15,6 +19,12 @@ describe('openApp', () => {
 
   it('opens the app for a link without a target', async () => {
     expect(await fetchPage('')).toMatchObject({ status: 200, urls: ['footing://open'] });
+  });
+
+  it('links to the install addresses', async () => {
+    const { footerUrls } = await fetchPage('');
+
+    expect(footerUrls).toEqual([process.env.IOS_INSTALL_URL, process.env.ANDROID_INSTALL_URL]);
   });
 
   it('passes on no other parameter', async () => {

@@ -7,6 +7,7 @@ import {
   type LinkTarget,
   type ParsedLink,
 } from '@footing/domain/notifications/appLinks';
+import { listInstallLinks } from '../../core/listInstallLinks';
 import { getSetting } from '../../core/settings';
 
 const COMPUTER_MEDIA_QUERY = '(hover: hover) and (pointer: fine) and (min-width: 600px)';
@@ -77,6 +78,13 @@ function renderOpeningContent(target: LinkTarget | null): string {
   <script>${OPENING_SCRIPT}</script>`;
 }
 
+function renderInstallHint(): string {
+  const anchors = listInstallLinks().map(({ text, url }) => `<a href="${escapeHtml(url)}">${text}</a>`);
+  return anchors.length > 0
+    ? `Install ${anchors.join(' or ')}`
+    : `Ask ${escapeHtml(getSetting('FIRM_NAME'))} where to get it`;
+}
+
 export function renderLinkPage(link: ParsedLink): string {
   return `<!doctype html>
 <html lang="en">
@@ -89,7 +97,7 @@ export function renderLinkPage(link: ParsedLink): string {
 </head>
 <body>
   <main>${LOGO}${link.isValid ? renderOpeningContent(link.target) : INVALID_LINK_CONTENT}</main>
-  <footer>Don't have the app yet? Ask ${escapeHtml(getSetting('FIRM_NAME'))} where to get it, then open this link again.</footer>
+  <footer>Don't have the app yet? ${renderInstallHint()}, then open this link again.</footer>
 </body>
 </html>`;
 }
