@@ -41,6 +41,9 @@ export class DiskLocalFiles implements LocalFiles {
     await fs.rm(this.resolvePath(relativePath), { recursive: true, force: true });
   }
 
+  /** A picked file belongs to the test that created it, so there is nothing to remove. */
+  async removeTemporaryFiles(): Promise<void> {}
+
   async copyFile(sourceUri: string, relativePath: string): Promise<void> {
     await fs.copyFile(fileURLToPath(sourceUri), await this.prepareWrite(relativePath));
   }

@@ -50,6 +50,8 @@ export interface LocalFiles {
   listDirectory(relativePath: string): Promise<string[]>;
   /** Removes a file or a directory tree. A missing path is not an error. */
   removePath(relativePath: string): Promise<void>;
+  /** Removes the copies that picking and sharing have left outside this storage. */
+  removeTemporaryFiles(): Promise<void>;
   copyFile(sourceUri: string, relativePath: string): Promise<void>;
   /** Appends the bytes of `sourceUri` outside the JavaScript heap, creating the file if needed. */
   appendFile(sourceUri: string, relativePath: string): Promise<void>;

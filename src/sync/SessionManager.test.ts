@@ -1,3 +1,4 @@
+import { DomainError } from '@footing/domain/errors';
 import { buildCompanySummary, buildTodo, buildUser } from '../../dev/fixtures/builders';
 import { advanceTime, buildCommentMutation, SyncHarness } from '../../tests/support/SyncHarness';
 
@@ -30,6 +31,12 @@ it('restores the session offline', async () => {
   await harness.restartApp();
 
   expect(harness.state.session).toMatchObject({ status: 'signedIn', userId: harness.user.id });
+});
+
+it('deletes the temporary copies of picked and shared files on sign-out', async () => {
+  await harness.sessions.signOut();
+
+  expect(harness.localFiles.removeTemporaryFiles).toHaveBeenCalled();
 });
 
 it('restores a draft after a restart', async () => {
@@ -78,6 +85,17 @@ describe('with unsent work', () => {
     await harness.signIn();
 
     expect(harness.backend.ownerWrites.createRecord).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps it as failed when the membership has ended', async () => {
+    harness.backend.ownerWrites.createRecord.mockRejectedValue(
+      new DomainError('not-a-member', 'removedAt is set'),
+    );
+    harness.backend.emitSummaries([]);
+
+    await harness.setConnected(true);
+
+    expect(harness.outboxItems).toMatchObject([{ status: 'failed', error: { code: 'not-a-member' } }]);
   });
 
   it('deletes it when the session ends because the account was deleted', async () => {

@@ -26,6 +26,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   harness = new SyncHarness();
   harness.localFiles = {
+    ...harness.localFiles,
     listDirectory: async directory =>
       filePaths.filter(path => path.startsWith(directory)).map(path => path.slice(directory.length + 1)),
     removePath: async removedPath => {

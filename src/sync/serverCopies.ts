@@ -28,4 +28,5 @@ export async function removeUserCopies(userStorage: UserStorage): Promise<void> 
   await removeUnusedFiles(userStorage, storage);
   await localFiles.removePath(getThumbnailsDirectory(userId));
   await localFiles.removePath(getExportsDirectory(userId));
+  await localFiles.removeTemporaryFiles();
 }

@@ -24,7 +24,11 @@ export class SyncHarness {
   connectivity = new FakeConnectivity();
   lifecycle = new FakeLifecycle();
   clock = new OffsetClock();
-  localFiles = { removePath: jest.fn(async () => {}), listDirectory: async () => [] };
+  localFiles = {
+    removePath: jest.fn(async () => {}),
+    removeTemporaryFiles: jest.fn(async () => {}),
+    listDirectory: async () => [],
+  };
   user = buildUser();
   summary = buildCompanySummary({ userId: this.user.id, role: 'client' });
   companyId = this.summary.companyId;

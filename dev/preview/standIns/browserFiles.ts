@@ -63,6 +63,7 @@ export const browserLocalFiles: LocalFiles = {
   async removePath(relativePath) {
     await delMany([relativePath, ...(await listDescendantPaths(relativePath))], store);
   },
+  removeTemporaryFiles: async () => temporaryFiles.clear(),
   copyFile: async (sourceUri, relativePath) => set(relativePath, await copyBlob(sourceUri), store),
   appendFile: async (sourceUri, relativePath) => appendToFile(await copyBlob(sourceUri), relativePath),
   appendText: appendToFile,

@@ -4,7 +4,7 @@ import type { ByteRange, LocalFiles } from '../../files';
 import { getFileSize, moveFile, removeIfPresent, requireFileSize } from './fileSystem';
 import { downloadToPath, uploadRange } from './fileTransfers';
 import { toFilePath, toFileUri } from './fileUris';
-import { withTemporaryPath } from './temporaryFiles';
+import { removeTemporaryFiles, withTemporaryPath } from './temporaryFiles';
 
 /** The system never purges either root, and both native projects exclude theirs from backups. */
 function getAbsolutePath(relativePath: string): string {
@@ -48,6 +48,7 @@ export const localFiles: LocalFiles = {
   hasFile: relativePath => BlobUtil.fs.exists(getAbsolutePath(relativePath)),
   listDirectory,
   removePath: relativePath => removeIfPresent(getAbsolutePath(relativePath)),
+  removeTemporaryFiles,
   copyFile,
   appendFile,
   async appendText(text, relativePath) {

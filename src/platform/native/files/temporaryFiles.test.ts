@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fakeBlobUtil, removeContainer } from '../../../../tests/support/native/fakeBlobUtil';
-import { createTemporaryPath } from './temporaryFiles';
+import { createTemporaryPath, removeTemporaryFiles } from './temporaryFiles';
 
 jest.mock(
   'react-native-blob-util',
@@ -26,5 +26,16 @@ describe('createTemporaryPath', () => {
     await createTemporaryPath('bill.pdf');
 
     expect(fs.existsSync(firstPath)).toBe(true);
+  });
+});
+
+describe('removeTemporaryFiles', () => {
+  it('removes the files of this process', async () => {
+    const path = await createTemporaryPath('bill.pdf');
+    fs.writeFileSync(path, 'bytes');
+
+    await removeTemporaryFiles();
+
+    expect(fs.existsSync(path)).toBe(false);
   });
 });

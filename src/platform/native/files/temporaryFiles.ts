@@ -10,9 +10,13 @@ function getTemporaryDirectory(): string {
   return `${BlobUtil.fs.dirs.CacheDir}/temporary`;
 }
 
+export function removeTemporaryFiles(): Promise<void> {
+  return removeIfPresent(getTemporaryDirectory());
+}
+
 async function preparePath(relativePath: string): Promise<string> {
   // The first call of a process removes what earlier processes left. The next process retries a failure.
-  staleFileRemoval ??= removeIfPresent(getTemporaryDirectory()).catch(() => {});
+  staleFileRemoval ??= removeTemporaryFiles().catch(() => {});
   await staleFileRemoval;
 
   const path = `${getTemporaryDirectory()}/${relativePath}`;
@@ -20,7 +24,7 @@ async function preparePath(relativePath: string): Promise<string> {
   return path;
 }
 
-/** Returns an unused path that ends in `fileName`, for a file that lasts until the process exits. */
+/** Returns an unused path that ends in `fileName`, for a file that lasts until the session or the process ends. */
 export function createTemporaryPath(fileName: string): Promise<string> {
   return preparePath(`${uuid.v4()}/${toSafeFileName(fileName)}`);
 }
