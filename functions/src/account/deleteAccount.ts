@@ -20,9 +20,10 @@ async function deleteUser(userId: string, transaction: Transaction): Promise<Use
   const memberships = await readUserMemberships(userId, transaction);
 
   await endMemberships(userId, listCurrentCompanyIds(memberships), transaction);
-  // The name stays on what the person wrote, unless it is one more copy of their address.
-  const displayName = user.displayName.toLowerCase().includes(user.email) ? '' : user.displayName;
   for (const membership of memberships) {
+    const name = membership.removedAt === null ? user.displayName : membership.displayName;
+    // The name stays on what the person wrote, unless it is one more copy of their address.
+    const displayName = name.toLowerCase().includes(user.email) ? '' : name;
     updateRecord(transaction, 'memberships', membership.id, { email: null, displayName });
   }
   transaction.delete(getReference('users', userId));

@@ -21,7 +21,8 @@ export const copyProfileToMemberships = onDocumentUpdated(
         return;
       }
       for (const membership of await readUserMemberships(userId, transaction)) {
-        if (COPIED_FIELDS.some(field => membership[field] !== user[field])) {
+        // A removed member must not change what their former company sees.
+        if (membership.removedAt === null && COPIED_FIELDS.some(field => membership[field] !== user[field])) {
           updateRecord(transaction, 'memberships', membership.id, {
             displayName: user.displayName,
             email: user.email,

@@ -1,6 +1,7 @@
+import { getMembershipId } from '@footing/domain/companies/membership';
 import { copyProfileToMemberships } from '../../../functions/src/auth/copyProfileToMemberships';
 import { getReference } from '../../../functions/src/core/records';
-import { queryRecords, seedCompany, updateRecord, waitUntil } from '../../support/server';
+import { queryRecords, readRecord, seedCompany, updateRecord, waitUntil } from '../../support/server';
 
 describe('copyProfileToMemberships', () => {
   it("copies a new name and address to each of the user's memberships", async () => {
@@ -13,6 +14,21 @@ describe('copyProfileToMemberships', () => {
     const readCopies = () => queryRecords('memberships', { userId: client.id, ...profile });
     await waitUntil(async () => (await readCopies()).length > 0);
     expect(await readCopies()).toHaveLength(2);
+  });
+
+  it('leaves the name that a former company sees', async () => {
+    const { company, client } = await seedCompany();
+    await seedCompany({ client });
+    const membershipId = getMembershipId(company.id, client.id);
+    await updateRecord('memberships', membershipId, { removedAt: Date.now() });
+
+    await updateRecord('users', client.id, { displayName: 'Maya Lopez' });
+
+    await waitUntil(
+      async () =>
+        (await queryRecords('memberships', { userId: client.id, displayName: 'Maya Lopez' })).length > 0,
+    );
+    expect(await readRecord('memberships', membershipId)).toMatchObject({ displayName: 'Maya Chen' });
   });
 
   it('keeps the latest name when an older event arrives last', async () => {
