@@ -6,21 +6,8 @@ import type { User } from '@footing/domain/users/types';
 import { readUserMemberships } from '../auth/readUserMemberships';
 import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
-import { getReference, readDocument, readQuery } from '../core/records';
+import { getReference, readQuery } from '../core/records';
 import { updateRecord } from '../core/updateRecord';
-
-export async function findCurrentMembership(
-  companyId: string,
-  userId: string,
-  transaction: Transaction,
-): Promise<Membership | null> {
-  const membership = await readDocument<Membership>(
-    'memberships',
-    getMembershipId(companyId, userId),
-    transaction,
-  );
-  return membership?.removedAt === null ? membership : null;
-}
 
 /** Also replaces a removed membership. A user who has signed in before accepts at once. */
 export function startMembership(companyId: string, user: User, transaction: Transaction): Membership {

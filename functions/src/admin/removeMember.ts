@@ -1,6 +1,7 @@
 import { removeMemberSchema } from '@footing/domain/admin/schemas';
+import { findCurrentMembership } from '../core/authorization';
 import { defineAdminChange } from './adminTransaction';
-import { endMemberships, findCurrentMembership } from './memberships';
+import { endMemberships } from './memberships';
 
 export const removeMember = defineAdminChange<'removeMember'>(
   removeMemberSchema,

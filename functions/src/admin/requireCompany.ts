@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Company } from '@footing/domain/companies/types';
-import { DomainError } from '@footing/domain/errors';
 import { requireFound } from '@footing/domain/records/requireFound';
+import { requireActiveStatus } from '../core/authorization';
 import { readDocument } from '../core/records';
 
 export async function requireCompany(companyId: string, transaction: Transaction): Promise<Company> {
@@ -14,8 +14,6 @@ export async function requireCompany(companyId: string, transaction: Transaction
 
 export async function requireActiveCompany(companyId: string, transaction: Transaction): Promise<Company> {
   const company = await requireCompany(companyId, transaction);
-  if (company.status !== 'active') {
-    throw new DomainError('company-inactive', `companyId=${companyId} has status=${company.status}`);
-  }
+  requireActiveStatus(company);
   return company;
 }

@@ -1,9 +1,9 @@
 import { resendInvitationSchema } from '@footing/domain/admin/schemas';
 import { requireFound } from '@footing/domain/records/requireFound';
+import { findCurrentMembership } from '../core/authorization';
 import { defineCallable } from '../core/defineCallable';
 import { runAdminTransaction } from './adminTransaction';
 import { buildInvitationMail } from './invitationMail';
-import { findCurrentMembership } from './memberships';
 import { requireActiveCompany } from './requireCompany';
 import { sendInvitation } from './sendInvitation';
 

@@ -19,23 +19,42 @@ export interface CompanyAccess {
   membership: Membership;
 }
 
+export async function findCurrentMembership(
+  companyId: string,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership | null> {
+  const membership = await readDocument<Membership>(
+    'memberships',
+    getMembershipId(companyId, userId),
+    transaction,
+  );
+  return membership?.removedAt === null ? membership : null;
+}
+
+export function requireActiveStatus({ id, status }: Company): void {
+  if (status !== 'active') {
+    throw new DomainError('company-inactive', `companyId=${id} has status=${status}`);
+  }
+}
+
 /** Reads the membership on every request, because an ID token outlives a removal by up to an hour. */
 export async function requireMembership(
   { companyId, userId, role, access }: MembershipRequirement,
   transaction?: Transaction,
 ): Promise<CompanyAccess> {
   const [membership, company] = await Promise.all([
-    readDocument<Membership>('memberships', getMembershipId(companyId, userId), transaction),
+    findCurrentMembership(companyId, userId, transaction),
     readDocument<Company>('companies', companyId, transaction),
   ]);
-  if (!company || !membership || membership.removedAt !== null) {
+  if (!company || !membership) {
     throw new DomainError('not-a-member', `userId=${userId} is not a member of companyId=${companyId}`);
   }
   if (role && membership.role !== role) {
     throw new DomainError('role-not-allowed', `role=${membership.role} does not match required role=${role}`);
   }
-  if (access === 'write' && company.status !== 'active') {
-    throw new DomainError('company-inactive', `companyId=${companyId} has status=${company.status}`);
+  if (access === 'write') {
+    requireActiveStatus(company);
   }
   return { company, membership };
 }

@@ -2,7 +2,8 @@ import type { Query, Timestamp, Transaction } from 'firebase-admin/firestore';
 import { getMemberName } from '@footing/domain/companies/membership';
 import type { Company, CompanySummary, LastMessage, Membership } from '@footing/domain/companies/types';
 import type { Message } from '@footing/domain/messages/types';
-import type { Todo, TodoStatus } from '@footing/domain/todos/types';
+import { WAITING_ON_CLIENT_STATUSES, WAITING_ON_STAFF_STATUSES } from '@footing/domain/todos/todoStatus';
+import type { Todo } from '@footing/domain/todos/types';
 import { toTimestamp } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import {
@@ -14,8 +15,6 @@ import {
 } from '../core/records';
 
 const MAX_PREVIEW_LENGTH = 140;
-const CLIENT_TODO_STATUSES: TodoStatus[] = ['requested', 'in_progress'];
-const STAFF_TODO_STATUSES: TodoStatus[] = ['submitted', 'in_review'];
 
 export type RecountedSummary = Omit<CompanySummary, 'updatedAt'>;
 
@@ -100,8 +99,8 @@ async function readSharedFields(
     unprocessedDocumentCount,
     lastMessage,
   ] = await Promise.all([
-    transaction.get(todos.where('status', 'in', CLIENT_TODO_STATUSES).select('dueDate')),
-    countRecords(todos.where('status', 'in', STAFF_TODO_STATUSES), transaction),
+    transaction.get(todos.where('status', 'in', WAITING_ON_CLIENT_STATUSES).select('dueDate')),
+    countRecords(todos.where('status', 'in', WAITING_ON_STAFF_STATUSES), transaction),
     countRecords(transactions.where('flagState', '==', 'flagged'), transaction),
     countRecords(transactions.where('flagState', '==', 'answered'), transaction),
     countRecords(documents.where('status', '==', 'uploaded'), transaction),

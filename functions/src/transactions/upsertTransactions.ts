@@ -1,4 +1,4 @@
-import { FieldValue, GrpcStatus, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '@footing/domain/arrays';
 import {
   buildNewTransaction,
@@ -10,14 +10,13 @@ import {
 } from '@footing/domain/transactions/importRows';
 import { getTransactionId } from '@footing/domain/transactions/transactionId';
 import type { ImportCounts, ImportRow, LedgerFields } from '@footing/domain/transactions/types';
+import { retryOnConflict } from '../core/compareAndSet';
 import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { decodeSnapshot, getReference } from '../core/records';
 
 const BATCH_ROW_COUNT = 500;
 const CONCURRENT_BATCH_COUNT = 4;
-const MAX_BATCH_ATTEMPT_COUNT = 5;
-const WRITE_CONFLICT_CODES: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 export interface UpsertOptions {
   companyId: string;
@@ -77,27 +76,6 @@ async function upsertBatch(rows: ImportRow[], options: UpsertOptions): Promise<I
   return outcomes;
 }
 
-function isWriteConflict(error: unknown): boolean {
-  return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    WRITE_CONFLICT_CODES.includes(error.code)
-  );
-}
-
-async function upsertBatchWithRetry(rows: ImportRow[], options: UpsertOptions): Promise<ImportOutcome[]> {
-  for (let attemptNumber = 1; ; attemptNumber++) {
-    try {
-      return await upsertBatch(rows, options);
-    } catch (error) {
-      if (!isWriteConflict(error) || attemptNumber === MAX_BATCH_ATTEMPT_COUNT) {
-        throw error;
-      }
-    }
-  }
-}
-
 /**
  * Creates or updates one record for each distinct `externalId`. The caller validates `rows` first. Batches
  * commit separately, and a repeated call completes an interrupted one.
@@ -110,7 +88,7 @@ export async function upsertTransactions(
   const batches = splitIntoChunks(deduplicateRows(rows), BATCH_ROW_COUNT);
   for (const concurrentBatches of splitIntoChunks(batches, CONCURRENT_BATCH_COUNT)) {
     const outcomes = await Promise.all(
-      concurrentBatches.map(batchRows => upsertBatchWithRetry(batchRows, options)),
+      concurrentBatches.map(batchRows => retryOnConflict(() => upsertBatch(batchRows, options))),
     );
     for (const outcome of outcomes.flat()) {
       counts[`${outcome}Count`] += 1;
