@@ -67,6 +67,8 @@ const COLLECTIONS = [
   { name: 'reminderLeases', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'scheduleCursors', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'mutationReceipts', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'accountDeletions', record: SERVER_RECORD, readers: [], scanners: [] },
+  { name: 'uploadSessions', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'ledgerImports', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'ledgerImportBatches', record: SERVER_RECORD, readers: [], scanners: [] },
   { name: 'ledgerMappings', record: SERVER_RECORD, readers: [], scanners: [] },

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { object } from 'yup';
 import type { User } from '@footing/domain/users/types';
 import { endMemberships, listCurrentCompanyIds } from '../admin/memberships';
@@ -8,6 +8,7 @@ import { defineCallable } from '../core/defineCallable';
 import { getDatabase } from '../core/firebase';
 import { getReference, readDocument } from '../core/records';
 import { updateRecord } from '../core/updateRecord';
+import { getDeletionMarker } from './deletionMarker';
 import { purgeDeletedUser } from './purgeDeletedUser';
 
 /** Returns the deleted user, or null if an earlier call has deleted them. */
@@ -27,6 +28,7 @@ async function deleteUser(userId: string, transaction: Transaction): Promise<Use
     updateRecord(transaction, 'memberships', membership.id, { email: null, displayName });
   }
   transaction.delete(getReference('users', userId));
+  transaction.set(getDeletionMarker(userId), { createdAt: FieldValue.serverTimestamp() });
   return user;
 }
 
