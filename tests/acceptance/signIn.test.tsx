@@ -13,5 +13,7 @@ it('acceptance 1: an invited client enters the e-mailed code and sees an empty H
 
   expect(await screen.findByText("You're all caught up.")).toBeOnTheScreen();
   expect(screen.getByText('Juniper Coffee')).toBeOnTheScreen();
-  expect(screen.getAllByText('0')).toHaveLength(3);
+  expect(screen.getByLabelText('Open to-dos, 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Transactions to review, 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Unread messages, 0')).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 import { addCalendarDays, toCalendarDate } from '@footing/domain/dates';
 import { getScreen, launchAs, pressButton, pressByRole, pressTab, typeText } from '../support/app';
-import { seedCompany, waitUntil } from '../support/server';
+import { queryRecords, seedCompany, waitUntil } from '../support/server';
 import { openTodo, pickPdf, sendComment } from '../support/todoSteps';
 
 const TITLE = 'Upload 2023 W-9s';
 
 it("acceptance 2: a to-do that the accountant creates appears in the client's Open tab as requested", async () => {
-  const { accountant, client } = await seedCompany();
+  const { company, accountant, client } = await seedCompany();
+  const dueDate = addCalendarDays(toCalendarDate(Date.now()), 7);
   const clientScreen = getScreen(await launchAs(client));
   await pressTab(/^To-dos/);
   await launchAs(accountant);
@@ -16,13 +17,14 @@ it("acceptance 2: a to-do that the accountant creates appears in the client's Op
   await pressButton('New to-do');
   await typeText('Title', TITLE);
   await pressButton(/^Due date/);
-  await typeText('Selected date', addCalendarDays(toCalendarDate(Date.now()), 7));
+  await typeText('Selected date', dueDate);
   await pressButton('Confirm date');
   await pressButton('Create to-do');
 
   const row = await clientScreen.findByRole('button', { name: new RegExp(TITLE) });
   expect(within(row).getByText('Requested')).toBeTruthy();
   expect(clientScreen.getByRole('tab', { name: /^Open/ })).toBeSelected();
+  expect(await queryRecords('todos', { companyId: company.id })).toMatchObject([{ dueDate }]);
 });
 
 it('acceptance 3: the accountant sees the attachment and the system comment of a submitted to-do', async () => {
@@ -80,6 +82,8 @@ it("acceptance 11: after a company switch, the lists show only the chosen compan
   const buildRecords = name => ({
     todos: [{ title: `${name} lease` }],
     transactions: [{ payee: `${name} hosting`, flagState: 'flagged', flagQuestion: 'What is this for?' }],
+    messages: [{ body: `${name} message` }],
+    documents: [{ fileName: `${name} bill.pdf` }],
   });
   const { client } = await seedCompany({
     company: { name: 'Northwind Labs' },
@@ -97,5 +101,10 @@ it("acceptance 11: after a company switch, the lists show only the chosen compan
   expect(await screen.findByText('Holdings lease')).toBeOnTheScreen();
   await pressTab(/^Transactions/);
   expect(await screen.findByText('Holdings hosting')).toBeOnTheScreen();
+  await pressTab(/^Messages/);
+  expect(await screen.findByText('Holdings message')).toBeOnTheScreen();
+  await pressTab(/^Home/);
+  await pressButton('All documents');
+  expect(await screen.findByText('Holdings bill.pdf')).toBeOnTheScreen();
   expect(screen.queryByText(/^Labs /, { includeHiddenElements: true })).toBeNull();
 });

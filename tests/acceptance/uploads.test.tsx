@@ -52,6 +52,7 @@ it('acceptance 10: a denied camera disables scanning with an explanation, and Fi
 
   expect(await screen.findByText("Camera access is off, so you can't scan.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Camera scan' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   await pickFile(device, 'Taxi.pdf');
   await screen.findByText('Taxi.pdf');
   await pickFile(device, 'Lunch.jpg', await generateJpeg(), 'photos');

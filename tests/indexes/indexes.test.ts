@@ -47,3 +47,13 @@ describe('isQueryIndexed', () => {
     expect(isQueryIndexed(query)).toBe(false);
   });
 });
+
+it('exempts the updatedAt of transactions from single-field indexes, which would limit the rate of an import', () => {
+  const { fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup: 'transactions',
+    fieldPath: 'updatedAt',
+    indexes: [],
+  });
+});

@@ -1,15 +1,24 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { getMembershipId } from '@footing/domain/companies/membership';
 import { createEmulatorFirebase } from '../../dev/firebase/createEmulatorFirebase';
 import { createBackend } from '../../src/services/createBackend';
-import { callAdmin, getTestAddresses, seedCompany, waitUntil } from '../support/server';
+import {
+  callAdmin,
+  getTestAddresses,
+  seedCompany,
+  seedRecords,
+  updateRecord,
+  waitUntil,
+} from '../support/server';
 
 let getFirebase;
 
 /** Seeds one document, and signs the production Backend in as its uploader. */
-async function connectAsUploader(documentFields) {
-  const { company, client, documents } = await seedCompany({ records: { documents: [documentFields] } });
+async function connectAsUploader(documentFields = {}) {
+  const seeded = await seedCompany({ records: { documents: [documentFields] } });
+  const { company, client, documents } = seeded;
   getFirebase = createEmulatorFirebase({
     addresses: getTestAddresses(),
     appName: client.id,
@@ -20,7 +29,7 @@ async function connectAsUploader(documentFields) {
   const scope = { companyId: company.id, collection: 'documents' };
   const writeNote = note =>
     backend.ownerWrites.updateRecord({ ...scope, id: documents[0].id, userId: client.id, fields: { note } });
-  return { backend, scope, writeNote };
+  return { seeded, backend, scope, writeNote };
 }
 
 // The SDK logs every denial.
@@ -38,6 +47,52 @@ describe('updateRecord of a processed document', () => {
     const { writeNote } = await connectAsUploader({ status: 'processed', note: 'Lunch' });
 
     await expect(writeNote('Dinner')).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+});
+
+describe('the cause of a denied write', () => {
+  it('is not-a-member for a removed member', async () => {
+    const { seeded, writeNote } = await connectAsUploader();
+    await updateRecord('memberships', getMembershipId(seeded.company.id, seeded.client.id), {
+      removedAt: Date.now(),
+    });
+
+    await expect(writeNote('Lunch')).rejects.toMatchObject({ code: 'not-a-member' });
+  });
+
+  it('is company-inactive in an inactive company', async () => {
+    const { seeded, writeNote } = await connectAsUploader();
+    await updateRecord('companies', seeded.company.id, { status: 'inactive' });
+
+    await expect(writeNote('Lunch')).rejects.toMatchObject({ code: 'company-inactive' });
+  });
+});
+
+describe('terminateFirestore', () => {
+  it('refuses a late write of the ended session', async () => {
+    const { backend, writeNote } = await connectAsUploader();
+    await writeNote('Lunch');
+
+    backend.terminateFirestore();
+
+    await expect(writeNote('Dinner')).rejects.toThrow('terminated');
+  });
+});
+
+describe('fetchBackfillPage', () => {
+  it('returns each record once when a page ends within one updatedAt', async () => {
+    const { seeded, backend } = await connectAsUploader();
+    await seedRecords(seeded, { transactions: Array(1000).fill({}) });
+    await seedRecords(seeded, { transactions: [{}] });
+    const scope = { companyId: seeded.company.id, collection: 'transactions' };
+    const cursor = Date.now();
+
+    const firstPage = await backend.replica.fetchBackfillPage(scope, cursor, null);
+    const secondPage = await backend.replica.fetchBackfillPage(scope, cursor, firstPage.nextPosition);
+
+    const ids = [...firstPage.records, ...secondPage.records].map(record => record.id);
+    expect(ids).toHaveLength(1001);
+    expect(new Set(ids).size).toBe(1001);
   });
 });
 

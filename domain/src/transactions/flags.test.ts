@@ -64,6 +64,14 @@ describe('applyAnswer', () => {
     ]);
   });
 
+  it('records the answer in the history, which outlasts the next question', () => {
+    const { changes } = answerFlag(flagged, 'Servers');
+
+    expect(getChangedRecords(changes, 'comments')).toMatchObject([
+      { event: { type: 'flagChanged', flagState: 'answered', text: 'Servers' } },
+    ]);
+  });
+
   it('refuses a review without an answer, an edit or a receipt', () => {
     expect(() => answerFlag(flagged, '')).toThrow(expect.objectContaining({ code: 'flag-reply-required' }));
   });
@@ -109,6 +117,14 @@ describe('applyFlagTransitions', () => {
         flagAnswer: null,
         hasClientEdit: false,
       },
+    ]);
+  });
+
+  it('records the question in the history, which outlasts the next one', () => {
+    const { changes } = transitionFlags([answered], 'flagged', { question: 'Which project?' });
+
+    expect(getChangedRecords(changes, 'comments')).toMatchObject([
+      { event: { type: 'flagChanged', flagState: 'flagged', text: 'Which project?' } },
     ]);
   });
 

@@ -34,6 +34,15 @@ describe('mergeRecords', () => {
     expect(records).toHaveLength(1);
   });
 
+  it('keeps a record that a later batch does not hold', () => {
+    const { records } = mergeBatches(
+      [{ id: 'a', createdAt: 1, updatedAt: 10 }],
+      [{ id: 'b', createdAt: 2, updatedAt: 20 }],
+    );
+
+    expect(records.map(record => record.id)).toEqual(['a', 'b']);
+  });
+
   it('returns the same set when nothing is newer', () => {
     const storedSet = mergeBatches([{ id: 'a', createdAt: 1, updatedAt: 10 }]);
 

@@ -90,12 +90,17 @@ describe('linkDocument', () => {
     });
   });
 
-  it('lets only staff unlink a processed receipt', async () => {
-    const { transaction, receipt } = await seedLinkedReceipt({ status: 'processed' });
+  it('refuses to let a client unlink a processed receipt', async () => {
+    const { receipt } = await seedLinkedReceipt({ status: 'processed' });
 
     await expect(linkDocument(receipt, { transactionId: null })).rejects.toMatchObject({
       code: 'document-processed',
     });
+  });
+
+  it('lets staff unlink a processed receipt', async () => {
+    const { transaction, receipt } = await seedLinkedReceipt({ status: 'processed' });
+
     await linkDocument(receipt, { transactionId: null }, seeded.accountant);
 
     expect(await readReceiptIds(transaction)).toEqual([]);

@@ -84,6 +84,22 @@ describe('transitionTodo', () => {
     });
   });
 
+  it('sets completedAt on completion', async () => {
+    const { accountant, todo, callTransition } = await seedTodo({ status: 'in_review' });
+
+    await callTransition(accountant, { toStatus: 'completed' });
+
+    expect(await readRecord('todos', todo.id)).toMatchObject({ completedAt: expect.any(Number) });
+  });
+
+  it('lets a client submit a to-do that is assigned to someone else', async () => {
+    const { client, todo, callTransition } = await seedTodo({ assigneeUserId: generateId() });
+
+    await callTransition(client, { toStatus: 'submitted' });
+
+    expect(await readRecord('todos', todo.id)).toMatchObject({ status: 'submitted' });
+  });
+
   it('clears completedAt on reopening', async () => {
     const { accountant, todo, callTransition } = await seedTodo({
       status: 'completed',
@@ -118,15 +134,19 @@ describe('updateTodo', () => {
   });
 
   it.each([
-    ['an empty title', ' '],
-    ['a title of 121 characters', 'x'.repeat(121)],
-  ])('refuses %s', async (_description, title) => {
+    ['an empty title', 'title', ' '],
+    ['a title of 121 characters', 'title', 'x'.repeat(121)],
+    ['a description of 2,001 characters', 'description', 'x'.repeat(2001)],
+    ['a next step of 301 characters', 'nextStep', 'x'.repeat(301)],
+  ])('refuses %s', async (_description, field, value) => {
     const { accountant, callForTodo } = await seedTodo();
 
-    await expect(callForTodo(accountant, 'updateTodo', { fields: { title } })).rejects.toMatchObject({
-      code: 'invalid-request',
-      params: { field: 'fields.title' },
-    });
+    await expect(callForTodo(accountant, 'updateTodo', { fields: { [field]: value } })).rejects.toMatchObject(
+      {
+        code: 'invalid-request',
+        params: { field: `fields.${field}` },
+      },
+    );
   });
 
   it('assigns the whole company, with a warning, when the assignee is not its client', async () => {
