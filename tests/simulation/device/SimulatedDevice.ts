@@ -99,7 +99,12 @@ export class SimulatedDevice implements ProcessEnvironment {
         );
       },
       { timeoutMs: RECOVERY_TIMEOUT_MS, description: `userId=${this.user.id} loads companyId=${companyId}` },
-    );
+    ).catch(cause => {
+      const { session, connection, account, replica } = this.state;
+      const companyIds = account.summaries?.map(summary => summary.companyId);
+      const state = { session, connection, companyIds, ...replica, recordSets: undefined };
+      throw new Error(`The company did not load, with state=${JSON.stringify(state)}`, { cause });
+    });
   }
 
   private async prepareSession({ sessions, store }: AppProcess): Promise<void> {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setInterval } from 'node:timers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { doc, getDocFromServer, type Firestore } from 'firebase/firestore';
 import { subscribeToCorruptStreams } from '../../support/subscribeToCorruptStreams';
