@@ -4,6 +4,7 @@ import { buildRowError, getCell, getText, truncateText } from './cells';
 import { findCurrency } from './parseAmountCell';
 import { readTextField } from './readTextField';
 import type { LedgerRow, ParsedLine, Row } from './types';
+import { isPaymentRequest } from './vocabulary';
 
 const MISSING_PAYEE = '(no payee)';
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -20,6 +21,15 @@ export function findAmountCurrency(row: Row, { amount, debit, credit }: ColumnMa
   return findCurrency([amount, debit, credit].map(columnIndex => getCell(row, columnIndex)).join(' '));
 }
 
+/** In a file that names both parties, the payee of an inflow is the company itself. */
+function readCounterparty(line: ParsedLine, mapping: ColumnMapping, isInflow: boolean): string {
+  const payer = readTextField(line, mapping, 'payer');
+  if (payer && (line.cells.some(isPaymentRequest) ? !isInflow : isInflow)) {
+    return payer;
+  }
+  return readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
+}
+
 /** The `externalId` is empty unless the file has one. */
 export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow | RowError {
   const { mapping } = format;
@@ -34,10 +44,7 @@ export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow |
   const columnCurrency = currencyText.length === 3 ? currencyText.toUpperCase() : findCurrency(currencyText);
   const description = readTextField(line, mapping, 'description');
   const sign = format.reversedAccounts.has(line.account) ? -1 : 1;
-  // In a file that names both parties, the payee of an inflow is the company itself.
-  const payer = sign * line.amountCents > 0 ? readTextField(line, mapping, 'payer') : '';
-  const payee =
-    payer || readTextField(line, mapping, 'payee') || readTextField(line.entryRow, mapping, 'payee');
+  const payee = readCounterparty(line, mapping, sign * line.amountCents > 0);
   const undecodableText = [payee, description, line.account, externalId].find(text =>
     text.includes(REPLACEMENT_CHARACTER),
   );

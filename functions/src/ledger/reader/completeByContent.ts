@@ -1,5 +1,5 @@
 import type { ColumnMapping } from '@footing/domain/ledger/reading';
-import { isMajority, toKeywords } from './cells';
+import { hasDigit, isMajority, isMapped, toKeywords } from './cells';
 import { getUnmappedColumns, hasAmountColumn, isDirectionColumn, type SampledColumn } from './columns';
 import { isAmountCell } from './parseAmountCell';
 import { isDateCell } from './parseDate';
@@ -22,6 +22,13 @@ function findPayeeColumn(columns: SampledColumn[]): SampledColumn | undefined {
   return maxLetterCount > 0 ? columns[letterCounts.indexOf(maxLetterCount)] : undefined;
 }
 
+/** "From" and "To" name the two parties, as in Venmo's file, unless they hold a period or account numbers. */
+function findPartyColumns(columns: SampledColumn[]): ColumnMapping {
+  const nameColumns = columns.filter(({ cells }) => isMajority(cells, cell => !hasDigit(cell)));
+  const [payer, payee] = ['from', 'to'].map(key => nameColumns.find(({ name }) => toKeywords(name) === key));
+  return payer && payee ? { payer: payer.index, payee: payee.index } : {};
+}
+
 function isStatusColumn({ cells }: SampledColumn): boolean {
   return (
     cells.every(cell => isBookedStatus(cell) || getStatusCause(String(cell))) && cells.some(isBookedStatus)
@@ -37,6 +44,9 @@ export function completeByContent(headerMapping: ColumnMapping, columns: Sampled
     mapping.amount = findAmountColumn(getCandidates())?.index ?? null;
   }
   mapping.status ??= getCandidates().find(isStatusColumn)?.index ?? null;
+  if (!isMapped(mapping.payee)) {
+    Object.assign(mapping, findPartyColumns(getCandidates()));
+  }
   mapping.payee ??= findPayeeColumn(getCandidates())?.index ?? null;
   const hasOnlySingleWords = ({ cells }: SampledColumn): boolean =>
     cells.every(cell => !toKeywords(cell).includes(' '));

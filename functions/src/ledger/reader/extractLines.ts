@@ -43,7 +43,8 @@ function hasSummaryLabel(row: Row, mapping: ColumnMapping): boolean {
   const subject = getTotalSubject(label);
   // "Total Wine" in the payee column is a transaction that lacks its date.
   const isPayee = labelIndex === mapping.payee && !/^(|debits?|credits?|amount)$/.test(subject ?? '');
-  return row.cells.some(isBalanceLabel) || (subject !== null && !isPayee);
+  const hasTotalAsDate = getTotalSubject(getCell(row, mapping.date)) !== null;
+  return row.cells.some(isBalanceLabel) || hasTotalAsDate || (subject !== null && !isPayee);
 }
 
 function classifyUndatedRow(row: Row, mapping: ColumnMapping): RowKind {

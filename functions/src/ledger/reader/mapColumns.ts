@@ -10,7 +10,7 @@ import type { Decision, Table } from './types';
 import { unmapOffsetAccounts } from './unmapOffsetAccounts';
 
 /** True for a file with, say, both `Amount (EUR)` and `Amount (USD)`. */
-function hasRivalColumn(columns: SampledColumn[], mapping: ColumnMapping, field: ColumnField): boolean {
+function hasConflictingColumn(columns: SampledColumn[], mapping: ColumnMapping, field: ColumnField): boolean {
   const mappedColumn = columns.find(column => column.index === mapping[field]);
   return columns.some(
     column =>
@@ -47,8 +47,8 @@ export function mapColumns(
     isMappingComplete(headerMapping) &&
     isMapped(headerMapping.payee) &&
     detectedMapping.account === headerMapping.account &&
-    !hasRivalColumn(columns, headerMapping, 'date') &&
-    !hasRivalColumn(columns, headerMapping, 'amount');
+    !hasConflictingColumn(columns, headerMapping, 'date') &&
+    !hasConflictingColumn(columns, headerMapping, 'amount');
   const mapping = applyOverrides(detectedMapping, overrides ?? {}, columns.length);
   if (isMappingComplete(mapping) && (isCertain || overrides)) {
     return { value: mapping, question: null };

@@ -121,6 +121,37 @@ describe('text columns', () => {
     expect(await readField('payee', ...lines)).toEqual(['Cafe', 'Acme']);
   });
 
+  it.each([
+    ['Payment,Us,Cafe,-5', 'Payment,Acme,Us,9'],
+    ['Charge,Cafe,Us,-5', 'Charge,Us,Acme,9'],
+  ])("names the other party of Venmo's rows %p and %p", async (outflowCells, inflowCells) => {
+    const lines = [
+      'Datetime,Note,Type,From,To,Amount (total)',
+      `2026-03-14T10:00:00,Lunch with the team,${outflowCells}`,
+      `2026-03-15T10:00:00,March invoice,${inflowCells}`,
+    ];
+
+    expect(await readField('payee', ...lines)).toEqual(['Cafe', 'Acme']);
+  });
+
+  it('takes no payee from From and To columns that hold a period', async () => {
+    const lines = ['Date,From,To,Item,Amount', '2026-03-14,2026-03-01,2026-03-31,Rent,-900'];
+
+    expect(await readField('payee', ...lines)).toEqual(['Rent']);
+  });
+
+  it('removes the apostrophe that starts every cell of a column', async () => {
+    const lines = ['Date,Description,Value', "2026-03-14,'TESCO,-5", "2026-03-15,'O'NEILL LTD,9"];
+
+    expect(await readField('payee', ...lines)).toEqual(['TESCO', "O'NEILL LTD"]);
+  });
+
+  it('keeps an apostrophe that starts only some cells of a column', async () => {
+    const lines = ['Date,Description,Value', "2026-03-14,'t Hoekje,-5", '2026-03-15,Acme,9'];
+
+    expect(await readField('payee', ...lines)).toEqual(["'t Hoekje", 'Acme']);
+  });
+
   it('takes no description from a column of DEBIT and CREDIT', async () => {
     const lines = ['Details,Posting Date,Description,Amount', 'DEBIT,03/14/2026,Cafe,-5'];
 

@@ -50,6 +50,12 @@ describe('external ids', () => {
     );
   });
 
+  it("keeps the apostrophe before a bank's id, on which stored ids depend", async () => {
+    const { rows } = await readLedger(buildCsv(`ID,${HEADER}`, `'0042,${PURCHASE}`));
+
+    expect(rows).toMatchObject([{ bankId: "'0042" }]);
+  });
+
   it('ignores an ID column that only counts the rows', async () => {
     expect(await readIds(buildCsv(`ID,${HEADER}`, `1,${PURCHASE}`))).toEqual(
       await readIds(buildCsv(HEADER, PURCHASE)),

@@ -74,6 +74,12 @@ describe('a file as people save it', () => {
         'Total,,1195.50',
         ',,1195.50',
       ),
+      'a total row with its label last': buildCsv(
+        'Amount,Description,Date',
+        '-4.50,Café Léon,2026-03-14',
+        '1200.00,"Acme, Inc",2026-03-15',
+        '1195.50,,Total',
+      ),
       'a header on each page': buildCsv(HEADER, PURCHASE, 'Page 2', HEADER, DEPOSIT),
       'extra trailing fields': buildCsv(HEADER, `${PURCHASE},,`, `${DEPOSIT},note`),
       'parentheses and symbols': buildCsv(

@@ -18,6 +18,7 @@ import { isCardHeader } from './headerNames';
 import { loadTable } from './loadTable';
 import { mapColumns } from './mapColumns';
 import { parseLine, type LineFormat } from './parseLine';
+import { removeTextMarkers } from './removeTextMarkers';
 import { detectSource, selectAccounts } from './selectAccounts';
 import type { Decision, LedgerRow, Line, Table } from './types';
 
@@ -105,7 +106,7 @@ export function readTable(table: Decision<Table>, options: LedgerOptions): Ledge
   const columns = sampleColumns(table.value);
   const mapping = mapColumns(table.value, columns, options.columns);
   const reading = isMappingComplete(mapping.value)
-    ? readRows(table.value, mapping.value, options)
+    ? readRows(removeTextMarkers(table.value, mapping.value), mapping.value, options)
     : EMPTY_READING;
   return {
     ...reading,

@@ -62,6 +62,11 @@ export function isMemoType(transactionType: Cell): boolean {
   return /^memo$/i.test(String(transactionType));
 }
 
+/** Venmo's type for a requested payment. "From" made the request, so it is the party that is paid. */
+export function isPaymentRequest(transactionType: Cell): boolean {
+  return transactionType === 'Charge';
+}
+
 export function isBookedStatus(status: Cell): boolean {
   return BOOKED_PATTERN.test(toKeywords(status));
 }
