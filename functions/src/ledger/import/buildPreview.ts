@@ -1,3 +1,4 @@
+import { groupByKey } from '@footing/domain/arrays';
 import { MAX_LEDGER_ACCOUNT_COUNT, MAX_MISSING_ROW_COUNT } from '@footing/domain/ledger/limits';
 import type { CurrencyTotals, LedgerPreview, PreviewRow } from '@footing/domain/ledger/types';
 import { pickLedgerFields, type ImportOutcome } from '@footing/domain/transactions/importRows';
@@ -5,6 +6,7 @@ import { computeTotals } from '../reader/computeTotals';
 import { createCandidateFinder, findMissingRows } from './findMissingRows';
 import { hasMemberActivity } from './hasMemberActivity';
 import type { ImportPlan } from './planImport';
+import type { StoredRow } from './readStoredRows';
 
 const MAX_ROW_COUNT_PER_OUTCOME = 200;
 const MAX_ROW_ERROR_COUNT = 2000;
@@ -21,22 +23,28 @@ function toPreviewRow(row: PreviewRow): PreviewRow {
 }
 
 function computeCurrencyTotals(rows: PreviewRow[]): CurrencyTotals[] {
-  const rowsByCurrency = new Map<string, PreviewRow[]>();
-  for (const row of rows) {
-    const currencyRows = rowsByCurrency.get(row.currency) ?? [];
-    currencyRows.push(row);
-    rowsByCurrency.set(row.currency, currencyRows);
-  }
-  return [...rowsByCurrency].map(([currency, currencyRows]) => ({
+  return [...groupByKey(rows, row => row.currency)].map(([currency, currencyRows]) => ({
     currency,
     ...computeTotals(currencyRows),
+  }));
+}
+
+function describeMissingRows(missingRows: StoredRow[], rows: PreviewRow[]): LedgerPreview['missingRows'] {
+  if (missingRows.length === 0) {
+    return [];
+  }
+  const findCandidates = createCandidateFinder(rows);
+  return missingRows.slice(0, MAX_MISSING_ROW_COUNT).map(storedRow => ({
+    ...pickLedgerFields(storedRow),
+    transactionId: storedRow.id,
+    hasActivity: hasMemberActivity(storedRow),
+    candidates: findCandidates(storedRow).map(toPreviewRow),
   }));
 }
 
 export function buildPreview(plan: ImportPlan): LedgerPreview {
   const { rows, reading } = plan;
   const { rowCount, minDate, maxDate } = computeTotals(rows);
-  const findCandidates = createCandidateFinder(rows);
   // Rows with answers or receipts come first, so that truncation does not hide them.
   const missingRows = findMissingRows(rows, plan.storedRows.values()).sort(
     (first, second) => Number(hasMemberActivity(second)) - Number(hasMemberActivity(first)),
@@ -64,12 +72,7 @@ export function buildPreview(plan: ImportPlan): LedgerPreview {
     rowErrorCount: reading.rowErrors.length,
     rowErrors: reading.rowErrors.slice(0, MAX_ROW_ERROR_COUNT),
     missingRowCount: missingRows.length,
-    missingRows: missingRows.slice(0, MAX_MISSING_ROW_COUNT).map(storedRow => ({
-      ...pickLedgerFields(storedRow),
-      transactionId: storedRow.id,
-      hasActivity: hasMemberActivity(storedRow),
-      candidates: findCandidates(storedRow).map(toPreviewRow),
-    })),
+    missingRows: describeMissingRows(missingRows, rows),
     unmatchedNames: [...plan.unmatchedNames].slice(0, MAX_NAME_COUNT),
   };
 }

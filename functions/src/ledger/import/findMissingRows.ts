@@ -15,11 +15,11 @@ export function findMissingRows(rows: PreviewRow[], storedRows: Iterable<StoredR
   if (!minDate || !maxDate) {
     return [];
   }
-  const externalIds = new Set(rows.map(row => row.externalId));
   const accounts = new Set([...new Set(rows.map(row => row.account))].map(toKeywords));
+  const matchedIds = new Set(rows.filter(row => row.outcome !== 'created').map(row => row.externalId));
   return [...storedRows].filter(
     ({ externalId, date, account }) =>
-      !externalIds.has(externalId) && date >= minDate && date <= maxDate && accounts.has(toKeywords(account)),
+      !matchedIds.has(externalId) && date >= minDate && date <= maxDate && accounts.has(toKeywords(account)),
   );
 }
 

@@ -57,7 +57,9 @@ export const startLedgerImport = defineCallable<'startLedgerImport'>(
 
     const plan = await planImport(request, company);
     requireAnswers(plan);
-    requireValidReplacements(plan, replacements);
+    if (replacements.length > 0) {
+      requireValidReplacements(plan, replacements);
+    }
     const stagingId = randomUUID();
     const batchCount = await stageBatches(stagingId, buildStagedRows(plan, replacements));
     await saveMapping(plan.rememberedMapping, plan.options, plan.reading);

@@ -37,7 +37,7 @@ function buildRepeatQuestion(row: LedgerRow, option: LedgerOptions['repeatedRows
 }
 
 /**
- * Derives an id for each row that has none. The occurrence index keeps identical purchases apart, and is
+ * Sets a derived id on each row that has none. The occurrence index keeps identical purchases apart, and is
  * the same in an overlapping export. Of several rows with one `externalId`, the last is used.
  */
 export function assignExternalIds(
@@ -45,7 +45,8 @@ export function assignExternalIds(
   option: LedgerOptions['repeatedRows'],
 ): IdentifiedRows {
   const lastRowsByExternalId = new Map(allRows.map(row => [row.externalId, row]));
-  const occurrenceCounts = new Map<string, number>();
+  // The rows hold these ids anyway, whereas a map by identity key would keep a long string for each row.
+  const countsByFirstId = new Map<string, number>();
   const result: IdentifiedRows = { rows: [], rowErrors: [], question: null };
 
   for (const row of allRows) {
@@ -59,8 +60,9 @@ export function assignExternalIds(
       continue;
     }
     const identityKey = getIdentityKey(row);
-    const occurrenceIndex = occurrenceCounts.get(identityKey) ?? 0;
-    occurrenceCounts.set(identityKey, occurrenceIndex + 1);
+    const firstId = deriveExternalId(identityKey, 0);
+    const occurrenceIndex = countsByFirstId.get(firstId) ?? 0;
+    countsByFirstId.set(firstId, occurrenceIndex + 1);
     const repeatsBankId = bankId !== '' && occurrenceIndex > 0;
     if (repeatsBankId) {
       result.question ??= buildRepeatQuestion(row, option);
@@ -68,7 +70,8 @@ export function assignExternalIds(
     if (repeatsBankId && option === 'skip') {
       result.rowErrors.push(buildRowError(row, 'repeatedRow', bankId));
     } else {
-      result.rows.push({ ...row, externalId: deriveExternalId(identityKey, occurrenceIndex) });
+      row.externalId = occurrenceIndex === 0 ? firstId : deriveExternalId(identityKey, occurrenceIndex);
+      result.rows.push(row);
     }
   }
   return result;

@@ -6,6 +6,8 @@ import type { Cell, Row } from './types';
 export const MAX_CELL_LENGTH = 4000;
 const MAX_EXAMPLE_LENGTH = 120;
 const SAMPLE_CELL_COUNT = 200;
+/** A single space does not match, so that clean text is not copied. */
+const IRREGULAR_SPACING_PATTERN = /[\s\p{Cc}]{2,}|(?! )[\s\p{Cc}]/gu;
 
 export type ColumnIndex = number | null | undefined;
 
@@ -51,10 +53,7 @@ export function isMajority<Value>(values: Value[], predicate: (value: Value) => 
 
 /** Composes accents, and replaces each run of white space and control characters with one space. */
 export function cleanText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  return text.normalize('NFC').replace(IRREGULAR_SPACING_PATTERN, ' ').trim();
 }
 
 /** Returns lower-case words without accents or punctuation, for comparison. */

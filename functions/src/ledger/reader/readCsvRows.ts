@@ -14,6 +14,9 @@ const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
  * only starts with a quoted word, such as `"Acme" Corp` in a pasted table.
  */
 function normalizeQuotes(text: string, delimiter: string): string {
+  if (!/ "|" /.test(text)) {
+    return text;
+  }
   const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
   const character = `[^"\\n${delimiter}]`;
   const partlyQuotedField = new RegExp(
