@@ -1,7 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { startWatchingPreviewServer } from './preview/previewBundler';
+import { startWatchingPreviewServer } from './preview/startWatchingPreviewServer';
+import { PROJECT_DIRECTORY } from './projectPaths';
 import { runCommand } from './runCommand';
 import { buildDemoData } from './seed/buildDemoData';
 import { TEST_LOGINS } from './seed/testLogins';
@@ -19,7 +20,7 @@ const METRO_URL = `http://${LOOPBACK_HOST}:${METRO_PORT}`;
 function spawnPhoneMetro(): ChildProcess {
   const metroArguments = ['start', '--dev-client', '--localhost', '--port', String(METRO_PORT)];
   const metroProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...metroArguments], {
-    cwd: path.resolve(__dirname, '..'),
+    cwd: PROJECT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

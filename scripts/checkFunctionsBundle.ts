@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { runCommand } from '../dev/runCommand';
 import { bundleFunctions } from './bundleFunctions';
+import { runWithTemporaryDirectory } from './runWithTemporaryDirectory';
 
 // Loads the bundle as Cloud Functions does, and then each module named in its arguments.
 const LOADER_SOURCE = `
@@ -49,17 +50,5 @@ async function checkBundle(outputDirectory: string): Promise<void> {
   execFileSync(process.execPath, [loaderPath, ...moduleNames], options);
 }
 
-/** Works outside the repository, where no workspace or hoisted package can hide a missing dependency. */
-async function main(): Promise<void> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'footing-functions-'));
-  try {
-    await checkBundle(outputDirectory);
-  } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
-  }
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+// Outside the repository, no workspace or hoisted package can hide a missing dependency.
+runCommand(() => runWithTemporaryDirectory('footing-functions-', checkBundle));

@@ -1,9 +1,10 @@
 import { runCommand } from '../dev/runCommand';
 import { buildReleaseBundle, type PhonePlatform, type ReleaseBundle } from './native/buildReleaseBundle';
 import { findDevelopmentSources, findMissingApiUses, getPackageSizes } from './native/bundleAnalysis';
+import { checkAutolinking } from './native/checkAutolinking';
 import { compileBytecode } from './native/compileBytecode';
-import { checkAutolinking, runCodegen } from './native/nativeModuleChecks';
 import { readBundleModules } from './native/readBundleModules';
+import { runCodegen } from './native/runCodegen';
 
 const PLATFORMS: PhonePlatform[] = ['android', 'ios'];
 const PRINTED_PACKAGE_COUNT = 8;

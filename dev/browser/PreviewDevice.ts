@@ -1,18 +1,8 @@
 import type { FileChooser, Locator, Page } from 'playwright-core';
 import type { DeviceSettings } from '../preview/deviceSettings';
 import { getFunctionUrl, getServiceUrl, type ServiceAddresses } from '../services/ServiceAddresses';
+import { CONTROL_ROLES, getByRoles } from './controlRoles';
 import { waitForStablePage } from './waitForStablePage';
-
-export const CONTROL_ROLES = [
-  'button',
-  'tab',
-  'link',
-  'radio',
-  'checkbox',
-  'switch',
-  'menuitem',
-  'combobox',
-] as const;
 
 /** How long a finger stays down. Without it, the page handles the press only after the release. */
 const TAP_DURATION_MS = 80;
@@ -63,8 +53,8 @@ export class PreviewDevice {
 
   /** A string matches the start of the field's label. */
   getField(label: Text): Locator {
-    const labelled = this.getTopLayer().getByLabel(toPrefixPattern(label));
-    return labelled.and(this.page.locator('input, textarea')).filter({ visible: true });
+    const labelledElements = this.getTopLayer().getByLabel(toPrefixPattern(label));
+    return labelledElements.and(this.page.locator('input, textarea')).filter({ visible: true });
   }
 
   async waitForText(text: Text): Promise<void> {
@@ -141,8 +131,7 @@ export class PreviewDevice {
   }
 
   private findControls(name: Text): Locator {
-    const locators = CONTROL_ROLES.map(role => this.getTopLayer().getByRole(role, { name, exact: true }));
-    return locators.reduce((union, locator) => union.or(locator));
+    return getByRoles(this.getTopLayer(), CONTROL_ROLES, name);
   }
 
   private getUrlPattern(target: RequestTarget): string {

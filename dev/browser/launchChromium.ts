@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
+import { findExecutable } from '../findExecutable';
 import { LOOPBACK_HOST } from '../services/ServiceAddresses';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -17,9 +16,7 @@ const CHROMIUM_ARGUMENTS = [
 ];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = COMMAND_NAMES.flatMap(name => directories.map(directory => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  const executablePath = process.env.CHROMIUM_PATH || findExecutable(...COMMAND_NAMES);
   if (!executablePath) {
     throw new Error(`None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`);
   }

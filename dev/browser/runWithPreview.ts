@@ -1,10 +1,10 @@
-import path from 'node:path';
 import { buildPreviewBundle } from '../preview/previewBundler';
+import { getOutputPath } from '../projectPaths';
 import { findFreeAddresses } from '../services/ports';
 import { startServices } from '../services/startServices';
 import { startPreviewBrowser, type PreviewBrowser, type PreviewBrowserOptions } from './startPreviewBrowser';
 
-const LOG_PATH = path.resolve(__dirname, '../../output/browser-emulators.log');
+const LOG_PATH = getOutputPath('browser-emulators.log');
 
 /** Runs `task` with Chromium, the preview and empty services on free ports, and then stops them all. */
 export async function runWithPreview(

@@ -1,6 +1,8 @@
 import { fetchMail, fetchSignInCode } from '../services/mailInbox';
 import { waitUntil } from '../services/waitUntil';
+import { openDevice } from './openDevice';
 import type { PreviewDevice } from './PreviewDevice';
+import type { PreviewBrowser } from './startPreviewBrowser';
 
 /** Submits the sign-in form and returns the code that arrives by mail. */
 export async function requestSignInCode(device: PreviewDevice, email: string): Promise<string> {
@@ -17,4 +19,11 @@ export async function requestSignInCode(device: PreviewDevice, email: string): P
 export async function signIn(device: PreviewDevice, email: string): Promise<void> {
   await device.fillField(/code/i, await requestSignInCode(device, email));
   await device.getText('Check your e-mail').waitFor({ state: 'hidden' });
+}
+
+export async function openSignedInDevice(preview: PreviewBrowser, email: string): Promise<PreviewDevice> {
+  const device = await openDevice(preview);
+  await device.launchApp();
+  await signIn(device, email);
+  return device;
 }

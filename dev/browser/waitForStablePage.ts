@@ -1,4 +1,4 @@
-/** Runs in the page. Gives up after a few seconds, because a spinner or skeleton never stops changing. */
+/** Runs in the page. Times out without an error, because a spinner or skeleton never stops changing. */
 export async function waitForStablePage(quietMs: number): Promise<void> {
   const deadline = performance.now() + quietMs + 2000;
   let lastChangeTime = performance.now();

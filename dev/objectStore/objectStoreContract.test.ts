@@ -33,7 +33,7 @@ describe.each(servers)('S3ObjectStore on $name', ({ startServer }) => {
   beforeAll(async () => {
     directory = await mkdtemp(join(tmpdir(), 'footing-store-'));
     server = await startServer({ ...CONFIG, directory, port: await findFreePort() });
-    endpoint = `http://127.0.0.1:${server.port}`;
+    endpoint = server.url;
     store = new S3ObjectStore({ ...CONFIG, endpoint });
   });
 

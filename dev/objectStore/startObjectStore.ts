@@ -1,20 +1,13 @@
-import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnPort, type RunningServer } from '../services/listenOnPort';
 import { DiskStorage } from './DiskStorage';
 import { handleRequest } from './handleRequest';
 import { S3Error } from './S3Error';
 import { verifySignature, type Credentials } from './verifySignature';
 
 export interface ObjectStoreOptions extends Credentials {
-  /** 0 selects a free port. */
   port: number;
   directory: string;
-}
-
-export interface RunningObjectStore {
-  port: number;
-  stop: () => Promise<void>;
 }
 
 function allowCrossOriginRequests(response: ServerResponse): void {
@@ -38,7 +31,7 @@ export async function startObjectStore({
   port,
   directory,
   ...credentials
-}: ObjectStoreOptions): Promise<RunningObjectStore> {
+}: ObjectStoreOptions): Promise<RunningServer> {
   const storage = await DiskStorage.open(directory);
   const server = createServer(async (request, response) => {
     allowCrossOriginRequests(response);
@@ -54,14 +47,5 @@ export async function startObjectStore({
       sendError(response, error);
     }
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-
-  return {
-    port: (server.address() as AddressInfo).port,
-    stop: async () => {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  return listenOnPort(server, port);
 }

@@ -1,12 +1,14 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import { findExecutable } from '../findExecutable';
+import type { RunningServer } from '../services/listenOnPort';
 import { findFreePort } from '../services/ports';
 import { LOOPBACK_HOST } from '../services/ServiceAddresses';
 import { waitUntil } from '../services/waitUntil';
-import type { ObjectStoreOptions, RunningObjectStore } from './startObjectStore';
+import type { ObjectStoreOptions } from './startObjectStore';
 
 const INTERNAL_PORT_FLAGS = ['master.port', 'volume.port', 'filer.port']
   .flatMap(flag => [flag, `${flag}.grpc`])
@@ -14,7 +16,14 @@ const INTERNAL_PORT_FLAGS = ['master.port', 'volume.port', 'filer.port']
 const STARTUP_TIMEOUT_MS = 120_000;
 
 export function isSeaweedFsInstalled(): boolean {
-  return spawnSync('weed', ['version']).status === 0;
+  return findExecutable('weed') !== undefined;
+}
+
+function attemptPut(client: AwsClient, url: string): Promise<boolean> {
+  return client.fetch(url, { method: 'PUT' }).then(
+    response => response.ok,
+    () => false,
+  );
 }
 
 /** Starts the `weed` on PATH on loopback ports, and resolves once `bucket` accepts a write. */
@@ -24,7 +33,7 @@ export async function startSeaweedFs({
   bucket,
   accessKeyId,
   secretAccessKey,
-}: ObjectStoreOptions & { bucket: string }): Promise<RunningObjectStore> {
+}: ObjectStoreOptions & { bucket: string }): Promise<RunningServer> {
   const configPath = join(directory, 's3.json');
   const credentials = [{ accessKey: accessKeyId, secretKey: secretAccessKey }];
   await writeFile(
@@ -57,19 +66,19 @@ export async function startSeaweedFs({
     stdio: 'ignore',
   });
   await once(child, 'spawn');
-  const exit = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
 
   async function stopServer(): Promise<void> {
     // Its data is temporary, and an orderly shutdown takes over ten seconds.
     child.kill('SIGKILL');
-    await exit;
+    await exitPromise;
   }
 
+  const url = `http://${LOOPBACK_HOST}:${port}`;
   const client = new AwsClient({ accessKeyId, secretAccessKey, service: 's3', retries: 0 });
   try {
     for (const path of [bucket, `${bucket}/readiness-probe`]) {
-      const url = `http://${LOOPBACK_HOST}:${port}/${path}`;
-      await waitUntil(async () => (await client.fetch(url, { method: 'PUT' }).catch(() => null))?.ok, {
+      await waitUntil(() => attemptPut(client, `${url}/${path}`), {
         timeoutMs: STARTUP_TIMEOUT_MS,
         description: `SeaweedFS accepts PUT of path=${path}`,
       });
@@ -78,5 +87,5 @@ export async function startSeaweedFs({
     await stopServer();
     throw error;
   }
-  return { port, stop: stopServer };
+  return { url, stop: stopServer };
 }

@@ -1,5 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
-import { CONTROL_ROLES } from '../browser/PreviewDevice';
+import { CONTROL_ROLES, getByRoles } from '../browser/controlRoles';
 import { measureTouchTargets } from './measureTouchTargets';
 
 const MIN_TARGET_SIZE = 44;
@@ -20,11 +20,6 @@ export interface ControlAudit {
   warnings: string[];
 }
 
-function findByRoles(page: Page, roles: readonly (typeof AUDITED_ROLES)[number][], name?: RegExp): Locator {
-  const locators = roles.map(role => page.getByRole(role, { name }));
-  return locators.reduce((union, locator) => union.or(locator));
-}
-
 function describeElements(locator: Locator): Promise<string[]> {
   return locator.evaluateAll(elements =>
     elements.map(element => {
@@ -39,8 +34,8 @@ function describeElements(locator: Locator): Promise<string[]> {
 export async function auditControls(page: Page): Promise<ControlAudit> {
   const [withoutRole, withoutName, targets] = await Promise.all([
     describeElements(page.locator(`${PRESSABLE_WITHOUT_ROLE}:not(${HIDDEN_ELEMENT}, ${DROPDOWN_WRAPPER})`)),
-    describeElements(findByRoles(page, AUDITED_ROLES, /^$/)),
-    findByRoles(page, CONTROL_ROLES).evaluateAll(measureTouchTargets),
+    describeElements(getByRoles(page, AUDITED_ROLES, /^$/)),
+    getByRoles(page, CONTROL_ROLES).evaluateAll(measureTouchTargets),
   ]);
   return {
     errors: [

@@ -5,12 +5,12 @@ import { loadExports } from '../browser/loadExports';
 import type { DeviceState } from '../browser/openDevice';
 import { runWithPreview } from '../browser/runWithPreview';
 import type { PreviewBrowser } from '../browser/startPreviewBrowser';
+import { getOutputPath } from '../projectPaths';
 import { runCommand } from '../runCommand';
 import { buildDemoData } from '../seed/buildDemoData';
 import { writeSeedWithoutTriggers } from '../seed/writeSeed';
-import { pingFunctions } from '../services/startEmulators';
+import { pingFunctions } from '../services/pingFunctions';
 import { createRestorePoint } from './createRestorePoint';
-import { getOutputPath } from './outputPaths';
 import { prepareDeviceState } from './prepareDeviceState';
 import { runScene, type Screenshot } from './runScene';
 import type { Scene } from './Scene';
@@ -79,7 +79,7 @@ runCommand(async () => {
   const scenes = selectScenes(values.only);
   const variants = selectVariants(values.variant);
   for (const directory of ['failures', 'sheets']) {
-    await rm(getOutputPath(directory), { recursive: true, force: true });
+    await rm(getOutputPath('screenshots', directory), { recursive: true, force: true });
   }
   await runWithPreview(
     { minify: false, deviceScaleFactor: Number(values.scale), reducedMotion: 'reduce' },

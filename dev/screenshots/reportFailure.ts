@@ -1,13 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { stripVTControlCharacters } from 'node:util';
 import type { PreviewDevice } from '../browser/PreviewDevice';
-import { getOutputPath } from './outputPaths';
+import { getOutputPath } from '../projectPaths';
 
 const MAX_PRINTED_LENGTH = 600;
 
 /** Prints the error, and saves the screen, its accessibility tree and the page's errors. */
 export async function reportFailure(device: PreviewDevice, sceneId: string, error: unknown): Promise<void> {
-  const pathPrefix = getOutputPath('failures', sceneId);
+  const pathPrefix = getOutputPath('screenshots', 'failures', sceneId);
   const stack = stripVTControlCharacters(error instanceof Error ? String(error.stack) : String(error));
   const pageErrors = [...device.uncaughtErrors.map(pageError => pageError.stack), ...device.consoleErrors];
 

@@ -1,10 +1,10 @@
 import { openDevice, type DeviceState } from '../browser/openDevice';
 import type { PreviewDevice } from '../browser/PreviewDevice';
 import type { PreviewBrowser } from '../browser/startPreviewBrowser';
+import { getOutputPath } from '../projectPaths';
 import { cloneDemoData, type DemoData } from '../seed/buildDemoData';
 import { writeSeed } from '../seed/writeSeed';
 import { auditControls } from './auditControls';
-import { getOutputPath } from './outputPaths';
 import { removeSavedRecords } from './prepareDeviceState';
 import { reportFailure } from './reportFailure';
 import type { Scene } from './Scene';
@@ -38,7 +38,7 @@ async function applyVariant(device: PreviewDevice, { colorScheme, viewport }: Va
 async function captureVariants(device: PreviewDevice, name: string, run: SceneRun): Promise<void> {
   await device.waitUntilStable();
   for (const variant of run.variants) {
-    const path = getOutputPath(variant.name, `${name}.png`);
+    const path = getOutputPath('screenshots', variant.name, `${name}.png`);
     await applyVariant(device, variant);
     await device.page.screenshot({ path });
     run.onScreenshot({ area: run.area, name, variant, path });

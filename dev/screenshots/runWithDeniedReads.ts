@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { getProjectPath } from '../projectPaths';
 
 const DENYING_RULES = `rules_version = '2';
 service cloud.firestore {
@@ -19,6 +20,6 @@ export async function runWithDeniedReads(action: () => Promise<void>): Promise<v
   try {
     await action();
   } finally {
-    await loadRules(readFileSync('firestore.rules', 'utf8'));
+    await loadRules(readFileSync(getProjectPath('firestore.rules'), 'utf8'));
   }
 }

@@ -1,11 +1,12 @@
 import { mkdir } from 'node:fs/promises';
+import { escapeUTF8 } from 'entities/escape';
 import sharp from 'sharp';
-import { splitIntoChunks } from '@footing/domain/arrays';
-import { getOutputPath } from './outputPaths';
+import { groupByKey, splitIntoChunks } from '@footing/domain/arrays';
+import { getOutputPath } from '../projectPaths';
 import type { Screenshot } from './runScene';
 import type { Variant } from './variants';
 
-const PHONES_PER_SHEET = 5;
+const SCREENSHOTS_PER_SHEET = 5;
 const GAP = 20;
 const CAPTION_HEIGHT = 44;
 const CORNER_RADIUS = 24;
@@ -14,19 +15,19 @@ const BACKGROUND_COLOR = '#cfd7e6';
 async function drawSheet(screenshots: Screenshot[], variant: Variant, outputPath: string): Promise<void> {
   const { width, height } = variant.viewport;
   const size = { width: GAP + screenshots.length * (width + GAP), height: GAP + height + CAPTION_HEIGHT };
-  const phones = await Promise.all(
+  const images = await Promise.all(
     screenshots.map(async ({ name, path }, index) => ({
       input: await sharp(path).resize(width, height).toBuffer(),
       left: GAP + index * (width + GAP),
       top: GAP,
-      caption: name.replace(/[<&]/g, ''),
+      caption: escapeUTF8(name),
     })),
   );
-  const cutouts = phones.map(
+  const cutouts = images.map(
     ({ left, top }) =>
       `<rect x="${left}" y="${top}" width="${width}" height="${height}" rx="${CORNER_RADIUS}"/>`,
   );
-  const captions = phones.map(
+  const captions = images.map(
     ({ left, caption }) => `<text x="${left + width / 2}" y="${size.height - 16}">${caption}</text>`,
   );
   const overlay = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}">
@@ -36,21 +37,18 @@ async function drawSheet(screenshots: Screenshot[], variant: Variant, outputPath
   </svg>`;
 
   await sharp({ create: { ...size, channels: 3, background: BACKGROUND_COLOR } })
-    .composite([...phones, { input: Buffer.from(overlay) }])
+    .composite([...images, { input: Buffer.from(overlay) }])
     .toFile(outputPath);
 }
 
 /** Lays out each area's screenshots of each variant side by side. Returns the paths of the sheets. */
 export async function writeContactSheets(screenshots: Screenshot[]): Promise<string[]> {
-  await mkdir(getOutputPath('sheets'), { recursive: true });
+  await mkdir(getOutputPath('screenshots', 'sheets'), { recursive: true });
   const sheetPaths: string[] = [];
-  for (const area of new Set(screenshots.map(screenshot => screenshot.area))) {
-    for (const variant of new Set(screenshots.map(screenshot => screenshot.variant))) {
-      const group = screenshots.filter(
-        screenshot => screenshot.area === area && screenshot.variant === variant,
-      );
-      for (const [index, chunk] of splitIntoChunks(group, PHONES_PER_SHEET).entries()) {
-        const sheetPath = getOutputPath('sheets', `${area}-${variant.name}-${index + 1}.png`);
+  for (const [area, areaScreenshots] of groupByKey(screenshots, screenshot => screenshot.area)) {
+    for (const [variant, group] of groupByKey(areaScreenshots, screenshot => screenshot.variant)) {
+      for (const [index, chunk] of splitIntoChunks(group, SCREENSHOTS_PER_SHEET).entries()) {
+        const sheetPath = getOutputPath('screenshots', 'sheets', `${area}-${variant.name}-${index + 1}.png`);
         await drawSheet(chunk, variant, sheetPath);
         sheetPaths.push(sheetPath);
       }

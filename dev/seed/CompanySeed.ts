@@ -11,10 +11,10 @@ import {
   buildComment,
   buildCompany,
   buildDocument,
-  buildMembership,
   buildMessage,
   buildTodo,
   buildTransaction,
+  buildUserMembership,
 } from '../fixtures/builders';
 import { buildCategories, buildDimensions } from './companyLists';
 import { getPastTime } from './relativeDates';
@@ -76,12 +76,8 @@ export class CompanySeed {
 
   addMember(user: User, overrides: Partial<Membership> = {}): Membership {
     this.users.push(user);
-    const membership = buildMembership({
+    const membership = buildUserMembership(user, {
       companyId: this.company.id,
-      userId: user.id,
-      role: user.role === 'client' ? 'client' : 'accountant',
-      displayName: user.displayName,
-      email: user.email,
       invitedAt: this.company.createdAt,
       acceptedAt: user.firstSignedInAt === null ? null : this.company.createdAt,
       ...overrides,

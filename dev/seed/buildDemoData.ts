@@ -21,7 +21,7 @@ export interface DemoData {
   companies: CompanySeed[];
 }
 
-interface CompanyOutline {
+interface CompanyDefinition {
   company: Partial<Company>;
   client: Partial<User>;
   counts: RecordCounts;
@@ -29,7 +29,7 @@ interface CompanyOutline {
   messages: [author: 'client' | 'accountant', body: string, hoursAgo: number][];
 }
 
-function listCompanyOutlines(): CompanyOutline[] {
+function listCompanyDefinitions(): CompanyDefinition[] {
   return [
     {
       company: { name: 'Kelp Bio' },
@@ -68,10 +68,14 @@ function listCompanyOutlines(): CompanyOutline[] {
   ];
 }
 
-function buildOutlinedCompany(outline: CompanyOutline, accountant: User, random: SeededRandom): CompanySeed {
-  const seed = new CompanySeed(outline.company, buildUser(outline.client), accountant);
-  generateRecords(seed, random, outline.counts);
-  for (const [author, body, hoursAgo] of outline.messages) {
+function buildCompanySeed(
+  definition: CompanyDefinition,
+  accountant: User,
+  random: SeededRandom,
+): CompanySeed {
+  const seed = new CompanySeed(definition.company, buildUser(definition.client), accountant);
+  generateRecords(seed, random, definition.counts);
+  for (const [author, body, hoursAgo] of definition.messages) {
     const readBy = author === 'client' ? [seed.client.id] : seed.getMemberIds();
     seed.addMessage(seed[author], { body, readBy, createdAt: getPastTime(0, hoursAgo) });
   }
@@ -113,8 +117,8 @@ export async function buildDemoData(): Promise<DemoData> {
     users.newClient,
     accountant,
   );
-  const otherCompanies = listCompanyOutlines().map(outline =>
-    buildOutlinedCompany(outline, accountant, random),
+  const otherCompanies = listCompanyDefinitions().map(definition =>
+    buildCompanySeed(definition, accountant, random),
   );
 
   return {

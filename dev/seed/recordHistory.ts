@@ -2,12 +2,16 @@ import { HOUR_MS } from '@footing/domain/dates';
 import type { MutationContext } from '@footing/domain/mutations';
 import { isTombstone, type RecordChange } from '@footing/domain/records/collections';
 import type { EpochMs } from '@footing/domain/records/types';
+import { applyRecurrenceStart } from '@footing/domain/staff/recurrences';
+import type { Frequency } from '@footing/domain/staff/types';
 import { applyTodoTransition } from '@footing/domain/todos/todoChanges';
 import type { Todo, TodoStatus } from '@footing/domain/todos/types';
 import { applyAnswer, applyFlagTransitions } from '@footing/domain/transactions/flags';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { generateId } from '../fixtures/builders';
+import { getChangedRecords } from '../fixtures/mutationContext';
 import type { CompanySeed } from './CompanySeed';
+import { getRelativeDate } from './relativeDates';
 
 interface Flag {
   question: string;
@@ -59,4 +63,15 @@ export function addFlag(seed: CompanySeed, transaction: Transaction, flag: Flag)
   if (flag.isResolved) {
     transitionFlag('resolved', null, flag.flaggedAt + 20 * HOUR_MS);
   }
+}
+
+/** Makes `todo` the first period of a recurrence. */
+export function addRecurrence(seed: CompanySeed, todo: Todo, frequency: Frequency): void {
+  const recurrenceId = generateId();
+  const changes = applyRecurrenceStart(
+    { recurrenceId, frequency, todo, previousRecurrence: undefined, today: getRelativeDate(0) },
+    buildContext(seed, 'accountant', todo.createdAt),
+  );
+  seed.todoRecurrences.push(...getChangedRecords(changes, 'todoRecurrences'));
+  todo.recurrenceId = recurrenceId;
 }

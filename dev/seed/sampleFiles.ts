@@ -1,3 +1,4 @@
+import { escapeUTF8 } from 'entities/escape';
 import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import sharp from 'sharp';
 import { formatDecimalAmount } from '@footing/domain/money';
@@ -35,12 +36,8 @@ export async function drawPdf(name: string, title: string, rows: Row[] = []): Pr
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
 }
 
-function escapeXml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
-
 function drawReceiptLine([label, amountCents]: ReceiptItem, y: number): string {
-  return `<text x="130" y="${y}">${escapeXml(label)}</text>
+  return `<text x="130" y="${y}">${escapeUTF8(label)}</text>
     <text x="470" y="${y}" text-anchor="end">${formatDecimalAmount(amountCents)}</text>`;
 }
 
@@ -53,7 +50,7 @@ export async function drawReceipt(name: string, vendor: string, items: ReceiptIt
     <g transform="rotate(-1.5 300 400)" font-family="monospace" font-size="21" fill="#33302b">
       <rect x="106" y="58" width="400" height="700" opacity="0.18"/>
       <rect x="100" y="50" width="400" height="700" fill="#fdfcf8"/>
-      <text x="300" y="135" text-anchor="middle" font-size="30" font-weight="bold">${escapeXml(vendor)}</text>
+      <text x="300" y="135" text-anchor="middle" font-size="30" font-weight="bold">${escapeUTF8(vendor)}</text>
       <path d="M130 180h340M130 ${totalY - 42}h340" stroke="#33302b" stroke-width="2" stroke-dasharray="8 6"/>
       ${items.map((item, index) => drawReceiptLine(item, 234 + index * 44)).join('')}
       <g font-weight="bold" font-size="26">${drawReceiptLine(['TOTAL', totalCents], totalY)}</g>

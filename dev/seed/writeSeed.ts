@@ -8,7 +8,8 @@ import { createThumbnail } from '../../functions/src/documents/createThumbnail';
 import { getObjectStore } from '../../functions/src/objectStore/getObjectStore';
 import { recomputeCompanySummaries } from '../../functions/src/summaries/recomputeCompanySummaries';
 import { createAuthUsers, writeRecords } from '../fixtures/writeRecords';
-import { getServiceUrl, type ServiceAddresses } from '../services/ServiceAddresses';
+import { runWithoutTriggers } from '../services/runWithoutTriggers';
+import type { ServiceAddresses } from '../services/ServiceAddresses';
 import type { CompanySeed } from './CompanySeed';
 
 /** With more at once, their transactions expire while they wait for the emulator. */
@@ -64,28 +65,6 @@ export async function writeSeed(seed: Seed, storedSeed = EMPTY_SEED): Promise<vo
   ]);
   for (const companies of splitIntoChunks(seed.companies, MAX_CONCURRENT_RECOUNTS)) {
     await Promise.all(companies.map(({ company }) => recomputeCompanySummaries(company.id)));
-  }
-}
-
-async function callHub(addresses: ServiceAddresses, path: string): Promise<void> {
-  // Generating a large seed blocks the event loop for longer than the hub keeps an idle connection open.
-  const headers = { Connection: 'close' };
-  const response = await fetch(`${getServiceUrl(addresses, 'hub')}${path}`, { method: 'PUT', headers });
-  if (!response.ok) {
-    throw new Error(`The Emulator Hub answered path=${path} with status=${response.status}`);
-  }
-}
-
-/** For bulk data: triggers would run once for each record, and send mail about it. */
-export async function runWithoutTriggers<Result>(
-  addresses: ServiceAddresses,
-  task: () => Promise<Result>,
-): Promise<Result> {
-  await callHub(addresses, '/functions/disableBackgroundTriggers');
-  try {
-    return await task();
-  } finally {
-    await callHub(addresses, '/functions/enableBackgroundTriggers');
   }
 }
 

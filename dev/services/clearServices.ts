@@ -1,5 +1,5 @@
+import { pingFunctions } from './pingFunctions';
 import { getServiceUrl, type ServiceAddresses } from './ServiceAddresses';
-import { pingFunctions } from './startEmulators';
 import { waitUntil } from './waitUntil';
 
 const LOCK_TIMEOUT_STATUS = 409;

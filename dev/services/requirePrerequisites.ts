@@ -1,15 +1,9 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { promisify } from 'node:util';
-
-function isOnPath(command: string): boolean {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  return directories.some(directory => existsSync(path.join(directory, command)));
-}
+import { findExecutable } from '../findExecutable';
 
 export async function requirePrerequisites(): Promise<void> {
-  if (!isOnPath('firebase')) {
+  if (!findExecutable('firebase')) {
     throw new Error(
       'command=firebase is not on PATH. Install the Firebase CLI 14.27 or later; see README.md.',
     );

@@ -3,14 +3,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
 import { startObjectStore } from '../objectStore/startObjectStore';
+import { getOutputPath } from '../projectPaths';
 import { requireFreePorts } from './ports';
 import { requirePrerequisites } from './requirePrerequisites';
-import { LOOPBACK_HOST, type ServiceAddresses } from './ServiceAddresses';
+import type { ServiceAddresses } from './ServiceAddresses';
 import { buildEnvironment, buildSecrets, buildSettings } from './settings';
 import { startEmulators } from './startEmulators';
+import { startMailInbox } from './startMailInbox';
 import { writeEmulatorProject } from './writeEmulatorProject';
 
-const DEFAULT_LOG_PATH = path.resolve(__dirname, '../../output/emulators.log');
+const DEFAULT_LOG_PATH = getOutputPath('emulators.log');
 
 export interface ServiceOptions {
   addresses: ServiceAddresses;
@@ -29,26 +31,6 @@ export interface Services {
   stop: () => Promise<void>;
 }
 
-async function startMailInbox(
-  { ports }: ServiceAddresses,
-  mailDirectory: string,
-): Promise<{ stop(): Promise<void> }> {
-  // maildev is published only as an ES module.
-  const { MailDev } = await import('maildev');
-  const mailInbox = new MailDev({
-    ip: LOOPBACK_HOST,
-    smtp: ports.smtp,
-    webIp: LOOPBACK_HOST,
-    web: ports.mailInbox,
-    mailDirectory,
-    // Its certificate is self-signed, so a client that upgrades the connection would refuse it.
-    hideExtensions: ['STARTTLS'],
-    silent: true,
-  });
-  await mailInbox.start();
-  return mailInbox;
-}
-
 /** Starts the Auth, Firestore and Functions emulators, the mail inbox and the object store, all empty. */
 export async function startServices({
   addresses,
@@ -58,8 +40,8 @@ export async function startServices({
   await requirePrerequisites();
   await requireFreePorts({ ...addresses.ports });
 
-  const projectDirectory = await mkdtemp(path.join(tmpdir(), 'footing-'));
-  const cleanupSteps = [(): Promise<void> => rm(projectDirectory, { recursive: true, force: true })];
+  const serviceDirectory = await mkdtemp(path.join(tmpdir(), 'footing-'));
+  const cleanupSteps = [(): Promise<void> => rm(serviceDirectory, { recursive: true, force: true })];
   let cleanupPromise: Promise<void> | undefined;
 
   async function runCleanupSteps(): Promise<void> {
@@ -69,24 +51,24 @@ export async function startServices({
   }
 
   try {
-    const buildContext = await bundleFunctions(await writeEmulatorProject(projectDirectory, addresses));
+    const buildContext = await bundleFunctions(await writeEmulatorProject(serviceDirectory, addresses));
     cleanupSteps.push(() => buildContext.dispose());
     if (watch) {
       await buildContext.watch();
     }
 
-    const mailInbox = await startMailInbox(addresses, path.join(projectDirectory, 'mail'));
+    const mailInbox = await startMailInbox(addresses, path.join(serviceDirectory, 'mail'));
     cleanupSteps.push(() => mailInbox.stop());
 
     const objectStore = await startObjectStore({
       port: addresses.ports.objectStore,
-      directory: path.join(projectDirectory, 'objects'),
+      directory: path.join(serviceDirectory, 'objects'),
       accessKeyId: buildSettings(addresses).OBJECT_STORE_ACCESS_KEY_ID,
       secretAccessKey: buildSecrets(addresses).OBJECT_STORE_SECRET_ACCESS_KEY,
     });
     cleanupSteps.push(() => objectStore.stop());
 
-    const emulators = await startEmulators({ addresses, projectDirectory, logPath });
+    const emulators = await startEmulators({ addresses, serviceDirectory, logPath });
     cleanupSteps.push(() => emulators.stop());
   } catch (error) {
     await runCleanupSteps();

@@ -1,11 +1,11 @@
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.json';
+import { getProjectPath } from '../projectPaths';
 import { findFreePort } from './ports';
 import { LOOPBACK_HOST, type ServiceAddresses } from './ServiceAddresses';
 import { buildSecrets } from './settings';
 
-const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const LINKED_PATHS = [firebaseConfig.firestore.rules, 'node_modules', 'functions/node_modules'];
 
 async function buildEmulatorConfig({ ports }: ServiceAddresses): Promise<object> {
@@ -29,20 +29,20 @@ async function buildEmulatorConfig({ ports }: ServiceAddresses): Promise<object>
 }
 
 /**
- * Makes `projectDirectory` a Firebase project with its own ports and secrets, so that several instances can
+ * Makes `serviceDirectory` a Firebase project with its own ports and secrets, so that several instances can
  * run from one clone. Returns the directory from which the emulator loads the functions.
  */
 export async function writeEmulatorProject(
-  projectDirectory: string,
+  serviceDirectory: string,
   addresses: ServiceAddresses,
 ): Promise<string> {
-  const functionsDirectory = path.join(projectDirectory, firebaseConfig.functions.source);
+  const functionsDirectory = path.join(serviceDirectory, firebaseConfig.functions.source);
   await mkdir(functionsDirectory, { recursive: true });
   for (const linkedPath of LINKED_PATHS) {
-    await symlink(path.join(REPOSITORY_DIRECTORY, linkedPath), path.join(projectDirectory, linkedPath));
+    await symlink(getProjectPath(linkedPath), path.join(serviceDirectory, linkedPath));
   }
   await writeFile(
-    path.join(projectDirectory, 'firebase.json'),
+    path.join(serviceDirectory, 'firebase.json'),
     JSON.stringify(await buildEmulatorConfig(addresses)),
   );
 

@@ -1,8 +1,6 @@
 import type { PermissionName, Permissions, PermissionStatus } from '../../src/platform/files';
 
 export class FakePermissions implements Permissions {
-  /** What the user answers when asked for an `undetermined` permission. */
-  promptResult: 'granted' | 'denied' = 'granted';
   openSettingsCount = 0;
   private readonly statuses: Record<PermissionName, PermissionStatus> = {
     camera: 'granted',
@@ -17,9 +15,10 @@ export class FakePermissions implements Permissions {
     return this.statuses[name];
   }
 
+  /** The user grants every prompt. */
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'undetermined') {
-      this.statuses[name] = this.promptResult;
+      this.statuses[name] = 'granted';
     }
     return this.statuses[name];
   }

@@ -1,9 +1,10 @@
 import type { KeyValueStorage } from '../../src/platform/device';
 
+/** Android cannot read a row over 2 MB. */
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+
 export class MemoryStorage implements KeyValueStorage {
   readonly entries = new Map<string, string>();
-  /** Android cannot read a row over 2 MB. */
-  maxValueBytes = 2 * 1024 * 1024;
   /** While true, every write is rejected. */
   isFull = false;
 
@@ -17,8 +18,8 @@ export class MemoryStorage implements KeyValueStorage {
     }
     for (const [key, value] of Object.entries(entries)) {
       const sizeBytes = new TextEncoder().encode(value).length;
-      if (sizeBytes > this.maxValueBytes) {
-        throw new Error(`sizeBytes=${sizeBytes} of key=${key} exceeds maxValueBytes=${this.maxValueBytes}`);
+      if (sizeBytes > MAX_VALUE_BYTES) {
+        throw new Error(`sizeBytes=${sizeBytes} of key=${key} exceeds MAX_VALUE_BYTES=${MAX_VALUE_BYTES}`);
       }
     }
     for (const [key, value] of Object.entries(entries)) {

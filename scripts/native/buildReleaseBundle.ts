@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { PROJECT_DIRECTORY, getPackageExecutable, runExecutable } from './runExecutable';
+import { getOutputPath, getProjectPath } from '../../dev/projectPaths';
+import { getPackageExecutable, runExecutable } from './runExecutable';
 
 export type PhonePlatform = 'android' | 'ios';
 
@@ -21,14 +22,14 @@ const SAMPLE_RELEASE_SETTINGS = {
 
 /** Bundles index.js into output/native/ with the bundler command that Xcode and Gradle run. */
 export async function buildReleaseBundle(platform: PhonePlatform): Promise<ReleaseBundle> {
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'output/native', platform);
+  const outputDirectory = getOutputPath('native', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
   await runExecutable(
     getPackageExecutable('expo'),
     [
       ['export:embed'],
-      ['--entry-file', path.join(PROJECT_DIRECTORY, 'index.js')],
+      ['--entry-file', getProjectPath('index.js')],
       ['--platform', platform],
       ['--dev', 'false'],
       ['--minify', 'true'],

@@ -6,15 +6,15 @@ const RELEASE_SETTINGS = [
 
 /** Returns the release settings in `environment`, or throws an error that names each missing or invalid one. */
 function requireReleaseSettings(environment) {
-  const problems = RELEASE_SETTINGS.flatMap(({ name, pattern, format }) => {
+  const errorMessages = RELEASE_SETTINGS.flatMap(({ name, pattern, format }) => {
     const value = environment[name];
     if (!value) {
       return [`${name} is not set`];
     }
     return pattern.test(value) ? [] : [`${name}=${JSON.stringify(value)} is not ${format}`];
   });
-  if (problems.length > 0) {
-    throw new Error(`Invalid release settings (see .env.example): ${problems.join('; ')}`);
+  if (errorMessages.length > 0) {
+    throw new Error(`Invalid release settings (see .env.example): ${errorMessages.join('; ')}`);
   }
   return Object.fromEntries(RELEASE_SETTINGS.map(({ name }) => [name, environment[name]]));
 }

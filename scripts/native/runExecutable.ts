@@ -1,8 +1,6 @@
 import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { promisify } from 'node:util';
-
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { getProjectPath, PROJECT_DIRECTORY } from '../../dev/projectPaths';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
@@ -21,5 +19,5 @@ export async function runExecutable(
 }
 
 export function getPackageExecutable(name: string): string {
-  return path.join(PROJECT_DIRECTORY, 'node_modules/.bin', name);
+  return getProjectPath('node_modules/.bin', name);
 }

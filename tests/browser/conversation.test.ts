@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@footing/domain/dates';
-import { openDevice } from '../../dev/browser/openDevice';
-import { signIn } from '../../dev/browser/signIn';
+import { openSignedInDevice } from '../../dev/browser/signIn';
 import { readRecord, seedCompany, seedRecords, waitUntil } from '../support/server';
 import { setUpPreviewBrowser } from './setUpPreviewBrowser';
 
@@ -19,9 +18,7 @@ async function openConversation({ unreadCount }) {
       })),
     }),
   });
-  const device = await openDevice(getPreview());
-  await device.launchApp();
-  await signIn(device, seeded.client.email);
+  const device = await openSignedInDevice(getPreview(), seeded.client.email);
   await device.pressTab('Messages');
   await device.waitForText(/^Message \d+\./);
   await device.waitUntilStable();
@@ -42,12 +39,12 @@ function sendAccountantMessage(seeded, body) {
 describe('a long conversation', () => {
   it('opens at the first unread message, and leaves those below the screen unread', async () => {
     const { seeded, device } = await openConversation({ unreadCount: 40 });
-    const readReaders = async index => (await readRecord('messages', seeded.messages[index].id)).readBy;
+    const fetchReadBy = async index => (await readRecord('messages', seeded.messages[index].id)).readBy;
 
-    await waitUntil(async () => (await readReaders(40)).includes(seeded.client.id));
+    await waitUntil(async () => (await fetchReadBy(40)).includes(seeded.client.id));
 
     expect(await isInViewport(device, 'Message 40.')).toBe(true);
-    expect(await readReaders(79)).not.toContain(seeded.client.id);
+    expect(await fetchReadBy(79)).not.toContain(seeded.client.id);
   });
 
   it('follows a new message while the reader is at the end', async () => {

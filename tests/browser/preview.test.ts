@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { openDevice } from '../../dev/browser/openDevice';
-import { signIn } from '../../dev/browser/signIn';
+import { openSignedInDevice } from '../../dev/browser/signIn';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../../dev/browser/startPreviewBrowser';
 import { drawPdf } from '../../dev/seed/sampleFiles';
 import { seedCompany } from '../support/seed';
@@ -18,13 +17,6 @@ async function openPreviewPage(viewport) {
   const app = phone.contentFrame();
   await app.getByText('Welcome to Footing').waitFor();
   return { phone, app, panel: page.getByRole('complementary') };
-}
-
-async function openSignedInDevice(user) {
-  const device = await openDevice(getPreview());
-  await device.launchApp();
-  await signIn(device, user.email);
-  return device;
 }
 
 describe('the preview page', () => {
@@ -58,7 +50,7 @@ describe('the preview page', () => {
 
   it('starts a second tab signed out while the first is signed in', async () => {
     const { client } = await seedCompany();
-    await openSignedInDevice(client);
+    await openSignedInDevice(getPreview(), client.email);
 
     const { app } = await openPreviewPage(DESKTOP_VIEWPORT);
 
@@ -71,13 +63,13 @@ describe('a document request', () => {
     const { accountant, client } = await seedCompany({ accountant: { displayName: 'Dana Okafor' } });
     const pdf = await drawPdf('W-9 Lumen Design.pdf', 'Taxpayer identification (W-9)');
 
-    const accountantDevice = await openSignedInDevice(accountant);
+    const accountantDevice = await openSignedInDevice(getPreview(), accountant.email);
     await accountantDevice.pressTab('To-dos');
     await accountantDevice.pressControl('New to-do');
     await accountantDevice.fillField('Title', 'Upload 2023 W-9s');
     await accountantDevice.pressControl('Create to-do');
 
-    const clientDevice = await openSignedInDevice(client);
+    const clientDevice = await openSignedInDevice(getPreview(), client.email);
     await clientDevice.pressControl('Upload 2023 W-9s');
     await clientDevice.changeSettings({ isOffline: true });
     await clientDevice.pressControl('Attach file');

@@ -15,7 +15,7 @@ export class FakeBackend {
   auth = {
     subscribeToUserId: listener => {
       listener(this.signedInUserId);
-      return addUntilUnsubscribed(this.authListeners, listener);
+      return addSubscriber(this.authListeners, listener);
     },
     // The custom token is the user id.
     signIn: async userId => {
@@ -27,22 +27,22 @@ export class FakeBackend {
 
   account = {
     subscribeToUser: (userId, observer) => {
-      this.answerIfReachable(() => observer.onNext(this.users.find(user => user.id === userId) ?? null));
+      this.respondIfReachable(() => observer.onNext(this.users.find(user => user.id === userId) ?? null));
       return () => {};
     },
     subscribeToSummaries: (userId, observer) => {
-      this.answerIfReachable(() =>
+      this.respondIfReachable(() =>
         observer.onNext(this.summaries.filter(summary => summary.userId === userId)),
       );
-      return addUntilUnsubscribed(this.summaryObservers, observer);
+      return addSubscriber(this.summaryObservers, observer);
     },
     subscribeToTemplates: () => () => {},
   };
 
   replica = {
     subscribeToChanges: jest.fn((scope, _cursor, observer) => {
-      this.answerIfReachable(() => observer.onNext({ records: [], isFromServer: true }));
-      return addUntilUnsubscribed(this.changeSubscriptions, { scope, observer });
+      this.respondIfReachable(() => observer.onNext({ records: [], isFromServer: true }));
+      return addSubscriber(this.changeSubscriptions, { scope, observer });
     }),
     fetchBackfillPage: jest.fn(async ({ collection, companyId }) => ({
       records: (this.records[collection] ?? []).filter(record => record.companyId === companyId),
@@ -84,14 +84,14 @@ export class FakeBackend {
       .forEach(({ observer }) => observer.onNext({ records, isFromServer: true }));
   }
 
-  answerIfReachable(sendAnswer) {
+  respondIfReachable(sendResponse) {
     if (this.isReachable) {
-      void Promise.resolve().then(sendAnswer);
+      void Promise.resolve().then(sendResponse);
     }
   }
 }
 
-function addUntilUnsubscribed(subscribers, subscriber) {
+function addSubscriber(subscribers, subscriber) {
   subscribers.add(subscriber);
   return () => subscribers.delete(subscriber);
 }

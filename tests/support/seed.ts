@@ -1,4 +1,4 @@
-import type { Company, Membership } from '@footing/domain/companies/types';
+import type { Company } from '@footing/domain/companies/types';
 import type { CollectionName, RecordsByCollection } from '@footing/domain/records/collections';
 import type { User } from '@footing/domain/users/types';
 import {
@@ -7,12 +7,12 @@ import {
   buildCompany,
   buildDimension,
   buildDocument,
-  buildMembership,
   buildMessage,
   buildTodo,
   buildTodoRecurrence,
   buildTransaction,
   buildUser,
+  buildUserMembership,
 } from '../../dev/fixtures/builders';
 import { callAdmin } from './admin/callAdmin';
 
@@ -53,17 +53,6 @@ export async function seedUser(overrides: UserOption = {}): Promise<User> {
 
 export function seedAdmin(overrides: Partial<User> = {}): Promise<User> {
   return seedUser({ role: 'admin', displayName: 'Priya Raman', ...overrides });
-}
-
-function buildUserMembership(company: Company, user: User): Membership {
-  return buildMembership({
-    companyId: company.id,
-    userId: user.id,
-    role: user.role === 'client' ? 'client' : 'accountant',
-    displayName: user.displayName,
-    email: user.email,
-    acceptedAt: user.firstSignedInAt,
-  });
 }
 
 function buildRecords(
@@ -118,7 +107,9 @@ export async function seedCompany(options: CompanyOptions = {}): Promise<SeededC
   ]);
   const company = buildCompany(options.company);
   const seededCompany = { company, accountant, client, otherMembers };
-  const memberships = [accountant, client, ...otherMembers].map(user => buildUserMembership(company, user));
+  const memberships = [accountant, client, ...otherMembers].map(user =>
+    buildUserMembership(user, { companyId: company.id, acceptedAt: user.firstSignedInAt }),
+  );
   const records = buildRecords(
     seededCompany,
     typeof overrides === 'function' ? overrides(seededCompany) : overrides,

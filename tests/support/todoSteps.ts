@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressTab, typeText } from './app';
-import { generatePdf } from './server';
+import { pickFile } from './documentSteps';
 
 export async function openTodo(title, scope = screen) {
   await pressTab(/^To-dos/, scope);
@@ -14,8 +14,7 @@ export async function sendComment(body) {
 
 /** Picks a real PDF from Files, through the control named `buttonName`. */
 export async function pickPdf(device, buttonName, fileName) {
-  device.pickers.queueResult('files', [await device.createPickedFile(fileName, await generatePdf())]);
   await pressButton(buttonName);
-  await pressButton('Files');
+  await pickFile(device, fileName);
   await screen.findByText(fileName);
 }

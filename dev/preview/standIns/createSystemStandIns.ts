@@ -19,7 +19,7 @@ export function createSystemStandIns(): SystemStandIns {
   const connectivity = new FakeConnectivity();
   const lifecycle = new FakeLifecycle();
   const permissions = new FakePermissions();
-  let previous = getDeviceSettings();
+  let previousSettings = getDeviceSettings();
 
   function applyVisibility(): void {
     lifecycle.setState(document.hidden ? 'background' : 'active');
@@ -31,19 +31,22 @@ export function createSystemStandIns(): SystemStandIns {
     connectivity.setConnected(!settings.isOffline);
     permissions.setStatus('camera', isCameraDenied ? 'denied' : 'granted');
     permissions.setStatus('photos', isPhotosDenied ? 'denied' : 'granted');
-    if (isCameraDenied !== previous.isCameraDenied || isPhotosDenied !== previous.isPhotosDenied) {
+    if (
+      isCameraDenied !== previousSettings.isCameraDenied ||
+      isPhotosDenied !== previousSettings.isPhotosDenied
+    ) {
       // On a phone, the user leaves the app to change a permission, and the app checks on its return.
       lifecycle.setState('inactive');
       applyVisibility();
     }
-    previous = settings;
+    previousSettings = settings;
   }
 
   // Acts like a user who grants access in the system settings.
   permissions.openSettings = async () =>
     changeDeviceSettings({ isCameraDenied: false, isPhotosDenied: false });
   blockFetchWhileOffline(connectivity);
-  applySettings(previous);
+  applySettings(previousSettings);
   subscribeToDeviceSettings(applySettings);
   document.addEventListener('visibilitychange', applyVisibility);
   return { biometrics, connectivity, lifecycle, permissions };

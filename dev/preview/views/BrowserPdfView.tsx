@@ -6,17 +6,17 @@ import { readBlob } from '../standIns/browserFiles';
 const PDFJS_URL = '/assets/node_modules/pdfjs-dist';
 const PAGE_SCALE = 1.5;
 
-let pdfjsLoading: Promise<unknown> | undefined;
+let pdfjsPromise: Promise<unknown> | undefined;
 
 /** Loads PDF.js from the preview server on first use, which keeps it out of the app's bundle. */
 async function loadPdfjs(): Promise<Window['pdfjsLib']> {
-  pdfjsLoading ??= new Promise((onload, onerror) => {
+  pdfjsPromise ??= new Promise((onload, onerror) => {
     const src = `${PDFJS_URL}/build/pdf.min.mjs`;
     document.head.append(
       Object.assign(document.createElement('script'), { type: 'module', src, onload, onerror }),
     );
   });
-  await pdfjsLoading;
+  await pdfjsPromise;
   window.pdfjsLib.GlobalWorkerOptions.workerSrc = `${PDFJS_URL}/build/pdf.worker.min.mjs`;
   return window.pdfjsLib;
 }
@@ -55,10 +55,10 @@ export function BrowserPdfView({ uri, accessibilityLabel, onError, style }: PdfV
 
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
-    const drawing = new AbortController();
-    drawPages(uri, container, drawing.signal).catch(error => reportError(error));
+    const abortController = new AbortController();
+    drawPages(uri, container, abortController.signal).catch(error => reportError(error));
     return () => {
-      drawing.abort();
+      abortController.abort();
       container.replaceChildren();
     };
   }, [uri]);

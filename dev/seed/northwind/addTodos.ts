@@ -1,6 +1,5 @@
-import { addRecurrence } from '../addRecurrence';
 import type { CompanySeed } from '../CompanySeed';
-import { addStatusChange } from '../recordHistory';
+import { addRecurrence, addStatusChange } from '../recordHistory';
 import { getPastTime, getPreviousYear, getRelativeDate } from '../relativeDates';
 import { drawPdf } from '../sampleFiles';
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import path from 'node:path';
+import { getOutputPath } from '../../../dev/projectPaths';
 import { runCommand } from '../../../dev/runCommand';
 import { findFreeAddresses } from '../../../dev/services/ports';
 import { startServices } from '../../../dev/services/startServices';
@@ -8,7 +8,7 @@ import { startAdminServer } from '../admin/startAdminServer';
 // A child process of EmulatorTestRunner. It reports the services' environment, and stops them on disconnect.
 runCommand(async () => {
   const disconnection = once(process, 'disconnect');
-  const logPath = path.resolve(__dirname, `../../../output/test-emulators-${process.argv[2]}.log`);
+  const logPath = getOutputPath(`test-emulators-${process.argv[2]}.log`);
   const services = await startServices({ addresses: await findFreeAddresses(), logPath });
   try {
     Object.assign(process.env, services.environment);
@@ -20,7 +20,7 @@ runCommand(async () => {
       FOOTING_LOG_PATH: logPath,
     });
     await disconnection;
-    adminServer.stop();
+    await adminServer.stop();
   } finally {
     await services.stop();
   }

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
+import { getProjectPath } from '../../dev/projectPaths';
 import projectManifest from '../../package.json';
 import type { PhonePlatform } from './buildReleaseBundle';
-import { PROJECT_DIRECTORY, getPackageExecutable, runExecutable } from './runExecutable';
+import { getPackageExecutable, runExecutable } from './runExecutable';
 
 async function runAutolinking<Result>(args: string[]): Promise<Result> {
   return JSON.parse(
@@ -11,7 +11,7 @@ async function runAutolinking<Result>(args: string[]): Promise<Result> {
 }
 
 function hasCodegenConfig(packageName: string): boolean {
-  const manifestPath = path.join(PROJECT_DIRECTORY, 'node_modules', packageName, 'package.json');
+  const manifestPath = getProjectPath('node_modules', packageName, 'package.json');
   return 'codegenConfig' in JSON.parse(readFileSync(manifestPath, 'utf8'));
 }
 
@@ -38,12 +38,4 @@ export async function checkAutolinking(platforms: PhonePlatform[]): Promise<void
       throw new Error(`Autolinking for platform=${platform} omits ${unlinkedNames.join(', ')}`);
     }
   }
-}
-
-export async function runCodegen(): Promise<void> {
-  await runExecutable(getPackageExecutable('react-native'), [
-    'codegen',
-    '--outputPath',
-    'output/native/codegen',
-  ]);
 }
