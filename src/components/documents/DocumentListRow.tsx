@@ -10,15 +10,16 @@ import { CheckboxMark } from '../common/CheckboxMark';
 import { ListRow } from '../common/ListRow';
 import { DocumentRow } from './DocumentRow';
 import { DocumentThumbnail } from './DocumentThumbnail';
-import { joinUnbreakableDetails } from './joinUnbreakableDetails';
+import { joinUnbreakableDetails, preventLineBreaks } from './unbreakableText';
 
 interface DocumentListRowProps {
   document: Document;
   /** Undefined outside selection mode. */
-  isSelected: boolean | undefined;
-  onToggle: (documentId: string) => void;
+  isSelected?: boolean;
+  onToggle?: (documentId: string) => void;
 }
 
+/** A document with its type and details in place of its size and date. */
 export const DocumentListRow = memo(function DocumentListRowView({
   document,
   isSelected,
@@ -35,7 +36,7 @@ export const DocumentListRow = memo(function DocumentListRowView({
     taxYear !== null && String(taxYear),
     kind === 'receipt' && t(isLinked(document) ? 'list.linked' : 'list.notLinked'),
   ]);
-  const subtitle = `${t(`kind.${kind}`)} · ${details || joinUnbreakableDetails([formatFileSize(sizeBytes)])}`;
+  const subtitle = `${t(`kind.${kind}`)} · ${details || preventLineBreaks(formatFileSize(sizeBytes))}`;
   const title = vendor !== null && isStored(document) ? vendor : fileName;
 
   if (isSelected === undefined) {
@@ -49,7 +50,7 @@ export const DocumentListRow = memo(function DocumentListRowView({
       subtitle={subtitle}
       leading={<DocumentThumbnail document={document} />}
       trailing={<CheckboxMark isChecked={isSelected} />}
-      onPress={() => onToggle(id)}
+      onPress={() => onToggle?.(id)}
     />
   );
 });

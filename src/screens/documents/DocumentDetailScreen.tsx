@@ -17,6 +17,7 @@ import { TransactionLinkCard } from '../../components/documents/TransactionLinkC
 import { useDocumentActions } from '../../hooks/documents/useDocumentActions';
 import { useDocumentFile } from '../../hooks/documents/useDocumentFile';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { StackRouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsReadOnly, selectIsStaff, selectUserId } from '../../store/selectors/accountSelectors';
@@ -43,6 +44,7 @@ function DocumentDetail({ document }: { document: Document }): ReactElement {
   const canChangeTodo = useAppSelector(state => selectCanChangeLink(state, document, 'todoId'));
   const documentId = document.id;
   const isProcessed = document.status === 'processed';
+  const toggleProcessed = useDoubleTapGuard(() => setProcessed([documentId], !isProcessed));
 
   return (
     <Screen
@@ -53,7 +55,7 @@ function DocumentDetail({ document }: { document: Document }): ReactElement {
             variant={isProcessed ? 'soft' : 'primary'}
             icon={isProcessed ? Undo : Check}
             label={isProcessed ? t('markUnprocessed') : t('markProcessed')}
-            onPress={() => setProcessed([documentId], !isProcessed)}
+            onPress={toggleProcessed}
           />
         )
       }
