@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectDeletionError } from '../../store/selectors/documentSelectors';
+import { createStyles } from '../../theme/createStyles';
 import { ActionRow } from '../common/ActionRow';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListGroup } from '../common/ListGroup';
@@ -16,6 +17,7 @@ import { Notice } from '../common/Notice';
 /** The uploader's delete button, or the reason that the document must stay. Other members see nothing. */
 export function DocumentDeletion({ document }: { document: Document }): ReactElement | null {
   const { t } = useTranslation(['documents', 'common']);
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { deleteDocument } = useDocumentActions();
@@ -36,7 +38,7 @@ export function DocumentDeletion({ document }: { document: Document }): ReactEle
   }
   return (
     <>
-      <ListGroup>
+      <ListGroup style={styles.group}>
         <ActionRow
           icon={Trash}
           label={t('detail.delete')}
@@ -56,3 +58,5 @@ export function DocumentDeletion({ document }: { document: Document }): ReactEle
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ group: { marginTop: spacing.md } }));

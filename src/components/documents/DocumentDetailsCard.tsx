@@ -1,11 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Document } from '@footing/domain/documents/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectCurrency } from '../../store/selectors/accountSelectors';
+import { createStyles } from '../../theme/createStyles';
 import { ActionRow } from '../common/ActionRow';
+import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { ValueRow } from '../common/ValueRow';
 
@@ -18,6 +21,7 @@ interface DocumentDetailsCardProps {
 /** The type, the size and every optional field that has a value. */
 export function DocumentDetailsCard({ document, onEdit }: DocumentDetailsCardProps): ReactElement {
   const { t } = useTranslation('documents');
+  const styles = useStyles();
   const { formatAmount, formatFileSize, formatFullDate } = useFormatters();
   const currency = useAppSelector(selectCurrency);
   const { kind, vendor, amountCents, billDate, dueDate, taxYear, note, sizeBytes } = document;
@@ -37,9 +41,20 @@ export function DocumentDetailsCard({ document, onEdit }: DocumentDetailsCardPro
       )}
       {dueDate !== null && <ValueRow label={t('field.dueDate')} value={formatFullDate(dueDate)} />}
       {taxYear !== null && <ValueRow label={t('field.taxYear')} value={String(taxYear)} />}
-      {note !== null && <ValueRow label={t('field.note')} value={note} />}
       <ValueRow label={t('field.sizeBytes')} value={formatFileSize(sizeBytes)} />
+      {note !== null && (
+        <View accessible style={styles.note}>
+          <AppText color="textSecondary">{t('field.note')}</AppText>
+          <AppText variant="bodyMedium" selectable>
+            {note}
+          </AppText>
+        </View>
+      )}
       {onEdit && <ActionRow icon={Pencil} label={t('detail.edit')} onPress={onEdit} />}
     </ListGroup>
   );
 }
+
+const useStyles = createStyles(({ layout, spacing }) => ({
+  note: { gap: 2, paddingHorizontal: layout.cardPadding, paddingVertical: spacing.md },
+}));

@@ -109,5 +109,6 @@ const useStyles = createStyles(({ layout, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   textColumn: { flexGrow: 1, flexBasis: 120 },
   note: { minHeight: layout.touchTarget },
-  dateColumn: { flexGrow: 1, flexBasis: 150 },
+  // Wide enough for a date with its weekday and year beside the clear button.
+  dateColumn: { flexGrow: 1, flexBasis: 200 },
 }));

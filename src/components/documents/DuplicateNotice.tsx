@@ -7,6 +7,7 @@ import type { Document } from '@footing/domain/documents/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
+import { selectUserId } from '../../store/selectors/accountSelectors';
 import { selectCanChangeLink, selectDuplicateDocument } from '../../store/selectors/documentSelectors';
 import type { StagedFile } from '../../sync/uploads/stageFiles';
 import { Button } from '../common/Button';
@@ -39,6 +40,7 @@ function ExistingDocumentNotice({
   const { t } = useTranslation('documents');
   const { formatDate } = useFormatters();
   const name = useMemberName(document.uploaderId);
+  const isOwnDocument = useAppSelector(selectUserId) === document.uploaderId;
   const replacedFields = LINK_FIELDS.filter(
     field => links[field] && document[field] && links[field] !== document[field],
   );
@@ -46,7 +48,7 @@ function ExistingDocumentNotice({
     replacedFields.every(field => selectCanChangeLink(state, document, field)),
   );
   const sentences = [
-    t('duplicate.text', {
+    t(isOwnDocument ? 'duplicate.ownText' : 'duplicate.text', {
       name,
       date: formatDate(toCalendarDate(document.createdAt)),
       fileName: document.fileName,

@@ -5,6 +5,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { FileRefusal } from '../../sync/uploads/stageFiles';
 import { Notice } from '../common/Notice';
+import { preventLineBreaks } from './unbreakableText';
 
 const MAX_LISTED_NAMES = 3;
 
@@ -21,7 +22,7 @@ export function RefusalNotices({ picker: { refusals, setRefusals } }: { picker: 
         return [];
       }
       return error.code === 'file-too-large'
-        ? `${file.fileName} (${formatFileSize(file.sizeBytes)})`
+        ? `${file.fileName} (${preventLineBreaks(formatFileSize(file.sizeBytes))})`
         : file.fileName;
     });
     if (names.length === 0) {

@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors, layout, radius, shadows, spacing }) =>
     flex: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: layout.cardPadding,
     borderWidth: 1,
     borderColor: colors.border,

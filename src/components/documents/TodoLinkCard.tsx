@@ -1,3 +1,4 @@
+import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -38,7 +39,7 @@ export function TodoLinkCard({
             onPress={onOpen && (() => onOpen(linkedTodo.id))}
           />
         ) : (
-          <ActionRow label={t('link.chooseTodo')} onPress={() => setIsSheetVisible(true)} />
+          <ActionRow icon={Link} label={t('link.chooseTodo')} onPress={() => setIsSheetVisible(true)} />
         )}
       </ListGroup>
       <OptionSheet

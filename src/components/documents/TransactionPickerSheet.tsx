@@ -15,6 +15,7 @@ import { Notice } from '../common/Notice';
 import { SearchableList } from '../common/SearchableList';
 import type { SheetProps } from '../common/types';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { PayeeMark } from '../transactions/PayeeMark';
 import { TransactionAmount } from '../transactions/TransactionAmount';
 
 interface TransactionPickerSheetProps extends SheetProps {
@@ -44,6 +45,8 @@ export function TransactionPickerSheet({
       <ListRow
         title={payee}
         subtitle={joinDetails([formatDate(date), hasReceipt(transaction) && t('link.hasReceipt')])}
+        titleLines={1}
+        leading={<PayeeMark payee={payee} />}
         trailing={<TransactionAmount transaction={transaction} />}
         onPress={() => {
           sheetProps.onClose();

@@ -1,27 +1,26 @@
-import FileMinus from 'lucide-react-native/icons/file-minus';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import Files from 'lucide-react-native/icons/files';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { parseDetailsInput } from '@footing/domain/documents/detailsInput';
 import { MAX_FILE_SIZE_MEGABYTES } from '@footing/domain/documents/fileLimits';
 import { MAX_FILES_PER_UPLOAD } from '@footing/domain/limits';
 import { isSourceBlocked } from '../../hooks/documents/useFilePicker';
 import type { UploadDraftState } from '../../hooks/documents/useUploadDraft';
 import type { UploadFiles } from '../../hooks/documents/useUploadFiles';
-import { removeFile, type DraftFile } from '../../sync/uploads/uploadDraft';
-import { createStyles } from '../../theme/createStyles';
-import { ActionSheet, type SheetAction } from '../common/ActionSheet';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectCurrency } from '../../store/selectors/accountSelectors';
+import { getFileInput, getFileLinks, removeFile, type DraftFile } from '../../sync/uploads/uploadDraft';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionLabel } from '../common/SectionLabel';
 import { StatusChip } from '../common/StatusChip';
+import { ScanButtons } from './ScanButtons';
+import { ScanRemovalSheet } from './ScanRemovalSheet';
 import { StagedFileRow } from './StagedFileRow';
 
 interface UploadFileListProps {
@@ -35,7 +34,8 @@ export function UploadFileList({
   uploadFiles,
 }: UploadFileListProps): ReactElement {
   const { t } = useTranslation('documents');
-  const styles = useStyles();
+  const { formatAmount, getDecimalSeparator } = useFormatters();
+  const currency = useAppSelector(selectCurrency);
   const [scanToRemove, setScanToRemove] = useState<DraftFile | null>(null);
   const { files, selectedIndex } = draft;
   const { picker, isPreparing } = uploadFiles;
@@ -51,19 +51,23 @@ export function UploadFileList({
     updateDraft(currentDraft => removeFile(currentDraft, file.id));
   }
 
-  function getRemovalActions(scan: DraftFile): SheetAction[] {
-    const pageAction = {
-      label: t('upload.removeLastPage'),
-      icon: FileMinus,
-      onPress: () => uploadFiles.removeLastPage(scan),
-    };
-    const scanAction = {
-      label: t('upload.removeScan'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => removeFromDraft(scan),
-    };
-    return scan.pages.length > 1 ? [pageAction, scanAction] : [scanAction];
+  /** A row repeats the details that were typed for it while the fields show those of another file. */
+  function describeFile({ pages }: DraftFile, index: number): string {
+    const { vendor, amountCents, taxYear } = parseDetailsInput(
+      draft.kind,
+      getFileInput(draft, index).details,
+      getDecimalSeparator(),
+    ).details;
+    const typedDetails = joinDetails([
+      vendor,
+      amountCents !== null && formatAmount(amountCents, currency),
+      taxYear !== null && String(taxYear),
+      getFileLinks(draft, index).transactionId !== null && t('list.linked'),
+    ]);
+    return joinDetails([
+      pages.length > 1 && t('upload.pageCount', { count: pages.length }),
+      index !== selectedIndex && typedDetails,
+    ]);
   }
 
   return (
@@ -88,7 +92,7 @@ export function UploadFileList({
             key={file.id}
             file={file}
             coverFile={file.pages[0]}
-            detail={file.pages.length > 1 ? t('upload.pageCount', { count: file.pages.length }) : undefined}
+            detail={describeFile(file, index)}
             role="radio"
             isChecked={index === selectedIndex}
             trailing={
@@ -109,42 +113,15 @@ export function UploadFileList({
             )}
           </StagedFileRow>
         ))}
-        {canScanMore && (
-          <View style={styles.scanButtons}>
-            <Button
-              variant="plain"
-              icon={FilePlus}
-              label={t('upload.addPage')}
-              isDisabled={isPreparing}
-              onPress={() => uploadFiles.addPage(selectedFile)}
-              style={styles.scanButton}
-            />
-            <View style={styles.separator} />
-            <Button
-              variant="plain"
-              icon={ScanLine}
-              label={t('upload.scanAnother')}
-              isDisabled={isPreparing || isFull}
-              onPress={() => uploadFiles.addFiles('camera')}
-              style={styles.scanButton}
-            />
-          </View>
-        )}
+        {canScanMore && <ScanButtons scan={selectedFile} uploadFiles={uploadFiles} canAddFile={!isFull} />}
       </ListGroup>
       {isFull && <Notice tone="neutral" text={t('upload.full', { limit: MAX_FILES_PER_UPLOAD })} />}
-      <ActionSheet
-        isVisible={scanToRemove !== null}
-        title={t('upload.removeScanTitle')}
-        text={t('upload.removeScanText')}
-        actions={scanToRemove ? getRemovalActions(scanToRemove) : []}
+      <ScanRemovalSheet
+        scan={scanToRemove}
+        onRemoveLastPage={uploadFiles.removeLastPage}
+        onRemoveScan={removeFromDraft}
         onClose={() => setScanToRemove(null)}
       />
     </>
   );
 }
-
-const useStyles = createStyles(({ colors, layout }) => ({
-  scanButtons: { flexDirection: 'row' },
-  scanButton: { flex: 1, minHeight: layout.touchTarget },
-  separator: { width: 1, backgroundColor: colors.border },
-}));

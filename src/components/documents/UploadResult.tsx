@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isStored } from '@footing/domain/documents/permissions';
 import type { Document } from '@footing/domain/documents/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { RootState } from '../../store/createAppStore';
@@ -22,7 +23,7 @@ import { ListGroup } from '../common/ListGroup';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { CompanyStackHeader } from '../company/CompanyStackHeader';
-import { DocumentRow } from './DocumentRow';
+import { DocumentListRow } from './DocumentListRow';
 
 const TILE_BY_STATUS = {
   sending: { icon: CloudUpload, tone: 'primary' },
@@ -57,6 +58,8 @@ export function UploadResult({ documentIds, onScanAnother, onUploadMore }: Uploa
     shallowEqual,
   );
   const status = useAppSelector(state => selectOverallStatus(state, documents));
+  const title = t(`progress.${status}.title`);
+  useAnnouncement(documents.length > 0 ? title : null);
 
   return (
     <Screen
@@ -79,14 +82,14 @@ export function UploadResult({ documentIds, onScanAnother, onUploadMore }: Uploa
         {documents.length > 0 && (
           <EmptyState
             {...TILE_BY_STATUS[status]}
-            title={t(`progress.${status}.title`)}
+            title={title}
             text={t(`progress.${status}.text`)}
             isCompact
           />
         )}
         <ListGroup>
           {documents.map(document => (
-            <DocumentRow key={document.id} document={document} />
+            <DocumentListRow key={document.id} document={document} />
           ))}
         </ListGroup>
         <ListGroup>

@@ -25,7 +25,7 @@ export const documents = {
   placeholder: { vendor: 'Name', note: 'Anything worth knowing' },
   generatedName: { camera: 'Scan {{date}} {{time}}', photos: 'Photo {{date}} {{time}}' },
 
-  allowedFiles: 'PDF, JPEG, PNG, HEIC, CSV or XLSX, up to {{limit}} MB each.',
+  allowedFiles: 'PDF, JPEG, PNG, HEIC, CSV or XLSX.\nUp to {{limit}} MB each.',
   thumbnailOf: 'Thumbnail of {{fileName}}',
   uploadingFile: 'Uploading {{fileName}}',
   uploadingSize: 'Uploading · {{sent}} of {{total}}',
@@ -57,7 +57,7 @@ export const documents = {
     receiptTitle: 'Attach a receipt',
     toComposer: 'Add attachment',
     withDetails: 'Upload with details',
-    withDetailsHelp: 'Add a vendor, an amount or a note',
+    withDetailsHelp: 'Add a vendor, amount or note',
     existingReceipt: 'A receipt already sent',
     existingReceiptHelp_one: '1 has no transaction yet',
     existingReceiptHelp_other: '{{count, number}} have no transaction yet',
@@ -67,6 +67,7 @@ export const documents = {
   duplicate: {
     title: '{{fileName}} was already sent',
     text: '{{name}} sent it on {{date}} as {{fileName}}.',
+    ownText: 'You sent it on {{date}} as {{fileName}}.',
     moves: {
       transactionId: 'Using that one moves it here from another transaction.',
       todoId: 'Using that one moves it here from another to-do.',
@@ -109,7 +110,7 @@ export const documents = {
     title: 'Upload',
     fileCount: '{{fileCount}} of {{maxCount}} files · Up to {{limit}} MB each',
     emptyTitle: 'No files yet',
-    emptyText: 'Scan a page, or choose PDF, JPEG, PNG, HEIC, CSV or XLSX files.',
+    emptyText: 'You can send scans, photos, PDFs and CSV or XLSX spreadsheets.',
     addingFiles: 'Adding files',
     fileRequired: 'Add a file first: scan one, or choose it from your photos or files.',
     full: 'One upload holds {{limit}} files. Send these, then add the rest.',
@@ -123,8 +124,9 @@ export const documents = {
     removeScanText: "It isn't saved anywhere else on this phone.",
     removeLastPage: 'Remove the last page',
     removeScan: 'Remove the scan',
+    keepScan: 'Keep it',
     details: 'Details (optional)',
-    detailsHelp: 'For {{fileName}}. Tap another file to fill in its details.',
+    detailsHelp: 'For {{fileName}}. Tap a file to switch.',
     copyDetails: 'Fill in the other files with these',
     detailsCopied: 'Copied to the empty fields of every file',
     submit: {
@@ -143,13 +145,13 @@ export const documents = {
     seeDocuments: 'See documents',
   },
   progress: {
-    sending: { title: 'Sending', text: 'You can leave this screen. The upload carries on.' },
+    sending: { title: 'Sending', text: 'You can leave while it uploads.' },
     offline: {
       title: 'Saved on this phone',
       text: "Everything will send by itself when you're back online.",
     },
     failed: { title: "This didn't go through", text: 'Nothing is lost. Retry now, or later from Documents.' },
-    sent: { title: 'Sent', text: 'Everything is in Documents, for you and the team.' },
+    sent: { title: 'Sent', text: 'Everything is saved in Documents.' },
   },
 
   list: {

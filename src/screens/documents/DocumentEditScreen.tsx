@@ -42,7 +42,7 @@ function DocumentEditForm({ document }: { document: Document }): ReactElement {
       header={
         <DraftFormHeader title={t('detail.edit')} hasDraft={edit.hasDraft} clearDraft={edit.clearDraft} />
       }
-      footer={<Button label={t('common:save')} isDisabled={!canEdit} onPress={edit.submitForm} />}
+      footer={canEdit && <Button label={t('common:save')} onPress={edit.submitForm} />}
     >
       <ScreenScrollView>
         {document.status === 'processed' && (

@@ -65,6 +65,11 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
         onPress: () =>
           navigation.navigate('Upload', { kind: DOCUMENT_KINDS.find(kind => kind === filter) ?? 'receipt' }),
       };
+  const exportAction = {
+    label: t('list.export'),
+    icon: Download,
+    onPress: () => navigation.navigate('LedgerExport', { content: 'documents' }),
+  };
 
   const markSelectedAsProcessed = useExclusiveAction(async () => {
     if (await setProcessed(selectedIds, true)) {
@@ -92,11 +97,7 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
     <CompanyStackHeader
       title={t('list.title')}
       action={uploadAction && { ...uploadAction, icon: Plus }}
-      secondaryAction={{
-        label: t('list.export'),
-        icon: Download,
-        onPress: () => navigation.navigate('LedgerExport', { content: 'documents' }),
-      }}
+      secondaryAction={allDocuments.length > 0 ? exportAction : undefined}
     />
   );
 

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
 import { UploadForm } from '../../components/documents/UploadForm';
 import { UploadResult } from '../../components/documents/UploadResult';
@@ -22,13 +23,15 @@ export function UploadScreen(props: StackRouteProps<'Upload'>): ReactElement {
   if (companyId === null || isReadOnly) {
     return (
       <Screen header={<CompanyStackHeader title={t('upload.title')} backVariant="cancel" />}>
-        <EmptyState
-          icon={Lock}
-          tone="neutral"
-          title={t('upload.readOnlyTitle')}
-          text={t('upload.readOnlyText')}
-          action={{ label: t('upload.seeDocuments'), onPress: () => props.navigation.popTo('Documents') }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon={Lock}
+            tone="neutral"
+            title={t('upload.readOnlyTitle')}
+            text={t('upload.readOnlyText')}
+            action={{ label: t('upload.seeDocuments'), onPress: () => props.navigation.popTo('Documents') }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

@@ -77,20 +77,33 @@ describe('the Upload form', () => {
     ]);
   });
 
-  it('sends added pages as one PDF, and another scan as a file of its own', async () => {
+  async function scanFirstOfTwoPages() {
     const { seeded, device } = await launchClient();
-    for (const fileName of ['1.jpg', '2.jpg', '3.jpg']) {
-      await queueFile(device, 'camera', fileName, await generateJpeg());
-    }
-
+    await queueFile(device, 'camera', '1.jpg', await generateJpeg());
+    await queueFile(device, 'camera', '2.jpg', await generateJpeg());
     await pressButton('Upload receipt');
+    return seeded;
+  }
+
+  it('sends a scan with an added page as one PDF', async () => {
+    const seeded = await scanFirstOfTwoPages();
+
     await pressButton('Add page');
     await screen.findByText(/2 pages$/);
+    await pressButton('Upload receipt');
+
+    const documents = await waitForDocuments(seeded, { status: 'uploaded', hasThumbnail: true });
+    expect(documents).toMatchObject([{ mimeType: 'application/pdf' }]);
+  });
+
+  it('sends another scan as a file of its own', async () => {
+    const seeded = await scanFirstOfTwoPages();
+
     await pressButton('Scan another');
     await pressButton('Upload 2 receipts');
 
     const documents = await waitForDocuments(seeded, { status: 'uploaded', hasThumbnail: true }, 2);
-    expect(documents.map(document => document.mimeType).sort()).toEqual(['application/pdf', 'image/jpeg']);
+    expect(documents).toMatchObject([{ mimeType: 'image/jpeg' }, { mimeType: 'image/jpeg' }]);
   });
 
   it('keeps a picked file and typed details over a restart', async () => {
@@ -308,7 +321,7 @@ describe('with the fake FileStore', () => {
     expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
   });
 
-  it('delivers a comment while its file uploads, and holds back Mark as submitted', async () => {
+  async function sendCommentWithUnfinishedUpload() {
     const { seeded, device, fileStore } = await launchWithFakeStore('normal', {
       todos: [{ title: 'Send the lease' }],
     });
@@ -317,14 +330,29 @@ describe('with the fake FileStore', () => {
     await pressButton('Add attachment');
     await pickFile(device, 'Lease.pdf');
     await screen.findByText('Lease.pdf');
-
     await pressButton('Send comment');
     await screen.findByRole('progressbar', { name: 'Uploading Lease.pdf' });
+    return seeded.todos[0].id;
+  }
+
+  it('delivers a comment while its file uploads', async () => {
+    const todoId = await sendCommentWithUnfinishedUpload();
+
+    const comment = await waitUntil(
+      async () => (await queryRecords('comments', { todoId, kind: 'user' }))[0],
+    );
+
+    expect(comment.attachmentIds).toHaveLength(1);
+  });
+
+  it("defers Mark as submitted while a comment's file uploads", async () => {
+    const todoId = await sendCommentWithUnfinishedUpload();
+
     await pressByRole('button', 'Mark as submitted');
+
+    // The arrival of a later item shows that the outbox has passed over the status change.
     await typeText('Add a comment', 'Signed on page 4.');
     await pressButton('Send comment');
-
-    const todoId = seeded.todos[0].id;
     await waitUntil(async () => (await queryRecords('comments', { todoId, kind: 'user' })).length === 2);
     expect((await readRecord('todos', todoId)).status).toBe('requested');
   });
