@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EMPTY_FILTER, type TransactionFilter } from '@footing/domain/transactions/search';
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectTransactions } from '../../store/selectors/transactionSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { SearchField } from '../common/SearchField';
 import { FilteredTransactions } from './FilteredTransactions';
-import { MonthFilter } from './MonthFilter';
 
 export const AllPage = memo(function AllPageView({
   selection,
@@ -17,7 +14,6 @@ export const AllPage = memo(function AllPageView({
 }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('transactions');
-  const hasTransactions = useAppSelector(state => selectTransactions(state).length > 0);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   // The field shows a keystroke at once, and a newer one interrupts the rendering of the results.
   const deferredFilter = useDeferredValue(filter);
@@ -27,17 +23,15 @@ export const AllPage = memo(function AllPageView({
     (change: Partial<TransactionFilter>) => setFilter(current => ({ ...current, ...change })),
     [],
   );
-  const changeMonth = useCallback((month: string | null) => changeFilter({ month }), [changeFilter]);
 
   return (
     <>
-      <View style={styles.controls}>
+      <View style={styles.search}>
         <SearchField
           value={filter.query}
           placeholder={t('filter.searchPlaceholder')}
           onChangeText={query => changeFilter({ query })}
         />
-        {hasTransactions && <MonthFilter month={filter.month} onChange={changeMonth} />}
       </View>
       <FilteredTransactions filter={appliedFilter} selection={selection} onFilterChange={changeFilter} />
     </>
@@ -45,5 +39,5 @@ export const AllPage = memo(function AllPageView({
 });
 
 const useStyles = createStyles(({ layout, spacing }) => ({
-  controls: { gap: spacing.md, paddingHorizontal: layout.screenPadding, paddingBottom: spacing.xs },
+  search: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.xs },
 }));

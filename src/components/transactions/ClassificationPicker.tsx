@@ -13,6 +13,7 @@ import {
   useClassificationOptions,
   type ClassificationOption,
 } from '../../hooks/transactions/useClassificationOptions';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -44,6 +45,7 @@ export function ClassificationPicker({
   const { colors, spacing } = useTheme();
   const { t } = useTranslation(['transactions', 'common']);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisible();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [query, setQuery] = useState('');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -150,7 +152,12 @@ export function ClassificationPicker({
         value={transaction[field]}
         placeholderStyle={styles.hidden}
         selectedTextStyle={styles.hidden}
-        containerStyle={[styles.panel, { top: insets.top + spacing.md }]}
+        containerStyle={[
+          styles.panel,
+          isKeyboardVisible && styles.aboveKeyboard,
+          { top: insets.top + spacing.md },
+        ]}
+        itemContainerStyle={styles.option}
         renderRightIcon={() => null}
         renderInputSearch={renderHeader}
         renderItem={renderOption}
@@ -162,16 +169,17 @@ export function ClassificationPicker({
 
 const useStyles = createStyles(({ colors, layout, radius, spacing }) => ({
   hidden: { display: 'none' },
-  // The panel stays in the part of the window that the keyboard leaves free.
   panel: {
     position: 'absolute',
-    maxHeight: '52%',
+    maxHeight: '74%',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.hero,
     backgroundColor: colors.surface,
   },
+  aboveKeyboard: { maxHeight: '50%' },
+  option: { borderTopWidth: 1, borderTopColor: colors.border },
   header: { paddingHorizontal: layout.cardPadding, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   titleLine: {
     flexDirection: 'row',

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Transaction } from '@footing/domain/transactions/types';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMemberName } from '../../hooks/useMemberName';
+import { selectUserId } from '../../store/selectors/accountSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -24,9 +26,16 @@ export function FlagExchange({ transaction, children }: FlagExchangeProps): Reac
   const { flagState, flagQuestion, flaggedBy, answeredBy } = transaction;
   const styles = useStyles();
   const { t } = useTranslation('transactions');
+  const userId = useAppSelector(selectUserId);
   const accountantName = useMemberName(flaggedBy);
   const clientName = useMemberName(answeredBy);
   const isAnswered = flagState !== 'flagged';
+  const questionByline =
+    flaggedBy === userId
+      ? t('question.askedByYou')
+      : t(isAnswered ? 'question.askedBy' : 'question.asks', { name: accountantName });
+  const answerByline =
+    answeredBy === userId ? t('answer.answeredByYou') : t('answer.answeredBy', { name: clientName });
 
   return (
     <Card>
@@ -35,7 +44,7 @@ export function FlagExchange({ transaction, children }: FlagExchangeProps): Reac
         <View style={styles.text}>
           <View style={styles.byline}>
             <AppText variant="caption" color="textSecondary" style={styles.author}>
-              {t(isAnswered ? 'question.askedBy' : 'question.asks', { name: accountantName })}
+              {questionByline}
             </AppText>
             {children ? null : <FlagChip flagState={flagState} />}
           </View>
@@ -52,7 +61,7 @@ export function FlagExchange({ transaction, children }: FlagExchangeProps): Reac
             <Avatar name={clientName} size={AVATAR_SIZE} tone="primary" />
             <View style={styles.text}>
               <AppText variant="caption" color="textSecondary">
-                {t('answer.answeredBy', { name: clientName })}
+                {answerByline}
               </AppText>
               <AnswerText transaction={transaction} selectable />
             </View>
@@ -65,7 +74,7 @@ export function FlagExchange({ transaction, children }: FlagExchangeProps): Reac
 
 const useStyles = createStyles(({ spacing }) => ({
   entry: { flexDirection: 'row', gap: 10 },
-  text: { flex: 1 },
-  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flex: 1, gap: 2 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   author: { flexGrow: 1, flexShrink: 1 },
 }));

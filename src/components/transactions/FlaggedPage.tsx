@@ -1,5 +1,4 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import FlagOff from 'lucide-react-native/icons/flag-off';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +6,15 @@ import type { FlagState, Transaction } from '@footing/domain/transactions/types'
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
-import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import {
   selectActionableFlags,
   selectActionableFlagState,
   selectOrderedFlags,
 } from '../../store/selectors/transactionSelectors';
-import { EmptyState } from '../common/EmptyState';
 import { FilterPills } from '../common/FilterPills';
 import { SectionLabel } from '../common/SectionLabel';
-import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { FlaggedCard } from './FlaggedCard';
+import { NoFlagsState } from './NoFlagsState';
 import { ReviewAllCard } from './ReviewAllCard';
 import { TransactionList } from './TransactionList';
 
@@ -40,7 +37,6 @@ export function FlaggedPage({
   const flags = useAppSelector(selectOrderedFlags);
   const flagState = useAppSelector(selectActionableFlagState);
   const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
-  const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions', 'priority'));
   const isReadOnly = useAppSelector(selectIsReadOnly);
   const isFiltered = flagFilter !== null && flagFilter !== flagState && flags.length > actionableCount;
   const listedFlags = useMemo(
@@ -80,19 +76,7 @@ export function FlaggedPage({
     if (actionableCount > 0) {
       return isReadOnly || selectedIds ? undefined : <ReviewAllCard />;
     }
-    return (
-      <LoadPlaceholder status={loadStatus}>
-        <EmptyState
-          icon={FlagOff}
-          tone="success"
-          title={t('flags.emptyTitle')}
-          text={t(`flags.${flagState}.emptyText`)}
-          action={flags.length === 0 ? { label: t('flags.showAll'), onPress: onShowAll } : undefined}
-          isCompact
-          style={flags.length === 0 && styles.onlyContent}
-        />
-      </LoadPlaceholder>
-    );
+    return <NoFlagsState isOnlyContent={flags.length === 0} onShowAll={onShowAll} />;
   }
 
   return (
@@ -109,5 +93,4 @@ export function FlaggedPage({
 const styles = StyleSheet.create({
   filter: { paddingTop: 4, paddingBottom: 12 },
   sectionLabel: { paddingTop: 6 },
-  onlyContent: { paddingTop: 96 },
 });

@@ -5,8 +5,9 @@ import { formatDecimalAmount } from '@footing/domain/money';
 import type { ManualFormValues } from '@footing/domain/transactions/manualForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectAccountNames } from '../../store/selectors/transactionSelectors';
+import { selectCompanyCurrencyAccountNames } from '../../store/selectors/transactionSelectors';
 import { useTheme } from '../../theme/useTheme';
+import { Card } from '../common/Card';
 import { DateField } from '../common/DateField';
 import { FilterPills } from '../common/FilterPills';
 import { FormTextField } from '../common/FormTextField';
@@ -19,7 +20,10 @@ export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFo
   const { t } = useTranslation('transactions');
   const { layout } = useTheme();
   const { getDecimalSeparator } = useFormatters();
-  const accountNames = useAppSelector(selectAccountNames).slice(0, MAX_SUGGESTED_ACCOUNT_COUNT);
+  const accountNames = useAppSelector(selectCompanyCurrencyAccountNames).slice(
+    0,
+    MAX_SUGGESTED_ACCOUNT_COUNT,
+  );
   const { field: direction } = useController({ control, name: 'direction' });
   const { field: date } = useController({ control, name: 'date' });
   const [account, currency] = useWatch({ control, name: ['account', 'currency'] });
@@ -34,38 +38,40 @@ export function ManualTransactionFields({ form }: { form: UseFormReturn<ManualFo
         value={direction.value}
         onChange={direction.onChange}
       />
-      <FormTextField
-        control={control}
-        name="payee"
-        label={t('field.payee')}
-        placeholder={t('form.payeePlaceholder')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('amount')}
-      />
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('form.amountLabel', { currency })}
-        placeholder={formatDecimalAmount(0, getDecimalSeparator())}
-        inputMode="decimal"
-        returnKeyType="done"
-      />
-      <DateField label={t('field.date')} value={date.value} isClearable={false} onChange={date.onChange} />
-      <FormTextField
-        control={control}
-        name="account"
-        label={t('field.account')}
-        placeholder={t('form.accountPlaceholder')}
-        returnKeyType="done"
-      />
-      <FilterPills
-        options={accountNames.map(name => ({ value: name, label: name }))}
-        value={account}
-        parentPadding={layout.cardPadding}
-        onChange={name => setValue('account', name, { shouldValidate: true })}
-      />
+      <Card>
+        <FormTextField
+          control={control}
+          name="payee"
+          label={t('field.payee')}
+          placeholder={t('form.payeePlaceholder')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('amount')}
+        />
+        <FormTextField
+          control={control}
+          name="amount"
+          label={t('form.amountLabel', { currency })}
+          placeholder={formatDecimalAmount(0, getDecimalSeparator())}
+          inputMode="decimal"
+          returnKeyType="done"
+        />
+        <DateField label={t('field.date')} value={date.value} isClearable={false} onChange={date.onChange} />
+        <FormTextField
+          control={control}
+          name="account"
+          label={t('field.account')}
+          placeholder={t('form.accountPlaceholder')}
+          returnKeyType="done"
+        />
+        <FilterPills
+          options={accountNames.map(name => ({ value: name, label: name }))}
+          value={account}
+          parentPadding={layout.cardPadding}
+          onChange={name => setValue('account', name, { shouldValidate: true })}
+        />
+      </Card>
     </>
   );
 }

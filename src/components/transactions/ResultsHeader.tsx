@@ -1,8 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EMPTY_FILTER, isFilterEmpty, type TransactionFilter } from '@footing/domain/transactions/search';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
@@ -10,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { FilterPill } from '../common/FilterPill';
 import { Notice } from '../common/Notice';
+import { MonthFilter } from './MonthFilter';
 
 interface ResultsHeaderProps {
   filter: TransactionFilter;
@@ -23,9 +25,12 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
   const styles = useStyles();
   const { t } = useTranslation(['transactions', 'common']);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions'));
+  const changeMonth = useCallback((month: string | null) => onFilterChange({ month }), [onFilterChange]);
+  useAnnouncement(resultCount === 0 ? t('common:noResultsTitle') : null);
 
   return (
     <View style={styles.header}>
+      <MonthFilter month={filter.month} onChange={changeMonth} />
       <View style={styles.filters}>
         <FilterPill
           label={t('uncategorized')}
@@ -37,7 +42,7 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
           isSelected={isMissingReceiptOnly}
           onPress={() => onFilterChange({ isMissingReceiptOnly: !isMissingReceiptOnly })}
         />
-        {!isFilterEmpty(filter) && (
+        {!isFilterEmpty(filter) && resultCount > 0 && (
           <AppText
             aria-live="polite"
             variant="caption"
@@ -57,6 +62,7 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
           title={t('common:noResultsTitle')}
           text={t('filter.noResultsText')}
           action={{ label: t('filter.clear'), onPress: () => onFilterChange(EMPTY_FILTER) }}
+          isCompact
         />
       )}
     </View>
@@ -64,7 +70,7 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingTop: spacing.xs },
+  header: { gap: spacing.sm, paddingTop: spacing.sm },
   filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   count: { flexGrow: 1, paddingRight: spacing.xs },
 }));

@@ -5,23 +5,20 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { useFlagAnswer, type ReplyOffer } from '../../hooks/transactions/useFlagAnswer';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectIsOffline, selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
-import { selectFailedCount } from '../../store/selectors/outboxSelectors';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapGuard';
+import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
 import { Button } from '../common/Button';
 import { FadeIn } from '../common/FadeIn';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
-import { RecordSyncStatus } from '../sync/RecordSyncStatus';
 import { AnswerField } from './AnswerField';
 import { FlagExchange } from './FlagExchange';
 import { ReplyOfferSheet } from './ReplyOfferSheet';
 import { StaffFlagActions } from './StaffFlagActions';
 import { TransactionSections } from './TransactionSections';
 import { TransactionSummary } from './TransactionSummary';
+import { TransactionSyncStatus } from './TransactionSyncStatus';
 import { UnsentAnswerNotice } from './UnsentAnswerNotice';
-
-// In a review run the next transaction appears under the finger, where a double tap would complete it unseen.
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 interface TransactionDetailProps {
   transaction: Transaction;
@@ -40,9 +37,8 @@ export function TransactionDetail({
   const { t } = useTranslation('transactions');
   const isStaff = useAppSelector(selectIsStaff);
   const isReadOnly = useAppSelector(selectIsReadOnly);
-  // Online, "Pending" would show for an instant after each edit and shift the rows under the finger.
-  const isSyncDelayed = useAppSelector(state => selectIsOffline(state) || selectFailedCount(state) > 0);
   const scrollViewRef = useRef<ScrollView>(null);
+  // In a review run the next transaction appears under the finger, where a double tap would complete it unseen.
   const [isAppearing, setIsAppearing] = useState(true);
   const [replyOffer, setReplyOffer] = useState<ReplyOffer | null>(null);
   const answerForm = useFlagAnswer(transaction, offer =>
@@ -83,7 +79,7 @@ export function TransactionDetail({
       <FadeIn style={styles.content}>
         <ScreenScrollView ref={scrollViewRef}>
           <TransactionSummary transaction={transaction} />
-          {isSyncDelayed && <RecordSyncStatus collection="transactions" id={id} style={styles.syncStatus} />}
+          <TransactionSyncStatus transactionId={id} />
           {flagState !== 'flagged' && <UnsentAnswerNotice transactionId={id} />}
           {flagState !== 'none' && (
             <FlagExchange transaction={transaction}>
@@ -105,5 +101,4 @@ export function TransactionDetail({
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  syncStatus: { alignSelf: 'center', alignItems: 'center' },
 });

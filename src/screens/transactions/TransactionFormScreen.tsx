@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
@@ -43,9 +42,7 @@ export function TransactionFormScreen({ route }: StackRouteProps<'TransactionFor
       }
     >
       <ScreenScrollView>
-        <Card>
-          <ManualTransactionFields form={form} />
-        </Card>
+        <ManualTransactionFields form={form} />
         {transaction && canManage && (
           <Button
             label={t('form.delete')}

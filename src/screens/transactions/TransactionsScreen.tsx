@@ -12,7 +12,8 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useValueChange } from '../../hooks/useValueChange';
 import type { TabRouteProps } from '../../navigation/types';
-import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
+import { selectActiveCompanyId, selectIsStaff } from '../../store/selectors/accountSelectors';
+import { selectOpenFlags } from '../../store/selectors/summarySelectors';
 import {
   selectActionableFlags,
   selectCanManageTransactions,
@@ -26,7 +27,10 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
   const { t } = useTranslation(['transactions', 'common']);
   const { Pager } = useDependencies().views;
   const companyId = useAppSelector(selectActiveCompanyId);
-  const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
+  // Staff follow every open flag. A client's part ends with the answer.
+  const flagCount = useAppSelector(
+    state => (selectIsStaff(state) ? selectOpenFlags(state) : selectActionableFlags(state)).length,
+  );
   const canManage = useAppSelector(selectCanManageTransactions);
   const selection = useTransactionSelection();
   const [pageIndex, setPageIndex] = useState(PAGE_INDEXES[params?.page ?? 'flagged']);
@@ -63,7 +67,7 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
     >
       <SegmentedControl
         options={[
-          { value: PAGE_INDEXES.flagged, label: t('flags.page'), count: actionableCount },
+          { value: PAGE_INDEXES.flagged, label: t('flags.page'), count: flagCount },
           { value: PAGE_INDEXES.all, label: t('common:all') },
         ]}
         value={pageIndex}

@@ -3,7 +3,7 @@ import type { Classifications } from '@footing/domain/transactions/classificatio
 import { getMonth } from '@footing/domain/transactions/search';
 import type { FlagState, Transaction } from '@footing/domain/transactions/types';
 import type { RootState } from '../createAppStore';
-import { selectIsReadOnly, selectIsStaff } from './accountSelectors';
+import { selectCurrency, selectIsReadOnly, selectIsStaff } from './accountSelectors';
 import { createAppSelector } from './createAppSelector';
 import { selectRecords } from './recordSelectors';
 import { selectOpenFlags } from './summarySelectors';
@@ -57,9 +57,21 @@ export const selectTransactionMonths = createAppSelector(
 );
 
 /** The most recently used account comes first. */
+function listAccountNames(transactions: Transaction[]): string[] {
+  return [...new Set(transactions.map(transaction => transaction.account))];
+}
+
 export const selectAccountNames = createAppSelector(
   [selectTransactions],
-  transactions => [...new Set(transactions.map(transaction => transaction.account))],
+  listAccountNames,
+  KEEP_EQUAL_RESULT,
+);
+
+/** The accounts that suit a manual transaction, which is always in the company's currency. */
+export const selectCompanyCurrencyAccountNames = createAppSelector(
+  [selectTransactions, selectCurrency],
+  (transactions, currency) =>
+    listAccountNames(transactions.filter(transaction => transaction.currency === currency)),
   KEEP_EQUAL_RESULT,
 );
 

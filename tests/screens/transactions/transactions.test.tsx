@@ -196,12 +196,21 @@ describe('answering', () => {
 });
 
 describe('editing', () => {
-  it('names a held archived category and leaves it out of the picker', async () => {
+  it('marks an archived category that the transaction still holds', async () => {
+    const { client } = await seedTransactions(({ postageId }) => [{ categoryId: postageId }]);
+    await launchAs(client);
+
+    await openTransaction();
+
+    expect(await screen.findByRole('button', { name: 'Category, Postage (archived)' })).toBeOnTheScreen();
+  });
+
+  it('leaves an archived category out of the picker', async () => {
     const { client } = await seedTransactions(({ postageId }) => [{ categoryId: postageId }]);
     await launchAs(client);
     await openTransaction();
 
-    await pressButton('Category, Postage (archived)');
+    await pressButton(/^Category, Postage/);
 
     expect(await screen.findByRole('radio', { name: /Software/ })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: /Postage/ })).toBeNull();
@@ -297,6 +306,20 @@ describe('staff actions', () => {
     expect(await waitForFlagState(transactionId, 'resolved')).toMatchObject({ updatedBy: accountant.id });
   });
 
+  it('leaves selection mode when the company becomes inactive', async () => {
+    const { company, accountant } = await seedTransactions([ANSWERED_FIELDS]);
+    await launchAs(accountant);
+    await pressTab(/^Transactions/);
+    await pressButton('More actions');
+    await pressButton(/^Select transactions/);
+    await screen.findByText('0 selected');
+
+    await updateRecord('companies', company.id, { status: 'inactive' });
+
+    await screen.findByText('This company is inactive');
+    expect(screen.queryByText('0 selected')).toBeNull();
+  });
+
   it('moves to the next answer after flagging one again', async () => {
     const { accountant } = await seedTransactions([ANSWERED_FIELDS, { ...FLIGHT, ...ANSWERED_FIELDS }]);
     await launchAs(accountant);
@@ -342,6 +365,35 @@ describe('staff actions', () => {
       async () => (await queryRecords('transactions', { companyId: company.id }))[0],
     );
     expect(stored).toMatchObject({ payee: 'Farmers market', amountCents: 104250, source: 'manual' });
+  });
+
+  it("suggests only the accounts that are in the company's currency", async () => {
+    const { accountant } = await seedTransactions([
+      { ...FLAGGED_FIELDS, account: 'Checking' },
+      { ...FLAGGED_FIELDS, account: 'Euro account', currency: 'EUR' },
+    ]);
+    await launchAs(accountant);
+    await pressTab(/^Transactions/);
+    await waitForPayeeCount(2);
+    await pressButton('More actions');
+
+    await pressButton('Add transaction');
+
+    expect(await screen.findByRole('button', { name: 'Checking' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Euro account' })).toBeNull();
+  });
+
+  it('queues nothing when an unchanged form is saved', async () => {
+    const { accountant } = await seedTransactions([{ source: 'manual' }]);
+    const device = await launchAs(accountant);
+    await openTransaction();
+    device.connectivity.setConnected(false);
+    await pressButton('Edit');
+
+    await pressButton('Save changes');
+
+    await screen.findByRole('button', { name: 'Flag with a question' });
+    expect(screen.queryByText('Pending')).toBeNull();
   });
 
   it('shows a correction in the history', async () => {
