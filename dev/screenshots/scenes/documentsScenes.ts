@@ -1,13 +1,14 @@
 import { encodeRecord } from '../../../functions/src/core/encodeRecord';
 import { getReference } from '../../../functions/src/core/records';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
+import { buildDocument } from '../../fixtures/builders';
 import { generatePdfBytes } from '../../fixtures/fileContents';
+import { writeRecords } from '../../fixtures/writeRecords';
 import { drawPdf, drawReceipt, type SampleFile } from '../../seed/sampleFiles';
+import { LONG_PAYEE } from '../longValues';
 import type { Scene } from '../Scene';
 
 const MEGABYTE = 1024 * 1024;
-const LONG_VENDOR =
-  'International Laboratory Equipment Leasing and Maintenance Services Corporation of Northern California';
 
 function drawScan(vendor: string): Promise<SampleFile> {
   return drawReceipt('scan.jpg', vendor, [
@@ -45,6 +46,9 @@ export const scenes: Scene[] = [
       await device.pickFiles('Scan another', await drawScan('Rideshare'));
       await device.scrollToText('Camera scan');
       await capture('stack');
+      await device.pressControl('Remove Scan');
+      await capture('remove-scan');
+      await device.pressControl('Close');
       await device.pressControl('Upload 2 receipts');
       await device.waitForText('Sent');
       await capture('sent');
@@ -71,6 +75,14 @@ export const scenes: Scene[] = [
       await device.fillField('Amount', '32.0.0');
       await device.pressControl('Upload bill');
       await capture('invalid');
+      await device.pressControl('Cancel');
+      await device.pressControl('Keep');
+      await device.pressControl('All documents');
+      await capture('draft');
+      await device.pressText(/^1 file isn't sent yet/);
+      await writeRecords({ companies: [{ ...demo.northwind.company, status: 'inactive' }] });
+      await device.waitForText('Uploads are closed');
+      await capture('read-only');
     },
   },
   {
@@ -99,6 +111,7 @@ export const scenes: Scene[] = [
       await device.changeSettings({ isOffline: true });
       await capture('offline');
       await device.pressText('Lumen invoice 204.pdf');
+      await device.waitUntilStable(1500);
       await capture('failed-detail');
       await device.pressControl('Back');
       await device.fillField('Search', 'zeppelin');
@@ -114,15 +127,15 @@ export const scenes: Scene[] = [
       await capture();
     },
   },
-  {
-    name: 'loading',
+  ...(['held', 'offline'] as const).map((firstLoad): Scene => ({
+    name: `first-load-${firstLoad}`,
     login: 'client',
-    firstLoad: 'held',
+    firstLoad,
     async run({ device, capture }) {
       await device.pressControl('All documents');
       await capture();
     },
-  },
+  })),
   {
     name: 'detail',
     login: 'client',
@@ -136,7 +149,12 @@ export const scenes: Scene[] = [
       await device.pressControl('Back');
       await device.pressControl('Edit details');
       await capture('edit');
+      await device.pressControl('Bill');
+      await device.fillField('Amount', '14.4.80');
+      await device.pressControl('Save');
+      await capture('edit-invalid');
       await device.pressControl('Cancel');
+      await device.pressControl('Discard');
       await device.scrollToText('Delete document');
       await capture('links');
       await device.pressControl('Delete document');
@@ -184,20 +202,20 @@ export const scenes: Scene[] = [
     changeData({ northwind }) {
       northwind.company.status = 'inactive';
       northwind.addDocument(
-        { name: `${LONG_VENDOR}.csv`, mimeType: 'text/csv', buffer: Buffer.from('Item,Amount\n') },
+        { name: `${LONG_PAYEE}.csv`, mimeType: 'text/csv', buffer: Buffer.from('Item,Amount\n') },
         {
           kind: 'bill',
-          vendor: LONG_VENDOR,
+          vendor: LONG_PAYEE,
           amountCents: -1_234_567_890,
-          note: `Credit note from ${LONG_VENDOR}.`,
+          note: `Credit note from ${LONG_PAYEE}.`,
         },
       );
     },
     async run({ device, capture }) {
       await device.pressControl('All documents');
-      await device.waitForText(LONG_VENDOR);
+      await device.waitForText(LONG_PAYEE);
       await capture('list');
-      await device.pressText(LONG_VENDOR);
+      await device.pressText(LONG_PAYEE);
       await device.waitForText('No preview for this file');
       await capture('detail');
     },
@@ -205,11 +223,17 @@ export const scenes: Scene[] = [
   {
     name: 'staff',
     login: 'accountant',
+    changeData({ northwind: { company, client, documents } }) {
+      const fields = { companyId: company.id, uploaderId: client.id, fileName: 'Bank statement.pdf' };
+      documents.push(buildDocument({ ...fields, status: 'pending', uploadedAt: null }));
+    },
     async run({ device, capture }) {
       await device.pressControl(/ menu$/);
       await device.pressControl('All documents');
       await device.waitUntilStable();
       await device.pressControl('Northwind Labs');
+      await device.waitForText('Basil Kitchen');
+      await capture('list');
       await device.pressControl('Select documents');
       await device.pressText('Basil Kitchen');
       await capture('selection');
@@ -217,6 +241,10 @@ export const scenes: Scene[] = [
       await device.pressText('W-9 Atlas Dev.pdf');
       await device.getControl('Open full screen').waitFor();
       await capture('detail');
+      await device.pressControl('Back');
+      await device.pressText('Bank statement.pdf');
+      await device.waitForText("This file hasn't arrived yet");
+      await capture('not-arrived');
     },
   },
   {

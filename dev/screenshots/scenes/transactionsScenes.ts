@@ -7,10 +7,9 @@ import type { PreviewDevice } from '../../browser/PreviewDevice';
 import type { DemoData } from '../../seed/buildDemoData';
 import { addFlag } from '../../seed/recordHistory';
 import { getPastTime, getRelativeDate } from '../../seed/relativeDates';
+import { LONG_PAYEE } from '../longValues';
+import { runWithDeniedReads } from '../runWithDeniedReads';
 import type { Scene } from '../Scene';
-
-const LONG_PAYEE =
-  'International Laboratory Equipment Leasing and Maintenance Services Corporation of Northern California';
 
 async function openPage(device: PreviewDevice, page: 'Flagged' | 'All'): Promise<void> {
   await device.pressTab('Transactions');
@@ -51,6 +50,10 @@ export const scenes: Scene[] = [
       await capture('uncategorized');
       await device.fillField('Search', 'zeppelin');
       await capture('no-results');
+      await device.pressControl('Clear filters');
+      await device.fillField('Search', 'Berlin');
+      await device.pressControl('DevSummit Berlin');
+      await capture('resolved');
     },
   },
   {
@@ -97,6 +100,37 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'client-receipts',
+    login: 'client',
+    async run({ device, demo, capture }) {
+      await openPage(device, 'Flagged');
+      await device.pressControl('Review all');
+      await device.pressControl('Attach receipt');
+      await capture('sources');
+      await device.pressControl('A receipt already sent');
+      await device.waitForText('Choose a receipt');
+      await capture('existing');
+      await device.pressText('Cloud hosting');
+      await device.pressControl('Attach receipt');
+      const linkedReceipts = demo.northwind.files
+        .filter(({ document }) => document.transactionId !== null)
+        .map(({ content }) => ({
+          name: 'Shelving.jpg',
+          mimeType: 'image/jpeg',
+          buffer: Buffer.from(content),
+        }));
+      await device.pickFiles('Files', linkedReceipts);
+      await device.scrollToText('Send again');
+      await capture('duplicate');
+      await device.pressControl('Reviewed');
+      for (const position of [2, 3, 4]) {
+        await device.waitForText(`${position} of 4`);
+        await device.pressControl('Skip');
+      }
+      await capture('skipped');
+    },
+  },
+  {
     name: 'staff-flags',
     login: 'accountant',
     async run({ device, capture }) {
@@ -118,6 +152,10 @@ export const scenes: Scene[] = [
       await device.pressControl('Payroll run');
       await device.pressControl('Harborview Inc');
       await capture('selection');
+      await device.pressControl(/switch company$/);
+      await device.pressControl('Juniper Coffee');
+      await device.waitForText('No transactions yet');
+      await capture('empty');
     },
   },
   {
@@ -139,6 +177,8 @@ export const scenes: Scene[] = [
       await capture('pending');
       await device.pressControl('Edit');
       await capture('edit');
+      await device.pressControl('Delete transaction');
+      await capture('delete');
     },
   },
   {
@@ -161,6 +201,7 @@ export const scenes: Scene[] = [
       });
       await device.changeSettings({ isOffline: false });
       await device.waitForText('Discard');
+      await device.waitUntilStable(2500);
       await capture('failed');
       await updateTransaction(id, { deletedAt: Date.now() });
       await device.waitForText('This transaction is no longer here');
@@ -204,6 +245,19 @@ export const scenes: Scene[] = [
       await capture();
     },
   })),
+  {
+    name: 'error',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await openPage(device, 'Flagged');
+      await runWithDeniedReads(async () => {
+        await device.changeSettings({ isOffline: false });
+        await device.waitForText('Retry');
+        await capture();
+      });
+    },
+  },
   {
     name: 'read-only-long-text',
     login: 'client',
