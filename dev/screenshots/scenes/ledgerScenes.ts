@@ -83,6 +83,10 @@ export const scenes: Scene[] = [
       await device.pressControl('More options');
       await device.scrollToText('Default currency');
       await capture('options');
+      await device.pressControl('Fewer options');
+      await device.pressControl('Cancel');
+      await capture('discard');
+      await device.pressControl('Keep editing');
       await device.pressControl('Import 31 transactions');
       await device.waitForText('Import complete');
       await capture('complete');
@@ -91,8 +95,6 @@ export const scenes: Scene[] = [
       await device.waitForText('This file has nothing new to import.');
       await capture('nothing-new');
       await device.pressControl('Cancel');
-      await capture('discard');
-      await device.pressControl('Discard');
       await device.waitForText('Undo');
       await capture('recent');
       await device.pressControl('Undo checking');

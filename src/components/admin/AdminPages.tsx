@@ -1,14 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanies } from '../../hooks/admin/companySubscriptions';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { useSheet } from '../../hooks/useSheet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme/createStyles';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CompaniesPage } from './CompaniesPage';
-import { InviteAccountantButton } from './InviteAccountantButton';
+import { InviteAccountantSheet } from './InviteAccountantSheet';
 import { StaffPage } from './StaffPage';
 
 /** The screen with the firm's companies and staff. */
@@ -16,6 +19,8 @@ export function AdminPages({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation('admin');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isKeyboardVisible = useKeyboardVisible();
+  const { openSheet, sheetProps } = useSheet();
   // Held here, so that a visit to the staff page does not fetch every company again.
   const companies = useCompanies();
   const [page, setPage] = useState<'companies' | 'staff'>('companies');
@@ -25,13 +30,14 @@ export function AdminPages({ header }: { header: ReactNode }): ReactElement {
   }
 
   function renderFooter(): ReactNode {
-    if (!companies.value?.length) {
+    // Above the keyboard, the footer would cover a small phone's search results.
+    if (isKeyboardVisible || !companies.value?.length) {
       return null;
     }
     return page === 'companies' ? (
       <Button label={t('companies.create')} icon={Plus} onPress={openCompanyForm} />
     ) : (
-      <InviteAccountantButton companies={companies.value} />
+      <Button label={t('staff.invite')} icon={UserPlus} onPress={openSheet} />
     );
   }
 
@@ -49,7 +55,10 @@ export function AdminPages({ header }: { header: ReactNode }): ReactElement {
       {page === 'companies' ? (
         <CompaniesPage companies={companies} onCreate={openCompanyForm} />
       ) : (
-        <StaffPage />
+        <>
+          <StaffPage />
+          <InviteAccountantSheet {...sheetProps} companies={companies.value ?? []} />
+        </>
       )}
     </Screen>
   );

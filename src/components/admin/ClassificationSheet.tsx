@@ -124,5 +124,5 @@ export function ClassificationSheet(props: ClassificationFormOptions): ReactElem
 const useStyles = createStyles(({ spacing }) => ({
   // One row leaves room for the fields above a small phone's keyboard.
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 }));

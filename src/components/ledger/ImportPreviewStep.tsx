@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { isTransientErrorCode } from '@footing/domain/errors';
 import type { LedgerOptions } from '@footing/domain/ledger/reading';
 import type { LedgerImport } from '@footing/domain/ledger/types';
@@ -40,12 +41,19 @@ export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewS
   const getErrorMessage = useErrorMessage();
   const { query, replacements, isStarting, startError, startImport } = useImportPreview(draft, onStarted);
   const discardSheet = useSheet();
+  const scrollViewRef = useRef<ScrollView>(null);
   const preview = query.data;
   const openQuestions = preview?.questions.filter(question => question.isOpen) ?? [];
   const changeCount = preview ? preview.createdCount + preview.updatedCount : 0;
   const hasAnswers = Object.keys(draft.options).length > 0 || replacements.length > 0;
   const isBusy = query.isLoading || isStarting;
   const canReload = query.error !== null && isTransientErrorCode(query.error.code);
+
+  // An answer can be far down the screen, and the next question or the summary appears at its top.
+  const questionKind = openQuestions[0]?.kind;
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [questionKind]);
 
   function changeOptions(options: LedgerOptions): void {
     controls.editDraft({ options: { ...draft.options, ...options } });
@@ -92,7 +100,7 @@ export function ImportPreviewStep({ draft, controls, onStarted }: ImportPreviewS
 
   // The server starts the import once it has the request, so from then on the header offers Back, not Cancel.
   return (
-    <ImportFrame {...(!isStarting && cancelProps)} footer={renderFooter()}>
+    <ImportFrame {...(!isStarting && cancelProps)} scrollViewRef={scrollViewRef} footer={renderFooter()}>
       {!preview && query.error && (
         <ErrorState
           title={t('preview.errorTitle', { fileName: draft.fileName })}

@@ -84,7 +84,10 @@ export function MappingSection({ preview, onChange }: MappingSectionProps): Reac
           />
         )}
         {otherFields.map(renderColumnRow)}
-        {!isExpanded && <ActionRow label={t('mapping.more')} onPress={() => setIsExpanded(true)} />}
+        <ActionRow
+          label={t(isExpanded ? 'mapping.fewer' : 'mapping.more')}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       </ListGroup>
       {preview.isMappingRemembered && (
         <AppText variant="caption" color="textSecondary" align="center">

@@ -30,6 +30,7 @@ export function RecentImportRow({ record, onPress, onUndo }: RecentImportRowProp
         formatConversationTime(createdAt),
         importerName,
       ])}
+      subtitleLines={1}
       onPress={onPress}
       hasChevron={!canUndo}
       trailing={

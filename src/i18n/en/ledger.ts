@@ -12,7 +12,7 @@ export const ledger = {
     offline: 'Importing needs a connection.',
     recent: 'Recent imports',
     noImportsTitle: 'No imports yet',
-    noImportsText: 'You can undo an import here.',
+    noImportsText: 'Imported files show up here.',
   },
   preview: {
     reading: 'Reading the file…',
@@ -108,7 +108,7 @@ export const ledger = {
     all: 'Everything',
     allText: 'The full history',
     taxYear: 'One tax year',
-    taxYearText: 'Marked with that year, or dated in it',
+    taxYearText: 'By tax year, or else by date',
     monthLabel: 'Month',
     taxYearLabel: 'Tax year',
     exportCsv: 'Export CSV',

@@ -33,6 +33,7 @@ export const ledgerReading = {
     unmapped: 'Not in this file',
     accountCount: '{{count, number}} accounts',
     more: 'More options',
+    fewer: 'Fewer options',
     accountColumn: 'Account column',
     defaultCurrency: 'Default currency',
     defaultCurrencyText: 'For rows that name no currency.',

@@ -11,6 +11,7 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { HeaderBanner } from '../../components/sync/HeaderBanner';
 import { useClassifications, useCompany } from '../../hooks/admin/companySubscriptions';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useSheet } from '../../hooks/useSheet';
 import type { StackRouteProps } from '../../navigation/types';
 
@@ -20,6 +21,7 @@ export function ClassificationsScreen({ route }: StackRouteProps<'AdminClassific
   const { companyId, collection } = route.params;
   const company = useCompany(companyId);
   const records = useClassifications(companyId, collection);
+  const isKeyboardVisible = useKeyboardVisible();
   const { openCount, openSheet, sheetProps } = useSheet();
   const [editedRecord, setEditedRecord] = useState<Classification>();
   const title = t(`${collection}.title`);
@@ -37,7 +39,10 @@ export function ClassificationsScreen({ route }: StackRouteProps<'AdminClassific
   return (
     <Screen
       header={<AdminHeader title={title} subtitle={company.value.name} />}
-      footer={isActive && <Button label={t(`${collection}.add`)} icon={Plus} onPress={openForm} />}
+      footer={
+        isActive &&
+        !isKeyboardVisible && <Button label={t(`${collection}.add`)} icon={Plus} onPress={openForm} />
+      }
     >
       {!isActive && (
         <HeaderBanner

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Building2 from 'lucide-react-native/icons/building-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +8,11 @@ import { AdminHeader } from '../../components/admin/AdminHeader';
 import { AdminPlaceholderScreen } from '../../components/admin/AdminPlaceholderScreen';
 import { AdminRoleRow } from '../../components/admin/AdminRoleRow';
 import { CompanyRow } from '../../components/admin/CompanyRow';
-import { InviteAccountantButton } from '../../components/admin/InviteAccountantButton';
+import { InviteAccountantSheet } from '../../components/admin/InviteAccountantSheet';
 import { OffboardingRow } from '../../components/admin/OffboardingRow';
 import { ProfileHeading, ProfileSkeleton } from '../../components/admin/ProfileHeading';
 import { StaffChip } from '../../components/admin/StaffChip';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { GroupedCell } from '../../components/common/GroupedCell';
@@ -21,6 +23,7 @@ import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { useCompanies } from '../../hooks/admin/companySubscriptions';
 import { useStaff } from '../../hooks/admin/useStaff';
+import { useSheet } from '../../hooks/useSheet';
 import type { StackRouteProps } from '../../navigation/types';
 import { createStyles } from '../../theme/createStyles';
 import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
@@ -30,6 +33,7 @@ export function StaffMemberScreen({ navigation, route }: StackRouteProps<'AdminS
   const styles = useStyles();
   const staff = useStaff();
   const companies = useCompanies();
+  const { openSheet, sheetProps } = useSheet();
   const title = t('staff.memberTitle');
 
   if (!staff.value || !companies.value) {
@@ -89,7 +93,7 @@ export function StaffMemberScreen({ navigation, route }: StackRouteProps<'AdminS
   return (
     <Screen
       header={<AdminHeader title={title} />}
-      footer={<InviteAccountantButton companies={companies.value} member={member} />}
+      footer={<Button label={t('staff.addToCompany')} icon={UserPlus} onPress={openSheet} />}
     >
       <FlashList
         data={memberCompanies}
@@ -105,6 +109,7 @@ export function StaffMemberScreen({ navigation, route }: StackRouteProps<'AdminS
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
+      <InviteAccountantSheet {...sheetProps} companies={companies.value} member={member} />
     </Screen>
   );
 }

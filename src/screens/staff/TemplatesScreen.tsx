@@ -15,12 +15,14 @@ import { FirmStackHeader } from '../../components/staff/FirmStackHeader';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectTemplates, selectTemplatesLoadStatus } from '../../store/selectors/staffSelectors';
 
 export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>): ReactElement {
   const { t } = useTranslation('staff');
   const isNarrow = useIsNarrowLayout();
+  const isKeyboardVisible = useKeyboardVisible();
   const templates = useAppSelector(selectTemplates);
   const loadStatus = useAppSelector(selectTemplatesLoadStatus);
 
@@ -59,7 +61,10 @@ export function TemplatesScreen({ navigation }: StackRouteProps<'TodoTemplates'>
           onBack={navigation.goBack}
         />
       }
-      footer={templates.length > 0 && <Button icon={Plus} label={t('templates.new')} onPress={openForm} />}
+      footer={
+        templates.length > 0 &&
+        !isKeyboardVisible && <Button icon={Plus} label={t('templates.new')} onPress={openForm} />
+      }
     >
       {templates.length > 0 ? (
         <SearchablePage

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { getMembershipId } from '@footing/domain/companies/membership';
 import { generateId } from '../../../dev/fixtures/builders';
 import { searchAndSelect, submitInvitation } from '../../support/adminSteps';
@@ -267,5 +268,26 @@ describe('Admin', () => {
     expect(
       await queryRecords('memberships', { companyId: company.id, role: 'accountant', removedAt: null }),
     ).toMatchObject([{ userId: successor.id }]);
+  });
+});
+
+describe('Admin with the keyboard open', () => {
+  function emitKeyboardEvent(change) {
+    const eventName = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`;
+    return act(async () =>
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 300, height: 268 } }),
+    );
+  }
+
+  afterEach(() => emitKeyboardEvent('Hide'));
+
+  it('hides the footer, which would cover the search results', async () => {
+    await seedCompany();
+    await launchAdmin();
+    await screen.findByRole('button', { name: 'New company' });
+
+    await emitKeyboardEvent('Show');
+
+    expect(screen.queryByRole('button', { name: 'New company' })).toBeNull();
   });
 });
