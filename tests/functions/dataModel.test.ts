@@ -1,4 +1,4 @@
-import { generateId } from '../../dev/fixtures/builders';
+import { buildImportRow, generateId } from '../../dev/fixtures/builders';
 import { callAs, queryRecords, readRecord, seedAdmin } from '../support/server';
 
 // tests/rules checks the fields of the records that phones create.
@@ -41,14 +41,7 @@ describe('a record that the server creates', () => {
   });
 
   it('has the fields of a transaction, with null for each optional one', async () => {
-    const row = {
-      externalId: 'TX-88213',
-      date: '2024-03-04',
-      payee: 'Cloud hosting',
-      amountCents: -12900,
-      currency: 'USD',
-      account: 'Operating checking',
-    };
+    const row = buildImportRow();
 
     await callAs(admin, 'importTransactions', { companyId, transactions: [row] });
 

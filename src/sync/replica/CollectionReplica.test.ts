@@ -128,6 +128,16 @@ describe('synchronizing', () => {
     expect(listCalls('subscribeToChanges', 'todos')[0][1]).toBe(Date.now() - 60_000);
   });
 
+  it('applies a change that is reported only from the cache', async () => {
+    await harness.signIn();
+    const todo = buildTodo({ companyId: harness.companyId });
+    const [, , observer] = listCalls('subscribeToChanges', 'todos').at(-1);
+
+    observer.onNext({ records: [todo], isFromServer: false });
+
+    expect(harness.listRecords('todos')).toEqual([todo]);
+  });
+
   it('resumes an interrupted backfill at its saved position', async () => {
     const position = { seconds: 1, nanoseconds: 2, id: 'last-of-page' };
     harness.backend.replica.fetchBackfillPage.mockImplementation((_scope, _cursor, startPosition) =>

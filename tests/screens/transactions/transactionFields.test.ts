@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { generateId } from '../../../dev/fixtures/builders';
-import { launchAs, pressButton, pressTab } from '../../support/app';
-import { seedRecords } from '../../support/server';
+import { closeApp, launchAs, pressButton, pressTab, renderApp } from '../../support/app';
+import { seedRecords, waitUntil } from '../../support/server';
 import {
   ANSWERED_FIELDS,
   FLAGGED_FIELDS,
+  openAllTransactions,
   openTransaction,
   seedTransactions,
   waitForFlagState,
@@ -30,6 +31,26 @@ describe('the Flagged list', () => {
     await pressTab(/^Flagged/);
 
     expect(await screen.findByText('No transactions need your review.')).toBeOnTheScreen();
+  });
+});
+
+describe('the list of all transactions', () => {
+  it('says that its history is incomplete after an interrupted backfill', async () => {
+    const device = await launchAs((await seedTransactions([{}])).client);
+    const completionField = '"isBackfillComplete":true';
+    const [key, manifest] = await waitUntil(() =>
+      [...device.storage.entries].find(
+        entry => entry[0].endsWith('transactions/manifest') && entry[1].includes(completionField),
+      ),
+    );
+    await closeApp(device);
+    device.storage.entries.set(key, manifest.replace(completionField, '"isBackfillComplete":false'));
+    device.connectivity.setConnected(false);
+
+    await renderApp(device);
+    await openAllTransactions();
+
+    expect(await screen.findByText(/^Some transactions are not on this phone yet/)).toBeOnTheScreen();
   });
 });
 
