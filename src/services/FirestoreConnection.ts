@@ -1,8 +1,10 @@
 import { disableNetwork, enableNetwork, terminate, type Firestore } from 'firebase/firestore';
 import type { AppDependencies } from '../platform/AppDependencies';
+import { WriteTracker } from './WriteTracker';
 
 /** Holds the current session's Firestore instance, which it creates on first use. */
 export class FirestoreConnection {
+  writeTracker = new WriteTracker();
   private firestore: Firestore | null = null;
   private isNetworkEnabled = true;
 
@@ -30,6 +32,7 @@ export class FirestoreConnection {
   resetInstance(): void {
     this.terminateInstance();
     this.firestore = null;
+    this.writeTracker = new WriteTracker();
     this.isNetworkEnabled = true;
   }
 }

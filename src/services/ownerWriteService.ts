@@ -76,7 +76,9 @@ export function createOwnerWriteService(database: FirestoreConnection): OwnerWri
       const firestore = database.getInstance();
       const { collection, id, companyId, fields, references = [] } = write;
       const data = { ...fields, companyId, createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
-      if (await isWriteAllowed(setDoc(doc(firestore, collection, id), data))) {
+      if (
+        await isWriteAllowed(database.writeTracker.trackWrite(setDoc(doc(firestore, collection, id), data)))
+      ) {
         return;
       }
       await requireCurrentMember(firestore, write);
@@ -90,7 +92,11 @@ export function createOwnerWriteService(database: FirestoreConnection): OwnerWri
       const firestore = database.getInstance();
       const { collection, id, companyId, fields, references = [] } = write;
       const data = { ...fields, updatedAt: serverTimestamp() };
-      if (await isWriteAllowed(updateDoc(doc(firestore, collection, id), data))) {
+      if (
+        await isWriteAllowed(
+          database.writeTracker.trackWrite(updateDoc(doc(firestore, collection, id), data)),
+        )
+      ) {
         return requireFound(await fetchRecord<CompanyRecord>(firestore, collection, id), collection, id);
       }
       await requireCurrentMember(firestore, write);

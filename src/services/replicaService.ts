@@ -67,18 +67,17 @@ export function createReplicaService(database: FirestoreConnection): ReplicaServ
       ),
 
     async fetchBackfillPage(scope, cursor, position) {
-      const documents = await fetchDocuments(
-        buildQuery(
-          scope,
-          where('updatedAt', '<=', Timestamp.fromMillis(cursor)),
-          orderBy('updatedAt', 'desc'),
-          // The records of one batch share a timestamp.
-          orderBy(documentId(), 'desc'),
-          ...(position
-            ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)]
-            : []),
-          limit(BACKFILL_PAGE_SIZE),
-        ),
+      const pageQuery = buildQuery(
+        scope,
+        where('updatedAt', '<=', Timestamp.fromMillis(cursor)),
+        orderBy('updatedAt', 'desc'),
+        // The records of one batch share a timestamp.
+        orderBy(documentId(), 'desc'),
+        ...(position ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)] : []),
+        limit(BACKFILL_PAGE_SIZE),
+      );
+      const documents = await database.writeTracker.readWithoutRejectedWrites(() =>
+        fetchDocuments(pageQuery),
       );
       // The SDK leaves a record with a pending write out of the page, so a nearly full page is not the last.
       const lastDocument = documents.length > BACKFILL_PAGE_SIZE / 2 ? documents.at(-1) : undefined;

@@ -94,6 +94,16 @@ describe('fetchBackfillPage', () => {
     expect(ids).toHaveLength(1001);
     expect(new Set(ids).size).toBe(1001);
   });
+
+  it('returns a record whose writes are denied during the read', async () => {
+    const { seeded, backend, scope, writeNote } = await connectAsUploader({ status: 'processed' });
+
+    const writes = Promise.allSettled(Array.from({ length: 20 }, () => writeNote('Dinner')));
+    const page = await backend.replica.fetchBackfillPage(scope, Date.now(), null);
+    await writes;
+
+    expect(page.records.map(record => record.id)).toEqual([seeded.documents[0].id]);
+  });
 });
 
 describe('subscribeToChanges', () => {
