@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setInterval } from 'node:timers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { doc, getDocFromServer, type Firestore } from 'firebase/firestore';
 import { subscribeToCorruptStreams } from '../../support/subscribeToCorruptStreams';
@@ -40,11 +39,18 @@ export class StreamWatchdog {
       this.corruptStreams.countEvent('rejected');
       this.devices.forEach(device => this.reopenStreams(device));
     });
-    setInterval(() => this.devices.forEach(device => this.probeStream(device)), PROBE_INTERVAL_MS).unref();
+    void this.runProbes();
   }
 
   setDevices(devices: SimulatedDevice[]): void {
     this.devices = devices;
+  }
+
+  private async runProbes(): Promise<void> {
+    while (true) {
+      await delay(PROBE_INTERVAL_MS, null, { ref: false });
+      this.devices.forEach(device => this.probeStream(device));
+    }
   }
 
   private async probeStream(device: SimulatedDevice): Promise<void> {
