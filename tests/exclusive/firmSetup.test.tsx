@@ -26,9 +26,9 @@ it('takes an empty project to a client who is all caught up, with only the scrip
   await searchAndSelect('Time zone', 'Los Angeles');
   await pressButton('Create company');
   await submitInvitation('dana@firm.example', 'Accountant');
-  await screen.findByText(/^Invitation sent to dana/);
+  await screen.findByText('Invitation sent to dana@firm.example');
   await submitInvitation('ravi@kelp.example', 'Client');
-  await screen.findByText(/^Invitation sent to ravi/);
+  await screen.findByText('Invitation sent to ravi@kelp.example');
   await closeApp(adminDevice);
 
   await signInForFirstTime('ravi@kelp.example', 'Ravi Menon');
