@@ -12,7 +12,9 @@ import { readStoredRows, type StoredRow } from './readStoredRows';
 
 export type PlannedRow = PreviewRow & EditableFields;
 
-export interface ImportPlan extends CompanyFile {
+export interface ImportPlan extends Omit<CompanyFile, 'reading'> {
+  /** Without its rows, so that a large file is held only once. */
+  reading: Omit<CompanyFile['reading'], 'rows'>;
   rows: PlannedRow[];
   counts: ImportCounts;
   /** By `externalId`. */
@@ -35,17 +37,18 @@ function reopenAccountQuestion(plan: ImportPlan): ImportPlan {
 /** Works out what importing the file would do, without writing anything. */
 export async function planImport(request: LedgerFileRequest, company: Company): Promise<ImportPlan> {
   const file = await readCompanyFile(request);
+  const { rows: fileRows, ...reading } = file.reading;
   const [categories, dimensions, storedRows] = await Promise.all([
     readCompanyRecords('categories', company.id),
     readCompanyRecords('dimensions', company.id),
-    readStoredRows(company.id, file.reading.rows, isMapped(file.reading.mapping.externalId)),
+    readStoredRows(company.id, fileRows, isMapped(reading.mapping.externalId)),
   ]);
   const matchClassifications = createClassificationMatcher(categories, dimensions);
   const counts: ImportCounts = { createdCount: 0, updatedCount: 0, unchangedCount: 0 };
   const unmatchedNames = new Set<string>();
   const rows: PlannedRow[] = [];
 
-  for (const row of file.reading.rows) {
+  for (const row of fileRows) {
     const { rowNumber, externalId, date, payee, amountCents, account, description } = row;
     const fields = { date, payee, amountCents, account, currency: row.currency ?? company.currency };
     const outcome = getImportOutcome(fields, storedRows.get(externalId));
@@ -58,7 +61,7 @@ export async function planImport(request: LedgerFileRequest, company: Company): 
     }
   }
   unmatchedNames.delete('');
-  const plan = { ...file, rows, counts, storedRows, unmatchedNames };
+  const plan = { ...file, reading, rows, counts, storedRows, unmatchedNames };
   const isAccountRemembered = file.options.accountName !== request.options.accountName;
   return isAccountRemembered ? reopenAccountQuestion(plan) : plan;
 }

@@ -62,7 +62,7 @@ export function listSelectableAccounts({ questions }: Pick<LedgerReading, 'quest
 export async function saveMapping(
   mapping: RememberedMapping,
   options: LedgerOptions,
-  reading: LedgerReading,
+  reading: Pick<LedgerReading, 'dateOrder' | 'questions'>,
 ): Promise<void> {
   // An order that this file proves also decides a later file that has only ambiguous dates.
   const optionSet = reading.dateOrder ? { ...options, dateOrder: reading.dateOrder } : { ...options };
