@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { closeApp, launchAs, pressButton, pressTab, renderApp, typeText } from '../support/app';
-import {
-  FLAGGED_FIELDS,
-  openTransaction,
-  pickOption,
-  seedTransactions,
-  waitForFlagState,
-} from '../support/transactions';
+import { FLAGGED_FIELDS, seedTransactions, waitForFlagState } from '../support/transactions';
+import { openTransaction, pickOption } from '../support/transactionSteps';
 
 it("acceptance 5: a client's answer and edits reach the accountant with the client's name", async () => {
   const { accountant, client, transactionId } = await seedTransactions([{ externalId: 'TX-88213' }]);

@@ -7,7 +7,8 @@ import { uploadBill } from '../support/documentSteps';
 import { findRenderedTexts } from '../support/findRenderedTexts';
 import { seedCompany, updateRecord, waitUntil } from '../support/server';
 import { openTodo, sendComment } from '../support/todoSteps';
-import { openAllTransactions, seedTransactions } from '../support/transactions';
+import { seedTransactions } from '../support/transactions';
+import { openAllTransactions } from '../support/transactionSteps';
 
 it('renders only the row of a changed transaction', async () => {
   const payees = ['Rideshare', 'Café Métro', 'Skyline Air'];

@@ -1,7 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { generateId } from '../../dev/fixtures/builders';
-import { pressButton, pressByRole, pressTab } from './app';
 import type { CompanyOptions } from './seed';
 import { readRecord, seedCompany, waitUntil } from './server';
 
@@ -17,7 +15,7 @@ export const ANSWERED_FIELDS = {
   flagAnswer: 'Servers',
 } as const;
 
-const DEFAULT_FIELDS = { payee: 'Cloud hosting', date: '2024-03-04', amountCents: -12900 };
+export const DEFAULT_FIELDS = { payee: 'Cloud hosting', date: '2024-03-04', amountCents: -12900 };
 
 type ClassificationIds = Record<'softwareId' | 'postageId' | 'engineeringId', string>;
 
@@ -41,22 +39,6 @@ export async function seedTransactions(
     },
   });
   return { ...seeded, ...ids, transactionId: seeded.transactions[0]?.id };
-}
-
-export async function openAllTransactions() {
-  await pressTab(/^Transactions/);
-  await pressTab('All');
-}
-
-export async function openTransaction(payee = DEFAULT_FIELDS.payee) {
-  await openAllTransactions();
-  await pressButton(new RegExp(payee));
-  await screen.findByRole('heading', { name: payee });
-}
-
-export async function pickOption(fieldLabel: string, optionName: string) {
-  await pressButton(new RegExp(`^${fieldLabel},`));
-  await pressByRole('radio', new RegExp(optionName));
 }
 
 /** Resolves the stored transaction once it is in `flagState`. */

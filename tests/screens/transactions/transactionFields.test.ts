@@ -5,11 +5,10 @@ import { seedRecords, waitUntil } from '../../support/server';
 import {
   ANSWERED_FIELDS,
   FLAGGED_FIELDS,
-  openAllTransactions,
-  openTransaction,
   seedTransactions,
   waitForFlagState,
 } from '../../support/transactions';
+import { openAllTransactions, openTransaction } from '../../support/transactionSteps';
 
 describe('the Flagged list', () => {
   it('shows the date, payee, amount, question and state in a row', async () => {

@@ -14,11 +14,10 @@ import { callMutation, generatePdf, queryRecords, updateRecord, waitUntil } from
 import {
   ANSWERED_FIELDS,
   FLAGGED_FIELDS,
-  openAllTransactions,
-  openTransaction,
   seedTransactions,
   waitForFlagState,
 } from '../../support/transactions';
+import { openAllTransactions, openTransaction } from '../../support/transactionSteps';
 
 const FLIGHT = { payee: 'Skyline Air', date: '2024-02-10' };
 
