@@ -6,6 +6,7 @@ import { generatePdfBytes } from '../../fixtures/fileContents';
 import { writeRecords } from '../../fixtures/writeRecords';
 import { drawPdf, drawReceipt, type SampleFile } from '../../seed/sampleFiles';
 import { LONG_PAYEE } from '../longValues';
+import { runWithDeniedReads } from '../runWithDeniedReads';
 import type { Scene } from '../Scene';
 
 const MEGABYTE = 1024 * 1024;
@@ -137,6 +138,19 @@ export const scenes: Scene[] = [
     },
   })),
   {
+    name: 'error',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await device.pressControl('All documents');
+      await runWithDeniedReads(async () => {
+        await device.changeSettings({ isOffline: false });
+        await device.waitForText('Retry');
+        await capture();
+      });
+    },
+  },
+  {
     name: 'detail',
     login: 'client',
     async run({ device, capture }) {
@@ -212,6 +226,7 @@ export const scenes: Scene[] = [
       );
     },
     async run({ device, capture }) {
+      await device.waitForText('This company is inactive');
       await device.pressControl('All documents');
       await device.waitForText(LONG_PAYEE);
       await capture('list');

@@ -90,4 +90,4 @@ export function TransactionReceipts({ transactionId }: { transactionId: string }
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ container: { gap: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({ container: { gap: spacing.md } }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EMPTY_FILTER, isFilterEmpty, type TransactionFilter } from '@footing/domain/transactions/search';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
@@ -25,6 +26,7 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
   const styles = useStyles();
   const { t } = useTranslation(['transactions', 'common']);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions'));
+  const isNarrow = useIsNarrowLayout();
   const changeMonth = useCallback((month: string | null) => onFilterChange({ month }), [onFilterChange]);
   useAnnouncement(resultCount === 0 ? t('common:noResultsTitle') : null);
 
@@ -60,7 +62,8 @@ export function ResultsHeader({ filter, resultCount, onFilterChange }: ResultsHe
           icon={SearchX}
           tone="neutral"
           title={t('common:noResultsTitle')}
-          text={t('filter.noResultsText')}
+          // On a small phone this line would push the button under the tab bar.
+          text={isNarrow ? undefined : t('filter.noResultsText')}
           action={{ label: t('filter.clear'), onPress: () => onFilterChange(EMPTY_FILTER) }}
           isCompact
         />

@@ -26,7 +26,7 @@ export function ReviewResult({ completedCount, remainingCount, onRestart }: Revi
   const flagState = useAppSelector(selectActionableFlagState);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'transactions', 'priority'));
   const completedText =
-    completedCount > 0 ? t(`flags.${flagState}.completed`, { count: completedCount }) : undefined;
+    completedCount > 0 ? t(`flags.${flagState}.completed`, { count: completedCount }) : t('flags.emptyTitle');
 
   return (
     <Screen
@@ -39,7 +39,7 @@ export function ReviewResult({ completedCount, remainingCount, onRestart }: Revi
             icon={Flag}
             tone="warning"
             title={t('review.remainingTitle', { count: remainingCount })}
-            text={completedText}
+            text={t('review.remainingText', { count: remainingCount })}
             action={{ label: t('review.restart', { count: remainingCount }), onPress: onRestart }}
           />
         ) : (
@@ -48,7 +48,7 @@ export function ReviewResult({ completedCount, remainingCount, onRestart }: Revi
               icon={CircleCheck}
               tone="success"
               title={t('review.completeTitle')}
-              text={completedText ?? t('flags.emptyTitle')}
+              text={completedText}
             />
           </LoadPlaceholder>
         )}

@@ -145,7 +145,7 @@ export const documents = {
     seeDocuments: 'See documents',
   },
   progress: {
-    sending: { title: 'Sending', text: 'You can leave while it uploads.' },
+    sending: { title: 'Sending', text: 'It is safe to leave this screen.' },
     offline: {
       title: 'Saved on this phone',
       text: "Everything will send by itself when you're back online.",

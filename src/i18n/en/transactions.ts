@@ -83,6 +83,8 @@ export const transactions = {
     skip: 'Skip',
     completeTitle: 'All done',
     remainingTitle: '{{count, number}} left for later',
+    remainingText_one: 'It stays in your Flagged list.',
+    remainingText_other: 'They stay in your Flagged list.',
     restart_one: 'Review it now',
     restart_other: 'Review them now',
   },
