@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { SIGN_IN_CODE_LENGTH } from '@footing/domain/auth/signInCode';
+import { MINUTE_MS } from '@footing/domain/dates';
 import { getErrorDetails, isTransientErrorCode, type ErrorDetails } from '@footing/domain/errors';
+import type { EpochMs } from '@footing/domain/records/types';
 import { useCallable } from '../useCallable';
 import { useDependencies } from '../useDependencies';
 import { useExclusiveAction } from '../useExclusiveAction';
@@ -13,16 +15,19 @@ interface CodeVerification {
   enterCode: (code: string) => Promise<void>;
   isVerifying: boolean;
   error: ErrorDetails | null;
+  /** When the lockout after too many wrong codes ends, on the phone's clock. 0 without a lockout. */
+  unlockAt: EpochMs;
 }
 
 /** A refused code is cleared. After any other failure the code stays, so that it can be entered again. */
 export function useCodeVerification(email: string): CodeVerification {
   const callFunction = useCallable();
   const { signIn } = useSessionActions();
-  const { haptics } = useDependencies();
+  const { clock, haptics } = useDependencies();
   const [code, setCode] = useState('');
   const [isVerifying, setIsVerifying] = useState(false);
   const [error, setError] = useState<ErrorDetails | null>(null);
+  const [unlockAt, setUnlockAt] = useState(0);
   // A code works once, so its token is kept for a retry in case the connection drops before the sign-in.
   const customTokenRef = useRef<string | null>(null);
   const isFocusedRef = useRef(true);
@@ -54,6 +59,9 @@ export function useCodeVerification(email: string): CodeVerification {
       if (customTokenRef.current === null && !isTransientErrorCode(details.code)) {
         setCode('');
       }
+      if (details.code === 'sign-in-locked') {
+        setUnlockAt(clock.getTime() + Number(details.params.count) * MINUTE_MS);
+      }
       haptics.playError();
       setError(details);
     } finally {
@@ -75,5 +83,5 @@ export function useCodeVerification(email: string): CodeVerification {
     }
   }
 
-  return { code, enterCode, isVerifying, error };
+  return { code, enterCode, isVerifying, error, unlockAt };
 }

@@ -25,7 +25,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
   const { colors } = useTheme();
   const { t } = useTranslation('auth');
   const { showSuccess } = useFeedback();
-  const { code, enterCode, isVerifying, error } = useCodeVerification(email);
+  const { code, enterCode, isVerifying, error, unlockAt } = useCodeVerification(email);
   const resend = useCodeRequest(sentCode => {
     navigation.setParams(sentCode);
     showSuccess(t('codeResent'));
@@ -64,7 +64,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
         ) : (
           <ResendCodeButton
             // Using a code clears the server's resend delay, so a used code needs no wait.
-            resendAt={error?.code === 'sign-in-code-expired' ? 0 : resendAt}
+            resendAt={error?.code === 'sign-in-code-expired' ? 0 : Math.max(resendAt, unlockAt)}
             isSending={resend.isSending}
             onPress={handleResend}
           />

@@ -159,6 +159,14 @@ describe('code entry', () => {
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
   });
 
+  it('counts down the lockout before it offers another code', async () => {
+    await openCodeEntry({ failedAttemptCount: 4 });
+
+    await typeText('Sign-in code', '999999');
+
+    expect(await screen.findByText(/^Resend code in (15:00|14:\d\d)$/)).toBeOnTheScreen();
+  });
+
   it.each(['verifyCode', 'signInWithCustomToken'])(
     'signs in on Retry after the network failed during %s',
     async requestName => {
