@@ -26,10 +26,7 @@ export function MessageList(): ReactElement {
   const messages = useAppSelector(state => selectRecords(state, 'messages'));
   const unreadMessages = useAppSelector(selectUnreadMessages);
   const dividerMessageId = useDividerMessageId(unreadMessages[0]?.id);
-  const { hasVisibleRows, unreadIdsBelow, viewabilityProps } = useReadTracking(
-    unreadMessages,
-    buildReadMarker,
-  );
+  const { unreadIdsBelow, viewabilityPairs } = useReadTracking(unreadMessages, buildReadMarker);
   const lastMessage = messages.at(-1);
   const justSentId = lastMessage?.updatedAt === UNCONFIRMED_UPDATED_AT ? lastMessage.id : undefined;
 
@@ -79,18 +76,18 @@ export function MessageList(): ReactElement {
     <>
       <FlashList
         {...drawDistanceProps}
-        {...viewabilityProps}
         ref={listRef}
         data={messages}
         keyExtractor={getMessageId}
         renderItem={renderMessage}
         initialScrollIndex={initialDivider.index}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        viewabilityConfigCallbackPairs={viewabilityPairs}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {hasVisibleRows && unreadIdsBelow.length > 0 ? (
+      {unreadIdsBelow.length > 0 ? (
         <ScrollToUnreadButton
           label={t('newMessages', { count: unreadIdsBelow.length })}
           onPress={() => scrollToMessage(unreadIdsBelow[0])}

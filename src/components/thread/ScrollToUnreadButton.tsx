@@ -1,14 +1,23 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { createStyles } from '../../theme/createStyles';
 import { Button } from '../common/Button';
 import type { LabeledAction } from '../common/types';
 
-/** Floats over the bottom of a thread that has unread rows below the visible ones. */
-export function ScrollToUnreadButton(action: LabeledAction): ReactElement {
-  const styles = useStyles();
+/** A row that is already on screen, or being scrolled to, is marked as read within this time. */
+const SHOW_DELAY_MS = 700;
 
-  return <Button {...action} size="small" icon={ArrowDown} style={styles.button} />;
+/** Floats over the bottom of a thread that has unread rows below the visible ones. */
+export function ScrollToUnreadButton(action: LabeledAction): ReactElement | null {
+  const styles = useStyles();
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), SHOW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isShown ? <Button {...action} size="small" icon={ArrowDown} style={styles.button} /> : null;
 }
 
 const useStyles = createStyles(({ radius, shadows, spacing }) => ({

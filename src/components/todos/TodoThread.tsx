@@ -24,12 +24,11 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
   const userId = useAppSelector(selectUserId);
   const comments = useAppSelector(state => selectTodoComments(state, todo.id), shallowEqual);
   const unreadComments = useAppSelector(state => selectUnreadTodoComments(state, todo.id), shallowEqual);
-  const { unreadIdsBelow, viewabilityProps } = useReadTracking(unreadComments, buildReadMarker);
+  const { unreadIdsBelow, viewabilityPairs } = useReadTracking(unreadComments, buildReadMarker);
   const ownCommentCount = comments.filter(
     ({ kind, authorUserId }) => kind === 'user' && authorUserId === userId,
   ).length;
   const [initialState] = useState({ firstUnreadId: unreadComments[0]?.id, ownCommentCount });
-  const [isInitialScrollDone, setIsInitialScrollDone] = useState(unreadComments.length === 0);
 
   useEffect(() => {
     if (ownCommentCount > initialState.ownCommentCount) {
@@ -37,20 +36,15 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
     }
   }, [ownCommentCount, initialState]);
 
-  const scrollToComment = useCallback(
-    async (commentId: string | undefined) => {
-      const index = comments.findIndex(comment => comment.id === commentId);
-      if (index >= 0) {
-        await listRef.current?.scrollToIndex({ index });
-      }
-    },
-    [comments],
-  );
-
-  const scrollToFirstUnread = useCallback(async () => {
-    await scrollToComment(initialState.firstUnreadId);
-    setIsInitialScrollDone(true);
-  }, [scrollToComment, initialState]);
+  function scrollToComment(commentId: string | undefined): void {
+    const index = comments.findIndex(comment => comment.id === commentId);
+    // `scrollToIndex` stops short of the list's bottom padding.
+    if (index === comments.length - 1) {
+      listRef.current?.scrollToEnd({ animated: true });
+    } else {
+      void listRef.current?.scrollToIndex({ index, animated: true });
+    }
+  }
 
   const renderComment = useCallback(
     ({ item }: { item: Comment }) => (
@@ -73,21 +67,21 @@ export function TodoThread({ todo }: { todo: Todo }): ReactElement {
   return (
     <>
       <FlashList
-        {...viewabilityProps}
         ref={listRef}
         data={comments}
         keyExtractor={getCommentId}
         getItemType={getCommentKind}
         renderItem={renderComment}
         ListHeaderComponent={header}
-        onLoad={scrollToFirstUnread}
+        viewabilityConfigCallbackPairs={viewabilityPairs}
+
         // Anchoring on a comment would scroll the to-do away whenever an attachment is added above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isInitialScrollDone && unreadIdsBelow.length > 0 ? (
+      {unreadIdsBelow.length > 0 ? (
         <ScrollToUnreadButton
           label={t('detail.newComments', { count: unreadIdsBelow.length })}
           onPress={() => scrollToComment(unreadIdsBelow[0])}
