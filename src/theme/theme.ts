@@ -22,7 +22,7 @@ const METRICS = {
     /** Lets the end of a list scroll clear of the tab bar's raised button. */
     scrollEndPadding: 40,
   },
-  durationMs: { fast: 180, normal: 240, slow: 320 },
+  durationMs: { fast: 180, normal: 240 },
   typography: TYPOGRAPHY,
 } as const;
 

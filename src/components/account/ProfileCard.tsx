@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { getMemberName } from '@footing/domain/companies/membership';
 import type { User } from '@footing/domain/users/types';
 import { useSheet } from '../../hooks/useSheet';
-import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListGroup } from '../common/ListGroup';
@@ -20,7 +19,6 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
       <ListGroup>
         <ListRow
           title={user.displayName || t('profile.addName')}
-          subtitle={addEmailBreakPoints(user.email)}
           accessibilityLabel={t('profile.editLabel', { name })}
           leading={<Avatar name={name} tone={user.role === 'client' ? 'primary' : 'accent'} size={52} />}
           trailing={
@@ -29,7 +27,11 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
             </AppText>
           }
           onPress={openSheet}
-        />
+        >
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </AppText>
+        </ListRow>
       </ListGroup>
       {openCount > 0 && <NameSheet key={openCount} {...sheetProps} />}
     </>

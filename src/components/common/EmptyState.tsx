@@ -43,7 +43,7 @@ export function EmptyState({
           </AppText>
         ) : null}
       </View>
-      {action && <Button {...action} variant="soft" />}
+      {action && <Button {...action} variant="soft" style={styles.action} />}
     </View>
   );
 }
@@ -52,6 +52,7 @@ const useStyles = createStyles(({ layout, spacing }) => ({
   container: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   compact: { padding: layout.cardPadding },
   // The larger bottom padding lifts the content to the optical center.
-  expanded: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingTop: spacing.xxl, paddingBottom: 72 },
+  expanded: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: 72 },
   message: { maxWidth: 310, gap: 6 },
+  action: { minWidth: 140 },
 }));

@@ -15,8 +15,14 @@ export function GroupedCell({ isFirst, isLast, children, style }: GroupedCellPro
   return <View style={[styles.cell, isFirst && styles.first, isLast && styles.last, style]}>{children}</View>;
 }
 
+// Every cell takes one border's height. FlashList can ignore a 1-point difference between rows and leave a gap.
 const useStyles = createStyles(({ colors, radius }) => ({
-  cell: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  cell: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 }));

@@ -1,10 +1,9 @@
-import Inbox from 'lucide-react-native/icons/inbox';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { BottomSheet } from './BottomSheet';
-import { EmptyState } from './EmptyState';
 import { ListGroup } from './ListGroup';
+import { NoOptionsState } from './NoOptionsState';
 import { OptionRow } from './OptionRow';
 import { SearchableOptionList } from './SearchableOptionList';
 import type { SelectOption, SheetProps } from './types';
@@ -24,7 +23,6 @@ interface OptionSheetProps<Value> extends SheetProps {
   searchPlaceholder?: string;
   /** Shown when there are no options. */
   emptyText?: string;
-  footer?: ReactNode;
 }
 
 /** A sheet for choosing one value. A long list is virtualized and gets a search field. */
@@ -75,9 +73,7 @@ export function OptionSheet<Value extends string | number | null>({
           ))}
         </ListGroup>
       )}
-      {options.length === 0 && (
-        <EmptyState icon={Inbox} tone="neutral" title={t('noOptionsTitle')} text={emptyText} isCompact />
-      )}
+      {options.length === 0 && <NoOptionsState text={emptyText} />}
     </BottomSheet>
   );
 }

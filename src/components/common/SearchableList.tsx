@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../theme/createStyles';
-import { EmptyState } from './EmptyState';
 import { GroupedCell } from './GroupedCell';
+import { NoOptionsState } from './NoOptionsState';
+import { NoResultsState } from './NoResultsState';
 import { SearchField } from './SearchField';
 
 interface SearchableListProps<Item> {
@@ -22,7 +21,6 @@ export function SearchableList<Item>({
   getItemKey,
   renderItem,
 }: SearchableListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -31,24 +29,23 @@ export function SearchableList<Item>({
   return (
     <>
       <SearchField value={query} placeholder={searchPlaceholder} onChangeText={setQuery} />
-      {results.length === 0 ? (
-        <EmptyState icon={SearchX} tone="neutral" title={t('noResultsTitle')} text={t('noResultsText')} />
-      ) : (
-        <FlashList
-          data={results}
-          keyExtractor={getItemKey}
-          renderItem={({ item, index }) => (
-            <GroupedCell isFirst={index === 0} isLast={index === results.length - 1}>
-              {renderItem(item)}
-            </GroupedCell>
-          )}
-          // Anchoring on a visible row would scroll the first matches out of view when the query changes.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.listContent}
-        />
-      )}
+      <FlashList
+        data={results}
+        keyExtractor={getItemKey}
+        renderItem={({ item, index }) => (
+          <GroupedCell isFirst={index === 0} isLast={index === results.length - 1}>
+            {renderItem(item)}
+          </GroupedCell>
+        )}
+        ListEmptyComponent={
+          deferredQuery ? <NoResultsState onShowAll={() => setQuery('')} /> : <NoOptionsState />
+        }
+        // Anchoring on a visible row would scroll the first matches out of view when the query changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.listContent}
+      />
     </>
   );
 }

@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, 'sty
   value: string;
   /** Shows a counter. Longer text is not cut, so a paste loses nothing: the form's schema refuses it. */
   maxLength?: number;
+  /** Wraps a one-line value that can be wider than the field. A pasted line break becomes a space. */
+  isWrapping?: boolean;
   inputStyle?: StyleProp<TextStyle>;
 }
 
@@ -22,7 +24,9 @@ export function TextField({
   error,
   style,
   maxLength,
+  isWrapping = false,
   inputStyle,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -56,7 +60,9 @@ export function TextField({
       >
         <AppTextInput
           aria-label={label}
+          multiline={isWrapping}
           {...inputProps}
+          onChangeText={text => onChangeText?.(isWrapping ? text.replace(/[\r\n]+/g, ' ') : text)}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

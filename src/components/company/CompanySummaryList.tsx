@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import { useDrawDistance } from '../../hooks/useDrawDistance';
 import { createStyles } from '../../theme/createStyles';
-import { EmptyState } from '../common/EmptyState';
 import { GroupedCell } from '../common/GroupedCell';
+import { NoResultsState } from '../common/NoResultsState';
 import { flattenSections, type ListSection } from '../common/sectionItems';
 import { SectionLabel } from '../common/SectionLabel';
 import { useRefreshControl } from '../sync/useRefreshControl';
@@ -31,21 +29,10 @@ export function CompanySummaryList({
   onShowAll,
   emptyState,
 }: CompanySummaryListProps): ReactElement {
-  const { t } = useTranslation(['common', 'staff']);
   const styles = useStyles();
   const drawDistanceProps = useDrawDistance();
   const refreshControl = useRefreshControl();
   const items = useMemo(() => flattenSections(sections), [sections]);
-
-  const noMatchesState = (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('noResultsTitle')}
-      text={t('noResultsText')}
-      action={{ label: t('staff:showAll'), onPress: onShowAll }}
-    />
-  );
 
   return (
     <FlashList
@@ -63,7 +50,7 @@ export function CompanySummaryList({
         )
       }
       ListHeaderComponent={header}
-      ListEmptyComponent={hasQuery ? noMatchesState : emptyState}
+      ListEmptyComponent={hasQuery ? <NoResultsState onShowAll={onShowAll} /> : emptyState}
       refreshControl={refreshControl}
       // Anchoring on a visible row would hide a company that moves above it.
       maintainVisibleContentPosition={{ disabled: true }}

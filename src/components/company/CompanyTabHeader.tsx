@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useSheet } from '../../hooks/useSheet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
   selectCompanyName,
@@ -33,14 +34,14 @@ export function CompanyTabHeader({
   const companyName = useAppSelector(selectCompanyName);
   const isStaff = useAppSelector(selectIsStaff);
   const canSwitchCompany = useAppSelector(selectHasSeveralCompanies) && !isAllCompanies;
-  const [pickerState, setPickerState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
+  const { openCount, openSheet, sheetProps } = useSheet();
 
   return (
     <>
       <TabHeader
         title={title}
         companyName={isAllCompanies ? t('allCompanies') : companyName}
-        onCompanyPress={canSwitchCompany ? () => setPickerState('open') : undefined}
+        onCompanyPress={canSwitchCompany ? openSheet : undefined}
         userName={userName}
         avatarTone={isStaff ? 'accent' : 'primary'}
         onAvatarPress={() => navigation.navigate('Settings')}
@@ -48,9 +49,7 @@ export function CompanyTabHeader({
       />
       <SyncBanner />
       {isAllCompanies ? null : <ReadOnlyBanner />}
-      {pickerState === 'unmounted' ? null : (
-        <CompanyPickerSheet isVisible={pickerState === 'open'} onClose={() => setPickerState('closed')} />
-      )}
+      {openCount > 0 && <CompanyPickerSheet {...sheetProps} />}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheet } from '../../hooks/useSheet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionSheet } from '../common/ActionSheet';
 import type { StackHeaderProps } from '../common/StackHeader';
@@ -24,7 +25,7 @@ export function DraftFormHeader({
 }: DraftFormHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   function discardDraft(): void {
     clearDraft();
@@ -36,16 +37,15 @@ export function DraftFormHeader({
       {renderHeader({
         title,
         backVariant: 'cancel',
-        onBack: () => (hasDraft() ? setIsAsking(true) : navigation.goBack()),
+        onBack: () => (hasDraft() ? openSheet() : navigation.goBack()),
       })}
       <ActionSheet
-        isVisible={isAsking}
+        {...sheetProps}
         title={t('draftTitle')}
         actions={[
           { label: t('keepDraft'), icon: FilePen, onPress: () => navigation.goBack() },
           { label: t('discardDraft'), icon: Trash, isDestructive: true, onPress: discardDraft },
         ]}
-        onClose={() => setIsAsking(false)}
       />
     </>
   );

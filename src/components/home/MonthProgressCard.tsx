@@ -28,7 +28,7 @@ export function MonthProgressCard(): ReactElement | null {
           {t('monthProgress', { completedCount, totalCount })}
         </AppText>
       </View>
-      <ProgressBar progress={completedCount / totalCount} accessibilityLabel={title} />
+      <ProgressBar tone="success" progress={completedCount / totalCount} accessibilityLabel={title} />
     </Card>
   );
 }

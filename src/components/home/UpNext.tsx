@@ -1,4 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOverdue } from '@footing/domain/todos/todoStatus';
@@ -12,12 +11,12 @@ import {
   selectUpNextTodos,
 } from '../../store/selectors/homeSelectors';
 import { selectCountsLoadStatus, selectCurrentSummary } from '../../store/selectors/summarySelectors';
-import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
 import { ListGroup } from '../common/ListGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { SkeletonList } from '../common/SkeletonList';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
+import { CaughtUpCard } from './CaughtUpCard';
+import { PartialLoadNotice } from './PartialLoadNotice';
 import { QuestionsRow, ReplyRow, UnreadMessagesRow, UpNextTodoRow } from './UpNextRows';
 
 /** What waits on the client, most urgent first. */
@@ -37,19 +36,15 @@ export function UpNext(): ReactElement {
   }
 
   if (!hasTasks && (unreadMessageCount === 0 || loadStatus !== 'complete')) {
+    const skeleton = (
+      <>
+        <SectionHeader title={t('upNext')} />
+        <SkeletonList rowCount={3} />
+      </>
+    );
     return (
-      <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList rowCount={3} />}>
-        <Card>
-          <EmptyState
-            isCompact
-            icon={CheckCheck}
-            tone="success"
-            title={t('caughtUpTitle')}
-            text={
-              openTodoCount > 0 ? t('caughtUpWithAccountant', { count: openTodoCount }) : t('caughtUpText')
-            }
-          />
-        </Card>
+      <LoadPlaceholder status={loadStatus} skeleton={skeleton}>
+        <CaughtUpCard openTodoCount={openTodoCount} />
       </LoadPlaceholder>
     );
   }
@@ -60,6 +55,7 @@ export function UpNext(): ReactElement {
 
   return (
     <>
+      {loadStatus === 'error' && <PartialLoadNotice />}
       <SectionHeader title={t('upNext')} action={todos.length > 0 ? seeAllAction : undefined} />
       <ListGroup>
         {todos.filter(todo => isOverdue(todo, today)).map(renderTodo)}

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Comment } from '@footing/domain/comments/types';
 import type { CalendarDate } from '@footing/domain/records/types';
 import { isOverdue } from '@footing/domain/todos/todoStatus';
@@ -14,6 +15,7 @@ import type { Transaction } from '@footing/domain/transactions/types';
 import { useDueDateText } from '../../hooks/todos/useDueDateText';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectCurrency, selectIsReadOnly } from '../../store/selectors/accountSelectors';
@@ -34,17 +36,23 @@ export const UpNextTodoRow = memo(function UpNextTodoRowView({
   const { t } = useTranslation('todos');
   const navigation = useAppNavigation();
   const dueDateText = useDueDateText(todo, today);
+  const isNarrow = useIsNarrowLayout();
   const isTodoOverdue = isOverdue(todo, today);
+  const overdueChip = isTodoOverdue && (
+    <StatusChip tone="danger" label={t('overdue')} style={isNarrow && styles.stackedChip} />
+  );
 
   return (
     <ListRow
       title={todo.title}
       subtitle={dueDateText}
       leading={isTodoOverdue ? <IconTile icon={ClockAlert} tone="danger" /> : <IconTile icon={ListChecks} />}
-      trailing={isTodoOverdue ? <StatusChip tone="danger" label={t('overdue')} /> : null}
-      hasChevron={!isTodoOverdue}
+      trailing={!isNarrow && overdueChip}
+      hasChevron={isNarrow || !isTodoOverdue}
       onPress={() => navigation.navigate('TodoDetail', { todoId: todo.id })}
-    />
+    >
+      {isNarrow && overdueChip}
+    </ListRow>
   );
 });
 
@@ -91,7 +99,8 @@ export function ReplyRow({ comment }: { comment: Comment }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const authorName = useMemberName(comment.authorUserId);
-  const todo = useAppSelector(state => selectRecord(state, 'todos', comment.todoId));
+  const { todoId } = comment;
+  const todo = useAppSelector(state => selectRecord(state, 'todos', todoId));
 
   return (
     <ListRow
@@ -100,7 +109,7 @@ export function ReplyRow({ comment }: { comment: Comment }): ReactElement {
       subtitleLines={1}
       leading={<IconTile icon={MessageSquare} tone="accent" />}
       hasChevron
-      onPress={todo && (() => navigation.navigate('TodoDetail', { todoId: todo.id }))}
+      onPress={todoId ? () => navigation.navigate('TodoDetail', { todoId }) : undefined}
     />
   );
 }
@@ -118,3 +127,7 @@ export function UnreadMessagesRow({ count }: { count: number }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stackedChip: { alignSelf: 'flex-start', marginTop: 4 },
+});

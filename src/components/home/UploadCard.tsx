@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
 import { createStyles } from '../../theme/createStyles';
@@ -19,7 +20,9 @@ import { ListRow } from '../common/ListRow';
 import { PressableScale } from '../common/PressableScale';
 
 const SHORTCUT_ICONS = { receipt: ScanLine, bill: FileText, tax_document: Landmark };
-const MIN_SHORTCUT_WIDTH = 76;
+const MIN_SHORTCUT_WIDTH = 68;
+/** Keeps "Tax document" on one line where a third of the card would not. */
+const WIDE_SHORTCUT_WIDTH = 102;
 
 export function UploadCard(): ReactElement {
   const { t } = useTranslation('home');
@@ -75,6 +78,8 @@ function UploadShortcut({ kind }: { kind: keyof typeof SHORTCUT_ICONS }): ReactE
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
+  const isWide = useIsNarrowLayout() && kind === 'tax_document';
+  const minWidth = isWide ? WIDE_SHORTCUT_WIDTH : MIN_SHORTCUT_WIDTH;
   const opensCamera = kind === 'receipt';
   const color = opensCamera ? 'brand' : 'onPrimary';
 
@@ -82,11 +87,7 @@ function UploadShortcut({ kind }: { kind: keyof typeof SHORTCUT_ICONS }): ReactE
     <PressableScale
       aria-label={t(`upload.labels.${kind}`)}
       onPress={() => navigation.navigate('Upload', { kind, source: opensCamera ? 'camera' : undefined })}
-      style={[
-        styles.shortcut,
-        opensCamera && styles.mainShortcut,
-        { flexBasis: MIN_SHORTCUT_WIDTH * fontScale },
-      ]}
+      style={[styles.shortcut, opensCamera && styles.mainShortcut, { flexBasis: minWidth * fontScale }]}
     >
       <Icon icon={SHORTCUT_ICONS[kind]} size={22} color={color} />
       <AppText variant="captionStrong" color={color} align="center">

@@ -57,5 +57,5 @@ export const ConversationRow = memo(function ConversationRowView({
 });
 
 const styles = StyleSheet.create({
-  timeAndBadge: { alignSelf: 'stretch', alignItems: 'flex-end', gap: 4 },
+  timeAndBadge: { alignSelf: 'stretch', alignItems: 'flex-end', gap: 1, paddingTop: 4 },
 });

@@ -11,6 +11,7 @@ import { selectIsOffline, selectSummaries } from '../../store/selectors/accountS
 import { selectItemDescription, selectSentBytes } from '../../store/selectors/outboxSelectors';
 import type { OutboxItem } from '../../sync/outbox/OutboxItem';
 import { createStyles } from '../../theme/createStyles';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { StatusChip } from '../common/StatusChip';
@@ -35,7 +36,7 @@ export const OutboxItemCard = memo(function OutboxItemCardView({ item }: { item:
         <View style={styles.titles}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {[companyName, formatDateTime(item.createdAt)].filter(Boolean).join(' · ')}
+            {joinDetails([companyName, formatDateTime(item.createdAt)])}
           </AppText>
         </View>
         {problem === null ? (

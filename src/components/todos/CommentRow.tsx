@@ -41,5 +41,5 @@ function SystemComment({ comment: { authorUserId, event, body } }: { comment: Co
 }
 
 const styles = StyleSheet.create({
-  systemComment: { paddingTop: 12, paddingHorizontal: 8 },
+  systemComment: { paddingTop: 12 },
 });

@@ -72,7 +72,7 @@ export function OpenTodosPage({ filter, onFilterChange, emptyAction }: OpenTodos
         tone="neutral"
         title={t('list.noMatchesTitle')}
         text={t('list.noMatchesText')}
-        action={{ label: t('list.showAll'), onPress: () => onFilterChange(null) }}
+        action={{ label: t('common:showAll'), onPress: () => onFilterChange(null) }}
       />
     ) : (
       <EmptyState

@@ -4,6 +4,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { toCalendarDate } from '@footing/domain/dates';
 import type { CalendarDate } from '@footing/domain/records/types';
 import { isWaitingOnStaff } from '@footing/domain/todos/todoStatus';
 import type { Todo } from '@footing/domain/todos/types';
@@ -42,7 +43,10 @@ export const TodoRow = memo(function TodoRowView({
   const hasUnreadComments = useAppSelector(state => selectHasUnreadComments(state, todo.id));
   const isClientDone = useAppSelector(state => isWaitingOnStaff(todo) && !selectIsStaff(state));
   const nextStep = isClientDone ? t('nothingNeeded') : todo.nextStep;
-  const subtitle = todo.status === 'completed' ? todo.description : nextStep || todo.description;
+  const subtitle =
+    todo.completedAt === null
+      ? nextStep || todo.description
+      : t('list.doneOn', { date: formatDate(toCalendarDate(todo.completedAt)) });
 
   return (
     <GroupedCell isFirst={isFirst} isLast={isLast}>

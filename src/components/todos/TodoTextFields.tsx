@@ -22,6 +22,7 @@ export function TodoTextFields(): ReactElement {
         label={t('form.title')}
         placeholder={t('form.titlePlaceholder')}
         maxLength={MAX_TODO_TITLE_LENGTH}
+        isWrapping
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('description')}
@@ -30,6 +31,7 @@ export function TodoTextFields(): ReactElement {
         control={control}
         name="description"
         label={t('form.description')}
+        placeholder={t('form.descriptionPlaceholder')}
         maxLength={MAX_TODO_DESCRIPTION_LENGTH}
         isOptional
         multiline
@@ -41,7 +43,9 @@ export function TodoTextFields(): ReactElement {
         placeholder={t('form.nextStepPlaceholder')}
         maxLength={MAX_NEXT_STEP_LENGTH}
         isOptional
+        isWrapping
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
     </>
   );

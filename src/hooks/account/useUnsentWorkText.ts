@@ -16,5 +16,5 @@ export function useUnsentWorkText(): string {
     draftCount > 0 && t('unsentWork.drafts', { count: draftCount }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }

@@ -7,7 +7,7 @@ export const account = {
   name: {
     title: 'Your name',
     promptTitle: 'What should we call you?',
-    text: 'Your name appears on your comments and messages.',
+    text: 'Shown on your comments and messages.',
     label: 'Full name',
     skip: 'Not now',
     saved: 'Name saved',
@@ -54,7 +54,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    text: "Your records will be removed from this phone. To sign in again, we'll e-mail you a code.",
+    text: 'Your records are removed from this phone only. You can sign back in at any time.',
     confirm: 'Yes, sign out',
     confirmWithLoss: 'Discard and sign out',
   },

@@ -17,7 +17,7 @@ export const auth = {
   emailLabel: 'Work e-mail',
   emailPlaceholder: 'name@company.com',
   sendCode: 'Send code',
-  sendCodeHint: "We'll e-mail you a 6-digit code. No password.",
+  sendCodeHint: "We'll e-mail you a 6-digit code. No\u00A0password.",
   audienceNote: 'Footing is for clients of your accounting firm.',
   privacyPolicy: 'Privacy policy',
 
@@ -27,7 +27,7 @@ export const auth = {
   signingIn: 'Signing you in…',
   resendCountdown: 'Resend code in {{time}}',
   resendCode: 'Resend code',
-  resendHint: "Can't find the e-mail? Check your spam folder.",
+  resendHint: 'No e-mail yet? Check your spam folder.',
   codeResent: 'New code sent',
 };
 

@@ -22,6 +22,7 @@ export const common = {
   search: 'Search',
   seeAll: 'See all',
   settings: 'Settings',
+  showAll: 'Show all',
   tryAgain: 'Try again',
   you: 'You',
 

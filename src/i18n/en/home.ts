@@ -16,6 +16,7 @@ export const home = {
     labels: { receipt: 'Upload receipt', bill: 'Upload bill', tax_document: 'Upload tax document' },
   },
   upNext: 'Up next',
+  partialLoad: "Some requests didn't load.",
   questionsFrom_one: '1 question from {{name}}',
   questionsFrom_other: '{{count, number}} questions from {{name}}',
   yourTeam: 'your team',

@@ -19,6 +19,5 @@ export const messages = {
     unreadCount: '{{count, number}} unread',
     allReadTitle: 'No unread messages',
     allReadText: 'Conversations with new messages will show up here.',
-    showAll: 'Show all',
   },
 };

@@ -4,6 +4,7 @@ export const navigation = {
 
   clientMenuButton: 'Upload',
   staffMenuButton: 'New',
+  documentsButton: 'Files',
   openMenu: '{{label}} menu',
   closeMenu: 'Close menu',
   opensCamera: 'Opens the camera',
@@ -20,11 +21,12 @@ export const navigation = {
 
   allCompanies: 'All companies',
   unknownMember: 'Team member',
-  readOnly: { title: 'This company is inactive', text: 'You can read its records, but not change them.' },
+  readOnly: { title: 'This company is inactive', text: 'Its records are read-only.' },
   companyPicker: {
     title: 'Choose a company',
     welcome: 'Welcome',
     search: 'Search companies',
+    switchHint: 'You can switch companies at any time.',
     waitingItems_zero: 'All caught up',
     waitingItems_one: '1 thing needs you',
     waitingItems_other: '{{count, number}} things need you',

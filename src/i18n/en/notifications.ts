@@ -6,7 +6,7 @@ export const notifications = {
     invalid: "This link is incomplete, so it can't be opened. Try the link in the e-mail again.",
     noAccessTitle: "You can't open this company",
     noAccessText:
-      "You're signed in as {{email}}, which has no access to it. Sign in with the address that the e-mail went to, or ask your accounting team for an invitation.",
+      '{{email}} has no access to it. Sign in with the address that got the link, or ask for an invitation.',
     titles: { todo: 'To-do', transaction: 'Transaction', document: 'Document' },
   },
 

@@ -4,9 +4,9 @@ export const outbox = {
 
   offline: 'Offline',
   lastSynced: 'Last synced {{time}}',
-  pendingChanges_zero: 'Changes will send when you reconnect',
-  pendingChanges_one: '1 change will send when you reconnect',
-  pendingChanges_other: '{{count, number}} changes will send when you reconnect',
+  pendingChanges_zero: 'Changes send when you reconnect',
+  pendingChanges_one: '1 change waiting to send',
+  pendingChanges_other: '{{count, number}} changes waiting to send',
   failedChanges_one: "1 change couldn't be sent",
   failedChanges_other: "{{count, number}} changes couldn't be sent",
   nothingSaved: { title: 'Not on this phone yet', text: "This will load as soon as you're back online." },
@@ -14,7 +14,7 @@ export const outbox = {
   sending: 'Sending',
   notSent: 'Not sent. {{reason}}',
   notSentShort: 'Not sent',
-  blocked: 'This needs "{{title}}", which couldn\'t be sent. Retry or discard that first.',
+  blocked: 'Waiting for "{{title}}", which couldn\'t be sent. Retry or discard that first.',
   blockedShort: 'On hold',
   discard: {
     title: 'Discard this change?',

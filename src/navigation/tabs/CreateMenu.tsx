@@ -1,3 +1,4 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,9 +34,7 @@ export function CreateMenu({ activeTab, bottomPadding }: CreateMenuProps): React
 
   const needsCompany = isStaff && hasSeveralCompanies && (activeTab === 'Home' || activeTab === 'Messages');
   const label = t(isStaff ? 'staffMenuButton' : 'clientMenuButton');
-  const actions = CREATE_MENU_ACTIONS.filter(
-    action => (isStaff || !action.isStaffOnly) && (needsCompany || !isReadOnly || action.isReadOnly),
-  );
+  const actions = CREATE_MENU_ACTIONS.filter(action => isStaff || !action.isStaffOnly);
 
   function runAction(action: CreateMenuAction): void {
     if (needsCompany) {
@@ -44,6 +43,15 @@ export function CreateMenu({ activeTab, bottomPadding }: CreateMenuProps): React
     } else {
       action.openScreen(navigation);
     }
+  }
+
+  // An inactive company accepts nothing new, which leaves only the documents to open.
+  if (isReadOnly && !needsCompany) {
+    return (
+      <TabBarItem role="button" label={t('documentsButton')} onPress={() => navigation.navigate('Documents')}>
+        <RaisedCircle icon={FolderOpen} />
+      </TabBarItem>
+    );
   }
 
   return (

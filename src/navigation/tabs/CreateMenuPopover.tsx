@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { PressableScale } from '../../components/common/PressableScale';
 import { useDeferredAction } from '../../hooks/useDeferredAction';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useModalTransition } from '../../hooks/useModalTransition';
 import { createStyles } from '../../theme/createStyles';
 import type { CreateMenuAction } from './createMenuActions';
@@ -54,7 +55,7 @@ export function CreateMenuPopover({
                 key={action.name}
                 title={t(`menu.${action.name}`)}
                 subtitle={action.name === 'scanReceipt' ? t('opensCamera') : undefined}
-                leading={<IconTile icon={action.icon} tone={action.tone} />}
+                leading={<ActionIcon action={action} />}
                 hasChevron={action.isReadOnly}
                 onPress={() => closeWithAction(() => onSelect(action))}
               />
@@ -70,9 +71,21 @@ export function CreateMenuPopover({
   );
 }
 
+function ActionIcon({ action: { icon, tone } }: { action: CreateMenuAction }): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+
+  return (
+    <View style={isNarrow && styles.compactIcon}>
+      <IconTile icon={icon} tone={tone} size={isNarrow ? 'small' : 'regular'} />
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
   menu: {
+    zIndex: 1,
     flexGrow: 0,
     width: 280,
     marginTop: spacing.md,
@@ -80,6 +93,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.surface,
   },
   group: { borderWidth: 0 },
+  // Shortens the rows, so that every staff action fits on a small phone.
+  compactIcon: { marginVertical: -spacing.xs },
   pointer: {
     width: 14,
     height: 14,

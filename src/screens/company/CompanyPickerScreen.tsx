@@ -1,6 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -95,6 +96,9 @@ function CompanyList({ options }: { options: SelectOption<string>[] }): ReactEle
   ) : (
     <ScreenScrollView>
       <ListGroup>{options.map(renderOption)}</ListGroup>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('companyPicker.switchHint')}
+      </AppText>
     </ScreenScrollView>
   );
 }

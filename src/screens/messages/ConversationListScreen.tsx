@@ -67,7 +67,7 @@ export function ConversationListScreen(): ReactElement {
             tone="success"
             title={t('list.allReadTitle')}
             text={t('list.allReadText')}
-            action={{ label: t('list.showAll'), onPress: clearFilters }}
+            action={{ label: t('common:showAll'), onPress: clearFilters }}
           />
         }
       />

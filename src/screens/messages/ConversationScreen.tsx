@@ -45,6 +45,7 @@ export function ConversationScreen({ isTab = false }: { isTab?: boolean }): Reac
       hasTabBar={isTab}
       header={isTab ? <CompanyTabHeader title={t('title')} /> : <CompanyStackHeader title={t('title')} />}
       footer={footer}
+      style={isTab && !footer && styles.aboveRaisedButton}
     >
       {hasMessages ? (
         <MessageList key={companyId} />
@@ -66,4 +67,5 @@ export function ConversationScreen({ isTab = false }: { isTab?: boolean }): Reac
 
 const styles = StyleSheet.create({
   raisedButtonClearance: { height: 12 },
+  aboveRaisedButton: { paddingBottom: 22 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { StackHeader } from '../../components/common/StackHeader';
 import { OutboxItemCard } from '../../components/sync/OutboxItemCard';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -21,13 +22,15 @@ export function OutboxScreen({ navigation }: StackRouteProps<'Outbox'>): ReactEl
     <Screen header={<StackHeader title={t('title')} onBack={() => navigation.goBack()} />}>
       <SyncBanner isLink={false} />
       {items.length === 0 ? (
-        <EmptyState
-          icon={CheckCheck}
-          tone="success"
-          title={t('empty.title')}
-          text={t('empty.text')}
-          action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon={CheckCheck}
+            tone="success"
+            title={t('empty.title')}
+            text={t('empty.text')}
+            action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
+          />
+        </ScreenScrollView>
       ) : (
         <FlashList
           data={items}

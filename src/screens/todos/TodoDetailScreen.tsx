@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { CompanyStackHeader } from '../../components/company/CompanyStackHeader';
@@ -7,6 +7,7 @@ import { TodoFooter } from '../../components/todos/TodoFooter';
 import { TodoStaffMenu } from '../../components/todos/TodoStaffMenu';
 import { TodoThread } from '../../components/todos/TodoThread';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useSheet } from '../../hooks/useSheet';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
 import { selectRecord } from '../../store/selectors/recordSelectors';
@@ -17,12 +18,12 @@ export function TodoDetailScreen({ route }: StackRouteProps<'TodoDetail'>): Reac
   const todo = useAppSelector(state => selectRecord(state, 'todos', route.params.todoId));
   const isReadOnly = useAppSelector(selectIsReadOnly);
   const hasMenu = useAppSelector(selectIsStaff) && !isReadOnly;
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const menu = useSheet();
 
   if (!todo) {
     return <MissingTodoScreen todoId={route.params.todoId} />;
   }
-  const menuAction = { label: t('actions.more'), icon: Ellipsis, onPress: () => setIsMenuVisible(true) };
+  const menuAction = { label: t('actions.more'), icon: Ellipsis, onPress: menu.openSheet };
 
   return (
     <Screen
@@ -31,9 +32,7 @@ export function TodoDetailScreen({ route }: StackRouteProps<'TodoDetail'>): Reac
       footer={isReadOnly ? null : <TodoFooter todo={todo} />}
     >
       <TodoThread todo={todo} />
-      {hasMenu ? (
-        <TodoStaffMenu todo={todo} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
-      ) : null}
+      {hasMenu ? <TodoStaffMenu {...menu.sheetProps} todo={todo} /> : null}
     </Screen>
   );
 }

@@ -106,17 +106,17 @@ export const selectCurrentSummaries = createAppSelector(
 /** Each badge counts what waits on this user. The Messages tab of staff covers all of their companies. */
 export const selectTabBadgeCounts = createAppSelector(
   [selectCurrentSummary, selectCurrentSummaries],
-  (summary, summaries): Partial<Record<'Home' | 'Todos' | 'Transactions' | 'Messages', number>> =>
-    summary?.role === 'accountant'
-      ? {
-          Todos: summary.submittedTodoCount,
-          Transactions: summary.answeredCount,
-          Messages: summaries.reduce((total, { unreadMessageCount }) => total + unreadMessageCount, 0),
-        }
-      : {
-          Todos: summary?.clientTodoCount,
-          Transactions: summary?.flaggedCount,
-          Messages: summary?.unreadMessageCount,
-        },
+  (summary, summaries): Partial<Record<'Home' | 'Todos' | 'Transactions' | 'Messages', number>> => {
+    const isStaff = summary?.role === 'accountant';
+    // Nobody can clear the to-dos and flags of an inactive company.
+    const activeSummary = summary?.companyStatus === 'active' ? summary : undefined;
+    return {
+      Todos: isStaff ? activeSummary?.submittedTodoCount : activeSummary?.clientTodoCount,
+      Transactions: isStaff ? activeSummary?.answeredCount : activeSummary?.flaggedCount,
+      Messages: isStaff
+        ? summaries.reduce((total, { unreadMessageCount }) => total + unreadMessageCount, 0)
+        : summary?.unreadMessageCount,
+    };
+  },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

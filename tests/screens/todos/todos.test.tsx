@@ -42,9 +42,9 @@ describe('the list', () => {
     expect(await screen.findByText('No to-dos with this status')).toBeOnTheScreen();
   });
 
-  it('marks a to-do with an unseen comment until it is opened', async () => {
+  it('marks a to-do with an unseen comment until the comment is read', async () => {
     const todoId = generateId();
-    const { accountant } = await seedCompany({
+    const { accountant, comments } = await seedCompany({
       records: { todos: [{ id: todoId, title: TITLE }], comments: [{ todoId }] },
     });
     await launchAs(accountant);
@@ -52,6 +52,9 @@ describe('the list', () => {
     await screen.findByLabelText('New reply');
 
     await openTodo(TITLE);
+    await waitUntil(async () =>
+      (await readRecord('comments', comments[0].id)).readBy.includes(accountant.id),
+    );
     await pressButton('Back');
 
     await screen.findByLabelText('1 comment');
@@ -117,30 +120,47 @@ describe('comments', () => {
 
     expect(await queryRecords('comments', { todoId: todo.id })).toHaveLength(1);
   });
+});
 
-  it('keeps the text of a comment whose to-do was deleted, until the user discards it', async () => {
+describe('a queued comment whose to-do was deleted', () => {
+  beforeEach(async () => {
     const { device, accountant, company, todo } = await openSeededTodo('client');
     device.connectivity.setConnected(false);
     await sendComment('A long explanation');
     await callMutation(accountant, 'deleteTodo', company.id, { todoId: todo.id });
-
     device.connectivity.setConnected(true);
     await pressButton(/1 change couldn't be sent/);
-
-    expect(await screen.findByText('Not sent. This to-do was deleted.')).toBeOnTheScreen();
-    expect(screen.getByText('A long explanation')).toBeOnTheScreen();
-    await pressButton('Discard');
-    await pressButton('Discard change');
-    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
-  it('hides the write controls when the company becomes inactive', async () => {
+  it('keeps its text beside the reason', async () => {
+    expect(await screen.findByText('Not sent. This to-do was deleted.')).toBeOnTheScreen();
+    expect(screen.getByText('A long explanation')).toBeOnTheScreen();
+  });
+
+  it('leaves the outbox when the user discards it', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard change');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+});
+
+describe('a company that becomes inactive', () => {
+  beforeEach(async () => {
     const { company } = await openSeededTodo('client');
-
     await updateRecord('companies', company.id, { status: 'inactive' });
-
     await screen.findByText('This company is inactive');
+  });
+
+  it('hides the write controls of a to-do', () => {
     expect(screen.queryByRole('button', { name: /Mark as submitted|Attach file|Send comment/ })).toBeNull();
+  });
+
+  it('offers the documents in place of the upload menu', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Files' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Upload menu' })).toBeNull();
   });
 });
 
@@ -169,6 +189,7 @@ describe('more unread comments than fit on the screen', () => {
 
   it('marks the rest read once the user scrolls to them', async () => {
     fireEvent.scroll(screen.getByText('Comment 1'), { nativeEvent: { contentOffset: { x: 0, y: 300 } } });
+    await waitUntil(() => screen.queryByText('3 new comments') === null);
     await pressButton('Back');
 
     await screen.findByLabelText('12 comments');
