@@ -1,6 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { getMembershipId } from '@footing/domain/companies/membership';
 import {
   createTestDevice,
   launchAs,
@@ -12,15 +10,7 @@ import {
   typeText,
   waitForHome,
 } from '../../support/app';
-import {
-  callAs,
-  readRecord,
-  seedCompany,
-  seedRecords,
-  seedUser,
-  updateRecord,
-  waitUntil,
-} from '../../support/server';
+import { readRecord, seedCompany, seedUser, waitUntil } from '../../support/server';
 
 async function openSettings(options = {}) {
   const seededCompany = await seedCompany(options);
@@ -64,13 +54,20 @@ describe('Settings', () => {
     expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Maya Park');
   });
 
-  it('shows toggles at once and stores each of them', async () => {
+  it('shows a toggle before the server confirms it', async () => {
+    await openSettings();
+
+    await pressByRole('switch', 'Due-date reminders');
+
+    expect(screen.getByRole('switch', { name: 'Due-date reminders' })).not.toBeChecked();
+  });
+
+  it('stores both of two toggles that are changed in quick succession', async () => {
     const { client } = await openSettings();
 
     await pressByRole('switch', 'Unread messages');
     await pressByRole('switch', 'Due-date reminders');
 
-    expect(screen.getByRole('switch', { name: 'Due-date reminders' })).not.toBeChecked();
     await waitUntil(
       async () => !(await readRecord('users', client.id)).notificationSettings.dueDateReminders,
     );
@@ -82,7 +79,7 @@ describe('Settings', () => {
     });
   });
 
-  it('returns a toggle that could not be saved, and says so', async () => {
+  it('reverts a toggle that could not be saved, and says so', async () => {
     const { device } = await openSettings();
     await screen.findByText('E-mail me about');
     await goOffline(device);
@@ -178,105 +175,5 @@ describe('the name prompt', () => {
     await waitForHome();
 
     expect(screen.queryByText('What should we call you?')).toBeNull();
-  });
-});
-
-describe('the app lock', () => {
-  /** Turns the lock on. From then on every prompt fails. */
-  async function enableLock(options = {}) {
-    const context = await openSettings(options);
-    await pressByRole('switch', 'Lock with Face ID');
-    await screen.findByRole('switch', { name: 'Lock with Face ID', checked: true });
-    context.device.biometrics.isUserRecognized = false;
-    return context;
-  }
-
-  async function visitBackground(device) {
-    await act(async () => device.lifecycle.setState('background'));
-    await act(async () => device.lifecycle.setState('active'));
-  }
-
-  async function unlockApp(device) {
-    device.biometrics.isUserRecognized = true;
-    await pressButton('Unlock');
-  }
-
-  it('shows no content after a restart', async () => {
-    const { device } = await enableLock();
-
-    await restartApp(device);
-
-    await screen.findByText('Footing is locked');
-    await screen.findByText('Hello, Maya', { includeHiddenElements: true });
-    expect(screen.queryByText('Hello, Maya')).toBeNull();
-  });
-
-  it('hides the content from the app switcher', async () => {
-    const { device } = await enableLock();
-
-    await act(async () => device.lifecycle.setState('inactive'));
-
-    expect(screen.queryByText('Maya Chen')).toBeNull();
-    expect(device.biometrics.isSnapshotHidden).toBe(true);
-  });
-
-  it('hides an open sheet, and returns to its input', async () => {
-    const { device } = await enableLock();
-    await pressButton(/^Edit your name/);
-    await typeText('Full name', 'Maya Park');
-
-    await visitBackground(device);
-    expect(screen.queryByLabelText('Full name')).toBeNull();
-    await unlockApp(device);
-
-    expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Maya Park');
-  });
-
-  it('holds a warning until the app is unlocked', async () => {
-    const { device, company, client } = await enableLock({ company: { name: 'Kelp Bio' } });
-    const warningText = 'You no longer have access to Kelp Bio.';
-    await act(async () => device.lifecycle.setState('background'));
-
-    await updateRecord('memberships', getMembershipId(company.id, client.id), { removedAt: Date.now() });
-    await screen.findByText("You're not in a company", { includeHiddenElements: true });
-    await act(async () => device.lifecycle.setState('active'));
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(warningText);
-    await unlockApp(device);
-
-    expect(await screen.findByText(warningText)).toBeOnTheScreen();
-  });
-
-  it('marks a comment as read only after the unlock', async () => {
-    const context = await enableLock({ records: { todos: [{ title: 'Send the lease' }] } });
-    const { device, client, accountant, todos } = context;
-    await pressButton('Back');
-    await pressText('Send the lease');
-    await act(async () => device.lifecycle.setState('background'));
-
-    const { comments } = await seedRecords(context, {
-      comments: [{ todoId: todos[0].id, authorUserId: accountant.id, body: 'Any news?' }],
-    });
-    await screen.findAllByText('Any news?', { includeHiddenElements: true });
-    await act(async () => device.lifecycle.setState('active'));
-    // The emulator runs calls in order, so a read marker that was already sent is stored after this one.
-    await callAs(client, 'getServerTime');
-    expect((await readRecord('comments', comments[0].id)).readBy).not.toContain(client.id);
-    await unlockApp(device);
-
-    await waitUntil(async () => (await readRecord('comments', comments[0].id)).readBy.includes(client.id));
-  });
-
-  it('treats the background in a picker as leaving the app only on iOS', async () => {
-    const { device } = await enableLock({ records: { todos: [{ title: 'Send the lease' }] } });
-    device.pickers.pickFiles = jest.fn(() => new Promise(() => undefined));
-    await pressButton('Back');
-    await pressText('Send the lease');
-    await pressText('Attach file');
-    await pressButton(/^Files/);
-    await waitUntil(() => device.pickers.pickFiles.mock.calls.length > 0);
-
-    await visitBackground(device);
-
-    expect(screen.queryByText('Footing is locked') !== null).toBe(Platform.OS === 'ios');
   });
 });

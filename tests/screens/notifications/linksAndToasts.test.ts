@@ -7,11 +7,11 @@ import {
   createTestDevice,
   launchAs,
   pressButton,
-  pressByRole,
   pressTab,
   renderApp,
   restartApp,
 } from '../../support/app';
+import { enableAppLock, suspendAndResumeApp, unlockApp } from '../../support/appLockSteps';
 import { flagTransactions } from '../../support/notifications';
 import { callMutation, seedCompany, seedRecords, updateRecord } from '../../support/server';
 import { signInWithEmailedCode } from '../../support/signInSteps';
@@ -39,12 +39,9 @@ async function launchAsCaughtUpClient(options = {}) {
 
 async function lockApp(device) {
   await pressButton('Settings');
-  await pressByRole('switch', 'Lock with Face ID');
-  await screen.findByRole('switch', { name: 'Lock with Face ID', checked: true });
+  await enableAppLock(device);
   await pressButton('Back');
-  device.biometrics.isUserRecognized = false;
-  await act(async () => device.lifecycle.setState('background'));
-  await act(async () => device.lifecycle.setState('active'));
+  await suspendAndResumeApp(device);
 }
 
 describe('links', () => {
@@ -171,8 +168,7 @@ describe('activity toasts', () => {
     await lockApp(device);
     await seedRecords(seeded, { todos: [LEASE_TODO] });
     await screen.findByText(LEASE_TODO.title, { includeHiddenElements: true });
-    device.biometrics.isUserRecognized = true;
-    await pressButton('Unlock');
+    await unlockApp(device);
     await screen.findByText(LEASE_TODO.title);
 
     await seedRecords(seeded, { messages: [{ authorUserId: seeded.accountant.id }] });
