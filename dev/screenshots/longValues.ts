@@ -3,3 +3,4 @@ export const LONG_TITLE =
 
 export const LONG_PAYEE =
   'International Laboratory Equipment Leasing and Maintenance Services Corporation of Northern California';
+export const LONG_EMAIL = 'maximiliana.featherstonehaugh@finance.northwindlaboratories.example';

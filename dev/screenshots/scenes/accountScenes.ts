@@ -1,3 +1,4 @@
+import { LONG_EMAIL } from '../longValues';
 import type { Scene } from '../Scene';
 
 export const scenes: Scene[] = [
@@ -72,6 +73,19 @@ export const scenes: Scene[] = [
       await device.changeSettings({ isUnlockRejected: true });
       await device.launchApp();
       await device.waitForText('Footing is locked');
+      await capture();
+    },
+  },
+  {
+    name: 'staff-long-text',
+    login: 'accountant',
+    changeData({ users }) {
+      users.accountant.displayName = 'Maximiliana Featherstonehaugh';
+      users.accountant.email = LONG_EMAIL;
+    },
+    async run({ device, capture }) {
+      await device.pressControl('Settings');
+      await device.waitForText('Maximiliana Featherstonehaugh');
       await capture();
     },
   },

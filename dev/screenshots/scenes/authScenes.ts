@@ -1,11 +1,17 @@
 import { MINUTE_MS } from '@footing/domain/dates';
 import { requestSignInCode } from '../../browser/signIn';
+import { buildUser } from '../../fixtures/builders';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { fetchMail } from '../../services/mailInbox';
 import { getServiceUrl } from '../../services/ServiceAddresses';
+import { LONG_EMAIL } from '../longValues';
 import type { Scene } from '../Scene';
 
 const CODE_LABEL = 'Sign-in code';
+
+function getWrongCode(code: string): string {
+  return code === '482000' ? '482001' : '482000';
+}
 
 export const scenes: Scene[] = [
   {
@@ -35,7 +41,7 @@ export const scenes: Scene[] = [
       const code = await requestSignInCode(device, TEST_LOGINS.client.email);
       await device.fillField(CODE_LABEL, '482');
       await capture();
-      await device.fillField(CODE_LABEL, code === '482000' ? '482001' : '482000');
+      await device.fillField(CODE_LABEL, getWrongCode(code));
       await device.waitForText(/4 tries left/);
       await capture('wrong');
       await device.changeSettings({ isOffline: true });
@@ -71,6 +77,21 @@ export const scenes: Scene[] = [
       await requestSignInCode(device, email);
       const mail = (await fetchMail(device.addresses, email)).at(-1);
       await device.page.goto(`${getServiceUrl(device.addresses, 'mailInbox')}/api/email/${mail?.id}/html`);
+      await capture();
+    },
+  },
+  {
+    name: 'locked-long-text',
+    login: 'signedOut',
+    changeData({ northwind }) {
+      northwind.addMember(buildUser({ email: LONG_EMAIL }));
+    },
+    async run({ device, capture }) {
+      const code = await requestSignInCode(device, LONG_EMAIL);
+      for (const message of [/4 tries/, /3 tries/, /2 tries/, /1 try/, /^Too many wrong codes/]) {
+        await device.fillField(CODE_LABEL, getWrongCode(code));
+        await device.waitForText(message);
+      }
       await capture();
     },
   },

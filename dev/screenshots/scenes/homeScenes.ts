@@ -1,7 +1,9 @@
 import { signIn } from '../../browser/signIn';
+import { CompanySeed } from '../../seed/CompanySeed';
 import { getRelativeDate } from '../../seed/relativeDates';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { LONG_TITLE } from '../longValues';
+import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
 import type { Scene } from '../Scene';
 
 export const scenes: Scene[] = [
@@ -20,6 +22,9 @@ export const scenes: Scene[] = [
       await device.changeSettings({ isOffline: true });
       await device.waitForText(/^Offline/);
       await capture('offline');
+      await device.changeSettings({ isOffline: false });
+      await device.scrollToText('Your accountant');
+      await capture('end');
     },
   },
   {
@@ -70,6 +75,48 @@ export const scenes: Scene[] = [
     async run({ device, capture }) {
       await device.waitForText(LONG_TITLE);
       await capture();
+    },
+  },
+  {
+    name: 'many-companies',
+    login: 'signedOut',
+    changeData({ companies, users }) {
+      for (let fundNumber = 1; fundNumber <= 9; fundNumber += 1) {
+        companies.push(
+          new CompanySeed({ name: `Northwind Fund ${fundNumber}` }, users.client, users.accountant),
+        );
+      }
+    },
+    async run({ device, capture }) {
+      await signIn(device, TEST_LOGINS.client.email);
+      await device.waitForText('Northwind Fund 1');
+      await capture();
+      await device.fillField('Search companies', 'Zebra');
+      await capture('no-results');
+    },
+  },
+  {
+    name: 'no-company',
+    login: 'newClient',
+    changeData({ emptyCompany }) {
+      for (const membership of emptyCompany.memberships) {
+        membership.removedAt = Date.now();
+      }
+    },
+    async run({ device, capture }) {
+      await device.waitForText("You're not in a company");
+      await capture();
+    },
+  },
+  {
+    name: 'nothing-saved',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await device.waitForText('Not on this phone yet');
+      await capture();
+      await reconnectWithDeniedQuery(device, 'todos');
+      await capture('error');
     },
   },
 ];

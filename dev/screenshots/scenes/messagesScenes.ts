@@ -1,3 +1,7 @@
+import { MAX_MESSAGE_LENGTH } from '@footing/domain/limits';
+import { getPastTime } from '../../seed/relativeDates';
+import { LONG_TITLE } from '../longValues';
+import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
 import { refuseQueuedChanges } from '../refuseQueuedChanges';
 import type { Scene } from '../Scene';
 
@@ -32,6 +36,10 @@ export const scenes: Scene[] = [
       await device.pressControl('Back');
       await device.fillField('Search companies', 'Zebra');
       await capture('no-results');
+      await device.pressControl('Show all');
+      await device.changeSettings({ isOffline: true });
+      await device.pressControl('Unread');
+      await capture('unread-offline');
     },
   },
   {
@@ -50,6 +58,71 @@ export const scenes: Scene[] = [
     async run({ device, capture }) {
       await device.pressTab('Messages');
       await capture();
+    },
+  },
+  {
+    name: 'all-read',
+    login: 'accountant',
+    changeData({ companies }) {
+      for (const company of companies) {
+        for (const message of company.messages) {
+          message.readBy = company.getMemberIds();
+        }
+      }
+    },
+    async run({ device, capture }) {
+      await device.pressTab('Messages');
+      await device.pressControl('Unread');
+      await device.waitForText('No unread messages');
+      await capture();
+      await device.pressControl('Show all');
+      await device.pressControl('Juniper Coffee');
+      await device.waitForText(/^Start the conversation/);
+      await capture('empty-conversation');
+    },
+  },
+  {
+    name: 'nothing-saved',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await device.pressTab('Messages');
+      await capture();
+      await reconnectWithDeniedQuery(device, 'messages');
+      await capture('error');
+    },
+  },
+  {
+    name: 'read-only',
+    login: 'client',
+    changeData({ northwind }) {
+      northwind.company.status = 'inactive';
+    },
+    async run({ device, capture }) {
+      await device.waitForText('This company is inactive');
+      await device.pressTab('Messages');
+      await capture();
+    },
+  },
+  {
+    name: 'long-text',
+    login: 'client',
+    changeData({ northwind }) {
+      const { accountant } = northwind;
+      for (const hoursAgo of [0.4, 0.3, 0.2, 0.1]) {
+        northwind.addMessage(accountant, {
+          body: `${LONG_TITLE}. `.repeat(2).trim(),
+          readBy: [accountant.id],
+          createdAt: getPastTime(0, hoursAgo),
+        });
+      }
+    },
+    async run({ device, capture }) {
+      await device.pressTab('Messages, 6 waiting');
+      await device.waitForText(/new messages$/);
+      await capture();
+      await device.fillField('Message your team', ''.padEnd(MAX_MESSAGE_LENGTH + 12, `${LONG_TITLE}. `));
+      await capture('over-limit');
     },
   },
 ];

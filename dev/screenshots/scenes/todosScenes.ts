@@ -2,6 +2,7 @@ import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { writeRecords } from '../../fixtures/writeRecords';
 import { getRelativeDate } from '../../seed/relativeDates';
 import { LONG_TITLE } from '../longValues';
+import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
 import { refuseQueuedChanges } from '../refuseQueuedChanges';
 import type { Scene } from '../Scene';
 
@@ -11,11 +12,11 @@ async function openTodo(device: PreviewDevice, title: string): Promise<void> {
   await device.getField('Add a comment').waitFor();
 }
 
-async function openNorthwindTodos(device: PreviewDevice): Promise<void> {
+async function openCompanyTodos(device: PreviewDevice, companyName: string): Promise<void> {
   await device.pressTab('To-dos');
   await device.pressControl(/switch company$/);
-  await device.pressControl(/Northwind Labs/);
-  await device.getControl('Northwind Labs, switch company').waitFor();
+  await device.pressControl(new RegExp(companyName));
+  await device.getControl(`${companyName}, switch company`).waitFor();
 }
 
 export const scenes: Scene[] = [
@@ -27,9 +28,18 @@ export const scenes: Scene[] = [
       await capture('open');
       await device.pressTab('Completed');
       await capture('completed');
+      await openTodo(device, 'Sign the engagement letter');
+      await capture('completed-detail');
+      await device.pressControl('Back');
       await device.pressTab('Open');
-      await openTodo(device, 'Upload contractor W-9s');
+      await openTodo(device, 'Latest bank statement');
       await capture('detail');
+      await device.pressControl('Back');
+      await openTodo(device, 'Upload contractor W-9s');
+      await device.waitForText('1 new comment');
+      await capture('unread');
+      await device.pressControl('1 new comment');
+      await capture('thread');
     },
   },
   {
@@ -53,7 +63,7 @@ export const scenes: Scene[] = [
     name: 'staff',
     login: 'accountant',
     async run({ device, capture }) {
-      await openNorthwindTodos(device);
+      await openCompanyTodos(device, 'Northwind Labs');
       await capture('open');
       await device.pressControl('New menu');
       await capture('menu');
@@ -76,7 +86,7 @@ export const scenes: Scene[] = [
     name: 'failed',
     login: 'accountant',
     async run({ device, demo, capture }) {
-      await openNorthwindTodos(device);
+      await openCompanyTodos(device, 'Northwind Labs');
       await device.waitForText('Quarterly payroll summary');
       await device.changeSettings({ isOffline: true });
       await device.pressControl('New to-do');
@@ -110,27 +120,14 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'error',
-    login: 'client',
-    firstLoad: 'offline',
-    async run({ device, capture }) {
-      // The rules deny a query on an unknown collection.
-      await device.page.route('**/Listen/channel*', route =>
-        route.continue({ postData: route.request().postData()?.replaceAll('%22todos%22', '%22other%22') }),
-      );
-      await device.pressTab('To-dos');
-      await device.changeSettings({ isOffline: false });
-      await device.waitForText("We couldn't load this");
-      await capture();
-    },
-  },
-  {
     name: 'empty',
     login: 'newClient',
     async run({ device, capture }) {
       await device.pressTab('To-dos');
       await device.waitForText('No open to-dos');
       await capture();
+      await device.pressTab('Completed');
+      await capture('completed');
     },
   },
   {
@@ -149,6 +146,8 @@ export const scenes: Scene[] = [
     async run({ device, capture }) {
       await device.pressTab('To-dos');
       await capture();
+      await reconnectWithDeniedQuery(device, 'todos');
+      await capture('error');
     },
   },
   {
@@ -181,6 +180,36 @@ export const scenes: Scene[] = [
       await capture('list');
       await openTodo(device, LONG_TITLE);
       await capture('detail');
+    },
+  },
+  {
+    name: 'edit',
+    login: 'accountant',
+    changeData({ emptyCompany }) {
+      emptyCompany.addTodo({ title: LONG_TITLE, nextStep: LONG_TITLE });
+    },
+    async run({ device, capture }) {
+      await openCompanyTodos(device, 'Juniper Coffee');
+      await device.pressControl('Submitted');
+      await capture('no-matches');
+      await device.pressControl('Show all');
+      await openTodo(device, LONG_TITLE);
+      await device.pressControl('More actions');
+      await device.pressControl('Edit to-do');
+      await device.fillField('Description', 'For the audit.');
+      await capture('form');
+      await device.pressControl('Cancel');
+      await capture('draft');
+      await device.pressControl('Discard draft');
+      await device.pressControl('More actions');
+      await device.pressControl('Delete to-do');
+      await device.waitForText('Delete this to-do?');
+      await capture('delete');
+      await device.pressControl('Cancel');
+      await device.pressControl('Mark complete');
+      await capture('completed');
+      await device.pressControl('Back');
+      await capture('empty');
     },
   },
 ];
