@@ -138,6 +138,16 @@ describe('synchronizing', () => {
     expect(harness.listRecords('todos')).toEqual([todo]);
   });
 
+  it('shows the open flags before the first backfill page arrives', async () => {
+    const openFlags = buildTransactions(1, { flagState: 'flagged' });
+    harness.backend.replica.fetchOpenFlags.mockResolvedValue(openFlags);
+    harness.backend.replica.fetchBackfillPage.mockReturnValue(new Promise(() => {}));
+
+    await harness.signIn();
+
+    expect(harness.listRecords('transactions')).toEqual(openFlags);
+  });
+
   it('resumes an interrupted backfill at its saved position', async () => {
     const position = { seconds: 1, nanoseconds: 2, id: 'last-of-page' };
     harness.backend.replica.fetchBackfillPage.mockImplementation((_scope, _cursor, startPosition) =>
