@@ -22,7 +22,7 @@ import type { FirestoreConnection } from './FirestoreConnection';
 import { withTimeout } from './withTimeout';
 
 const BACKFILL_PAGE_SIZE = 1000;
-const PAGE_TIMEOUT_MS = 120_000;
+export const PAGE_TIMEOUT_MS = 120_000;
 
 function decodeDocument(document: QueryDocumentSnapshot): CompanyRecord {
   return decodeRecord(document.id, document.data());

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { MINUTE_MS } from '@footing/domain/dates';
 import { getErrorDetails, isTransientErrorCode } from '@footing/domain/errors';
 import type { User } from '@footing/domain/users/types';
 import { waitUntil } from '../../../dev/services/waitUntil';
@@ -7,6 +8,7 @@ import { FakeConnectivity } from '../../../dev/standIns/FakeConnectivity';
 import { FakeLifecycle } from '../../../dev/standIns/FakeLifecycle';
 import { MemoryStorage } from '../../../dev/standIns/MemoryStorage';
 import { OffsetClock } from '../../../dev/standIns/OffsetClock';
+import { PAGE_TIMEOUT_MS } from '../../../src/services/replicaService';
 import type { RootState } from '../../../src/store/createAppStore';
 import { selectBlockingItem } from '../../../src/store/selectors/outboxSelectors';
 import type { OutboxItem } from '../../../src/sync/outbox/OutboxItem';
@@ -20,8 +22,8 @@ import { AppProcess, type ProcessEnvironment } from './AppProcess';
 import type { FaultName } from './faultNames';
 import type { LossyNetwork } from './LossyNetwork';
 
-/** Longer than the longest backoff of the app and of the Firestore SDK. */
-export const RECOVERY_TIMEOUT_MS = 100_000;
+/** Covers the app's longest request timeout and the backoff after it. */
+export const RECOVERY_TIMEOUT_MS = PAGE_TIMEOUT_MS + MINUTE_MS;
 
 /** One user's phone. */
 export class SimulatedDevice implements ProcessEnvironment {
