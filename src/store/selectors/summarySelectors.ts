@@ -24,6 +24,12 @@ export function selectCountsLoadStatus(state: RootState): LoadStatus {
   return statuses.find(status => status !== 'complete') ?? 'complete';
 }
 
+function selectHasAllUnreadMessages(state: RootState): boolean {
+  return (
+    selectLoadStatus(state, 'messages', 'priority') === 'complete' && selectOwnMembership(state) !== undefined
+  );
+}
+
 /** The flagged and the answered transactions. */
 export const selectOpenFlags = createAppSelector(
   [state => selectRecords(state, 'transactions')],
@@ -85,13 +91,14 @@ function applyCounts(summary: CompanySummary, counts: Partial<CompanySummary>): 
  * comes from here, so Home, the tab badges and the company picker agree, also offline.
  */
 export const selectCurrentSummary = createAppSelector(
-  [selectActiveSummary, selectCountsLoadStatus, selectLocalCounts],
-  (summary, loadStatus, localCounts) => {
+  [selectActiveSummary, selectCountsLoadStatus, selectHasAllUnreadMessages, selectLocalCounts],
+  (summary, loadStatus, hasAllUnreadMessages, localCounts) => {
     if (!summary) {
       return summary;
     }
-    // While the replica is incomplete, it can already hold a message that the server has not counted yet.
-    const unreadMessageCount = Math.max(summary.unreadMessageCount, localCounts.unreadMessageCount ?? 0);
+    // While the messages are incomplete, they can already include one that the server has not counted yet.
+    const minUnreadCount = hasAllUnreadMessages ? 0 : summary.unreadMessageCount;
+    const unreadMessageCount = Math.max(minUnreadCount, localCounts.unreadMessageCount ?? 0);
     return applyCounts(summary, loadStatus === 'complete' ? localCounts : { unreadMessageCount });
   },
 );
