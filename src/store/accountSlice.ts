@@ -9,6 +9,8 @@ export interface AccountState {
   user: User | null;
   /** Sorted by company name. Null until the server has listed them once. */
   summaries: CompanySummary[] | null;
+  /** The listener of `user` or of `summaries` has failed since the app started. It is not saved. */
+  hasLoadError: boolean;
   /** Sorted by name. Null for a client, and until the server has listed them once. */
   todoTemplates: TodoTemplate[] | null;
   /** An attempt to list the templates has failed since the app started. */
@@ -24,6 +26,7 @@ export interface AccountState {
 const initialState: AccountState = {
   user: null,
   summaries: null,
+  hasLoadError: false,
   todoTemplates: null,
   hasTemplatesError: false,
   selectedCompanyId: null,

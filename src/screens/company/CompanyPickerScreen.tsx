@@ -18,22 +18,16 @@ import { useCompanyOptions } from '../../hooks/company/useCompanyOptions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useUserSession } from '../../hooks/useUserSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import {
-  selectIsAccountLoading,
-  selectIsOffline,
-  selectDisplayName,
-} from '../../store/selectors/accountSelectors';
+import { selectAccountLoadStatus, selectDisplayName } from '../../store/selectors/accountSelectors';
 
 /** Shown while there is no active company: the account is loading, has several to choose from, or has none. */
 export function CompanyPickerScreen(): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
   const navigation = useAppNavigation();
   const userName = useAppSelector(selectDisplayName);
-  const isLoading = useAppSelector(selectIsAccountLoading);
-  const isOffline = useAppSelector(selectIsOffline);
+  const loadStatus = useAppSelector(selectAccountLoadStatus);
   const options = useCompanyOptions();
-  const hasOptions = !isLoading && options.length > 0;
-  const loadingStatus = isOffline ? 'offline' : 'loading';
+  const hasOptions = loadStatus === 'complete' && options.length > 0;
 
   return (
     <Screen
@@ -52,7 +46,7 @@ export function CompanyPickerScreen(): ReactElement {
         <CompanyList options={options} />
       ) : (
         <ScreenScrollView>
-          <LoadPlaceholder status={isLoading ? loadingStatus : 'complete'}>
+          <LoadPlaceholder status={loadStatus}>
             <EmptyState
               icon={Building}
               tone="neutral"

@@ -3,6 +3,7 @@ import type { CompanySummary } from '@footing/domain/companies/types';
 import type { User } from '@footing/domain/users/types';
 import type { RootState } from '../createAppStore';
 import { createAppSelector } from './createAppSelector';
+import type { LoadStatus } from './recordSelectors';
 
 const NO_SUMMARIES: CompanySummary[] = [];
 
@@ -30,11 +31,16 @@ export function selectHasSeveralCompanies(state: RootState): boolean {
   return selectSummaries(state).length > 1;
 }
 
-/** True until the profile and the companies are known, and the selected company is active. */
-export function selectIsAccountLoading({ account, replica }: RootState): boolean {
-  return (
-    account.user === null || account.summaries === null || account.selectedCompanyId !== replica.companyId
-  );
+/** `complete` once the profile and the companies are known, and the selected company is active. */
+export function selectAccountLoadStatus(state: RootState): LoadStatus {
+  const { user, summaries, selectedCompanyId, hasLoadError } = state.account;
+  if (user !== null && summaries !== null) {
+    return selectedCompanyId === selectActiveCompanyId(state) ? 'complete' : 'loading';
+  }
+  if (selectIsOffline(state)) {
+    return 'offline';
+  }
+  return hasLoadError ? 'error' : 'loading';
 }
 
 export function selectActiveCompanyId(state: RootState): string | null {

@@ -39,6 +39,10 @@ export class AccountSync {
   updateAccount(fields: Partial<AccountState>): void {
     this.context.dispatch(accountUpdated(fields));
     this.storage.saveAccount(fields);
+    // Each reconnection measures `serverTimeOffsetMs`, including the one that Retry starts.
+    if (fields.serverTimeOffsetMs !== undefined) {
+      this.reopenFailedListeners();
+    }
   }
 
   selectCompany(companyId: string, onSelected?: () => void): Promise<void> {
@@ -48,7 +52,7 @@ export class AccountSync {
 
   subscribeToServer(): void {
     const { backend, userId, expireSession } = this.context;
-    const onError = (): void => this.retryTimer.scheduleRetry(() => this.subscribeToServer());
+    const onError = (): void => this.handleFailure();
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.subscriptions = [
       backend.account.subscribeToUser(userId, {
@@ -67,6 +71,18 @@ export class AccountSync {
     this.templates.stopSync();
     this.retryTimer.resetBackoff();
     return this.storage.waitUntilSaved();
+  }
+
+  private handleFailure(): void {
+    this.context.dispatch(accountUpdated({ hasLoadError: true }));
+    this.retryTimer.scheduleRetry(() => this.subscribeToServer());
+  }
+
+  private reopenFailedListeners(): void {
+    if (this.retryTimer.isScheduled) {
+      this.retryTimer.resetBackoff();
+      this.subscribeToServer();
+    }
   }
 
   private applyUser(user: User): void {
