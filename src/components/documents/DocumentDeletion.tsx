@@ -24,10 +24,9 @@ export function DocumentDeletion({ document }: { document: Document }): ReactEle
   const errorCode = useAppSelector(state => selectDeletionError(state, document));
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
-    if (await deleteDocument(document)) {
-      navigation.goBack();
-    }
+  async function leaveAndDelete(): Promise<void> {
+    navigation.goBack();
+    await deleteDocument(document);
   }
 
   if (errorCode === 'not-the-uploader') {
@@ -52,7 +51,7 @@ export function DocumentDeletion({ document }: { document: Document }): ReactEle
         text={t('detail.deleteText', { fileName: document.fileName })}
         confirmLabel={t('common:delete')}
         isDestructive
-        onConfirm={confirmDeletion}
+        onConfirm={leaveAndDelete}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -2,8 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Document } from '@footing/domain/documents/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useScreenRecord } from '../../hooks/useScreenRecord';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectLoadStatus, selectRecord } from '../../store/selectors/recordSelectors';
+import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { Card } from '../common/Card';
 import { NotFoundState } from '../common/NotFoundState';
 import { Screen } from '../common/Screen';
@@ -22,7 +23,7 @@ interface DocumentLoaderProps {
 export function DocumentLoader({ documentId, renderScreen }: DocumentLoaderProps): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
-  const document = useAppSelector(state => selectRecord(state, 'documents', documentId));
+  const document = useScreenRecord('documents', documentId);
   const loadStatus = useAppSelector(state => selectLoadStatus(state, 'documents'));
 
   if (document) {

@@ -36,10 +36,9 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
     return { isVisible: openSheet === name, onClose: () => setOpenSheet(null) };
   }
 
-  async function deleteAndLeave(): Promise<void> {
-    if (await deleteTodo(isOnlyPeriod ? recurrence?.id : undefined)) {
-      navigation.goBack();
-    }
+  async function leaveAndDelete(): Promise<void> {
+    navigation.goBack();
+    await deleteTodo(isOnlyPeriod ? recurrence?.id : undefined);
   }
 
   const actions: SheetAction[] = getNextStatuses(todo.status, 'accountant')
@@ -81,7 +80,7 @@ export function TodoStaffMenu({ todo, ...menuProps }: SheetProps & { todo: Todo 
         text={t('actions.deleteText')}
         confirmLabel={t('actions.delete')}
         isDestructive
-        onConfirm={deleteAndLeave}
+        onConfirm={leaveAndDelete}
       >
         {recurrence && (
           <Notice

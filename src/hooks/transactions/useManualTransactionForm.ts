@@ -64,10 +64,10 @@ export function useManualTransactionForm(transaction: Transaction | undefined): 
 
   async function deleteTransaction(transactionId: string): Promise<void> {
     const mutation: Mutation = { type: 'deleteTransaction', payload: { transactionId } };
+    // Also closes the transaction's detail screen, which opened this form.
+    navigation.pop(2);
     if (await enqueueWithToast([mutation], t('toast.deleted'))) {
       clearDraft();
-      // Also closes the transaction's detail screen, which opened this form.
-      navigation.pop(2);
     }
   }
 

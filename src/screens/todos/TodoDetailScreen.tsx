@@ -7,15 +7,15 @@ import { TodoFooter } from '../../components/todos/TodoFooter';
 import { TodoStaffMenu } from '../../components/todos/TodoStaffMenu';
 import { TodoThread } from '../../components/todos/TodoThread';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useScreenRecord } from '../../hooks/useScreenRecord';
 import { useSheet } from '../../hooks/useSheet';
 import type { StackRouteProps } from '../../navigation/types';
 import { selectIsReadOnly, selectIsStaff } from '../../store/selectors/accountSelectors';
-import { selectRecord } from '../../store/selectors/recordSelectors';
 import { MissingTodoScreen } from './MissingTodoScreen';
 
 export function TodoDetailScreen({ route }: StackRouteProps<'TodoDetail'>): ReactElement {
   const { t } = useTranslation('todos');
-  const todo = useAppSelector(state => selectRecord(state, 'todos', route.params.todoId));
+  const todo = useScreenRecord('todos', route.params.todoId);
   const isReadOnly = useAppSelector(selectIsReadOnly);
   const hasMenu = useAppSelector(selectIsStaff) && !isReadOnly;
   const menu = useSheet();

@@ -4,8 +4,8 @@ import { CompanyStackHeader } from '../../components/company/CompanyStackHeader'
 import { MissingTransaction } from '../../components/transactions/MissingTransaction';
 import { TransactionDetail } from '../../components/transactions/TransactionDetail';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useScreenRecord } from '../../hooks/useScreenRecord';
 import type { StackRouteProps } from '../../navigation/types';
-import { selectRecord } from '../../store/selectors/recordSelectors';
 import { selectCanManageTransactions } from '../../store/selectors/transactionSelectors';
 
 export function TransactionDetailScreen({
@@ -14,7 +14,7 @@ export function TransactionDetailScreen({
 }: StackRouteProps<'TransactionDetail'>): ReactElement {
   const { transactionId } = route.params;
   const { t } = useTranslation(['transactions', 'common']);
-  const transaction = useAppSelector(state => selectRecord(state, 'transactions', transactionId));
+  const transaction = useScreenRecord('transactions', transactionId);
   const canCorrect = useAppSelector(selectCanManageTransactions) && transaction?.source === 'manual';
 
   const editAction = {

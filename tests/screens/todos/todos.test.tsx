@@ -271,6 +271,18 @@ describe('staff actions', () => {
     expect(await screen.findByText('No open to-dos')).toBeOnTheScreen();
   });
 
+  it('does not report a deleted to-do as missing while its screen closes', async () => {
+    await openSeededTodo('accountant');
+    await pressButton('More actions');
+    await pressButton('Delete to-do');
+    await screen.findByText('Delete this to-do?');
+
+    await pressButton('Delete to-do');
+    await screen.findByText('No open to-dos', { includeHiddenElements: true });
+
+    expect(screen.queryByText('This to-do is no longer here', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('shows an error under each invalid field of a new to-do', async () => {
     const { accountant } = await seedCompany();
     const device = await launchAs(accountant);
