@@ -1,20 +1,27 @@
-import { formatDecimalAmount, parseAmountCents } from '../money';
+import { buildAmountPredicate, formatAmountKey } from '../amountSearch';
 import { normalizeSearchText } from '../searchText';
 import type { Document, DocumentKind } from './types';
 
 export type DocumentFilter = 'all' | 'unprocessed' | 'notLinked' | DocumentKind;
 
-const searchTextByDocument = new WeakMap<Document, string>();
+interface SearchKeys {
+  text: string;
+  amount: string;
+}
 
-function getSearchText(document: Document): string {
-  let searchText = searchTextByDocument.get(document);
-  if (searchText === undefined) {
+const searchKeysByDocument = new WeakMap<Document, SearchKeys>();
+
+function getSearchKeys(document: Document): SearchKeys {
+  let searchKeys = searchKeysByDocument.get(document);
+  if (!searchKeys) {
     const { fileName, vendor, note, taxYear, amountCents } = document;
-    const amount = amountCents === null ? null : formatDecimalAmount(amountCents);
-    searchText = normalizeSearchText([fileName, vendor, note, taxYear, amount].join(' '));
-    searchTextByDocument.set(document, searchText);
+    searchKeys = {
+      text: normalizeSearchText([fileName, vendor, note, taxYear].join(' ')),
+      amount: amountCents === null ? '' : formatAmountKey(amountCents),
+    };
+    searchKeysByDocument.set(document, searchKeys);
   }
-  return searchText;
+  return searchKeys;
 }
 
 export function isLinked({ transactionId, todoId }: Document): boolean {
@@ -35,13 +42,14 @@ export function matchesFilter(document: Document, filter: DocumentFilter): boole
 }
 
 function buildWordPredicate(word: string): (document: Document) => boolean {
-  // `1,200` and `1.200` both mean 1200, because no amount has three decimals.
-  const amount = parseAmountCents(word, { decimalSeparator: word.includes(',') ? '.' : ',' });
-  return document =>
-    getSearchText(document).includes(word) || (amount.isValid && amount.amountCents === document.amountCents);
+  const matchesAmount = buildAmountPredicate(word);
+  return document => {
+    const { text, amount } = getSearchKeys(document);
+    return text.includes(word) || matchesAmount(amount);
+  };
 }
 
-/** Returns the documents whose name, vendor, note, tax year or amount contain every word of `query`. */
+/** Returns the documents whose name, vendor, note, tax year or amount match every word of `query`. */
 export function searchDocuments(documents: Document[], query: string): Document[] {
   const predicates = normalizeSearchText(query).split(' ').filter(Boolean).map(buildWordPredicate);
   return documents.filter(document => predicates.every(matchesWord => matchesWord(document)));

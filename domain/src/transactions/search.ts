@@ -1,4 +1,4 @@
-import { formatDecimalAmount, parseAmountCents } from '../money';
+import { buildAmountPredicate, formatAmountKey } from '../amountSearch';
 import { normalizeSearchText } from '../searchText';
 import type { Transaction } from './types';
 
@@ -32,7 +32,7 @@ export function getSearchKeys(transaction: Transaction): SearchKeys {
     searchKeys = {
       payee: normalizeSearchText(transaction.payee),
       description: normalizeSearchText(transaction.description),
-      amount: formatDecimalAmount(Math.abs(transaction.amountCents)),
+      amount: formatAmountKey(transaction.amountCents),
     };
     searchKeysByRecord.set(transaction, searchKeys);
   }
@@ -41,31 +41,20 @@ export function getSearchKeys(transaction: Transaction): SearchKeys {
 
 type TransactionPredicate = (transaction: Transaction) => boolean;
 
-/** Matches a complete amount in any notation, and the start of one that is still being typed. Signs are ignored. */
-function buildAmountPredicate(text: string): TransactionPredicate {
-  const parsed = parseAmountCents(text, { decimalSeparator: ',' });
-  const absoluteCents = parsed.isValid ? Math.abs(parsed.amountCents) : null;
-  const prefix = text.replace(/^[-+\u2212$€£]+|,/g, '');
-  const isNumericPrefix = /^\d/.test(prefix);
-  return transaction =>
-    Math.abs(transaction.amountCents) === absoluteCents ||
-    (isNumericPrefix && getSearchKeys(transaction).amount.startsWith(prefix));
-}
-
-function buildTermPredicate(term: string): TransactionPredicate {
+function buildTermPredicate(term: string): (searchKeys: SearchKeys) => boolean {
   const matchesAmount = buildAmountPredicate(term);
-  return transaction => {
-    const { payee, description } = getSearchKeys(transaction);
-    return payee.includes(term) || description.includes(term) || matchesAmount(transaction);
-  };
+  return ({ payee, description, amount }) =>
+    payee.includes(term) || description.includes(term) || matchesAmount(amount);
 }
 
 function buildQueryPredicate(query: string): TransactionPredicate {
   const termPredicates = query.split(' ').map(buildTermPredicate);
   // An amount such as `1 234,56 €` spans several terms.
   const matchesAmount = buildAmountPredicate(query);
-  return transaction =>
-    termPredicates.every(matchesTerm => matchesTerm(transaction)) || matchesAmount(transaction);
+  return transaction => {
+    const searchKeys = getSearchKeys(transaction);
+    return termPredicates.every(matchesTerm => matchesTerm(searchKeys)) || matchesAmount(searchKeys.amount);
+  };
 }
 
 export function getMonth(transaction: Transaction): string {
