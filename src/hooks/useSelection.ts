@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface Selection {
   /** Null outside selection mode. */
@@ -21,18 +20,8 @@ export function useSelection(): Selection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useHardwareBack(isSelecting ? endSelection : undefined);
 
   return useMemo(() => ({ selectedIds, setSelectedIds, toggleId }), [selectedIds, toggleId]);
 }

@@ -5,6 +5,7 @@ import { isTransientErrorCode, type ErrorDetails } from '@footing/domain/errors'
 import type { LedgerImport } from '@footing/domain/ledger/types';
 import { isImportUnfinished } from '../../hooks/ledger/useImportRun';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsOffline, selectIsReadOnly } from '../../store/selectors/accountSelectors';
 import { ActionRow } from '../common/ActionRow';
@@ -42,6 +43,8 @@ export function ImportStatusStep({
   const canChange = !isReadOnly && !isRunning;
   const canContinue = canChange && isImportUnfinished(record) && (!error || isTransientErrorCode(error.code));
   const canUndo = canChange && record.createdCount > 0 && (status === 'importing' || status === 'completed');
+  const onBack = isRunning ? undefined : onClose;
+  useHardwareBack(onBack);
 
   function renderFooter(): ReactElement {
     if (status === 'completed') {
@@ -63,7 +66,7 @@ export function ImportStatusStep({
   }
 
   return (
-    <ImportFrame onBack={isRunning ? undefined : onClose} footer={!isRunning && renderFooter()}>
+    <ImportFrame onBack={onBack} footer={!isRunning && renderFooter()}>
       <ImportStatusCard record={record} isRunning={isRunning} />
       <ErrorNotice error={error} />
       {status === 'undone' && record.remainingCount > 0 && (

@@ -17,6 +17,7 @@ import {
   restartApp,
   typeText,
 } from '../../support/app';
+import { openImport, pickLedgerFile } from '../../support/ledgerSteps';
 import { seedCompany, seedStoredDocument, updateRecord, waitUntil } from '../../support/server';
 
 const CAFE_LINE = '2026-03-14,Cafe,-4.50';
@@ -27,19 +28,6 @@ async function openExport() {
   await pressButton('Export');
 }
 
-async function openImport() {
-  await pressButton('New');
-  await pressText('Import ledger file');
-}
-
-async function pickFile(seeded, content) {
-  const device = await launchAs(seeded.accountant);
-  device.pickers.queueResult('files', [await device.createPickedFile('march.csv', content)]);
-  await openImport();
-  await pressButton('Choose a file');
-  return device;
-}
-
 async function readSharedFile(device) {
   const file = await waitUntil(() => device.sharing.sharedFiles[0]);
   return { ...file, text: Buffer.from(await device.localFiles.readBase64(file.uri), 'base64').toString() };
@@ -48,7 +36,7 @@ async function readSharedFile(device) {
 describe('importing a ledger file', () => {
   it('imports the valid rows once the questions are answered', async () => {
     const seeded = await seedCompany();
-    await pickFile(seeded, buildCsv(HEADER, '03/04/2026,Cafe,-4.50', '04/04/2026,Bank,see memo'));
+    await pickLedgerFile(seeded, buildCsv(HEADER, '03/04/2026,Cafe,-4.50', '04/04/2026,Bank,see memo'));
 
     await typeText('Account name', 'Operating checking');
     await pressButton('Use this name');
@@ -63,7 +51,10 @@ describe('importing a ledger file', () => {
   });
 
   it('keeps the file and a changed mapping across a restart', async () => {
-    const device = await pickFile(await seedCompany(), buildCsv(`${HEADER},Converted`, `${CAFE_LINE},-5.25`));
+    const device = await pickLedgerFile(
+      await seedCompany(),
+      buildCsv(`${HEADER},Converted`, `${CAFE_LINE},-5.25`),
+    );
     await pressButton('Amount, Amount');
     await pressByRole('radio', /^Converted/);
     await screen.findByText('−$5.25');
@@ -79,7 +70,7 @@ describe('importing a ledger file', () => {
       { date: '2026-03-14', payee: 'Old cafe', account: 'Card', flagAnswer: 'Team lunch' },
     ];
     const seeded = await seedCompany({ records: { transactions } });
-    await pickFile(seeded, buildCsv(`${HEADER},Account`, `${CAFE_LINE},Card`));
+    await pickLedgerFile(seeded, buildCsv(`${HEADER},Account`, `${CAFE_LINE},Card`));
 
     await pressText('1 saved transaction is not in this file.');
     await pressText('Old cafe');
@@ -92,7 +83,7 @@ describe('importing a ledger file', () => {
   });
 
   it('reads amounts in the chosen default currency', async () => {
-    await pickFile(await seedCompany(), buildCsv(HEADER, CAFE_LINE));
+    await pickLedgerFile(await seedCompany(), buildCsv(HEADER, CAFE_LINE));
 
     await pressButton('More options');
     await searchAndSelect('Default currency, USD', 'Euro');
@@ -105,14 +96,14 @@ describe('importing a ledger file', () => {
     const lines = [`${HEADER},Account`, `${CAFE_LINE},Checking`];
     await importFile(seeded, lines, { options: {} });
 
-    await pickFile(seeded, buildCsv(...lines));
+    await pickLedgerFile(seeded, buildCsv(...lines));
 
     await screen.findByText('This file has nothing new to import.');
     expect(screen.getByRole('button', { name: 'Choose another file' })).toBeEnabled();
   });
 
   it('offers no Cancel while the import is starting', async () => {
-    await pickFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
+    await pickLedgerFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
 
     await pressButton('Import 1 transaction');
 
@@ -121,7 +112,7 @@ describe('importing a ledger file', () => {
   });
 
   it('reports the result of an import after the user has left the screen', async () => {
-    await pickFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
+    await pickLedgerFile(await seedCompany(), buildCsv(`${HEADER},Account`, `${CAFE_LINE},Checking`));
 
     await pressButton('Import 1 transaction');
     await pressButton('Back');
@@ -131,7 +122,7 @@ describe('importing a ledger file', () => {
   });
 
   it('names the limit for a file over 10 MB', async () => {
-    await pickFile(await seedCompany(), Buffer.alloc(10 * 1024 * 1024 + 1));
+    await pickLedgerFile(await seedCompany(), Buffer.alloc(10 * 1024 * 1024 + 1));
 
     expect(await screen.findByText(/over the limit of 10 MB/)).toBeOnTheScreen();
   });
