@@ -3,6 +3,8 @@ export interface PickedFile {
   uri: string;
   fileName: string;
   sizeBytes: number;
+  /** The picker could not copy the file from its provider, so `uri` cannot be read. */
+  copyError?: string;
 }
 
 /** Each method resolves an empty array when the user cancels, and rejects when the picker fails. */

@@ -5,6 +5,7 @@ import type { LedgerOptions } from '@footing/domain/ledger/reading';
 import type { Replacement } from '@footing/domain/ledger/types';
 import { createId } from '../../sync/createId';
 import { getImportDirectory } from '../../sync/storage/ledgerPaths';
+import { requireCopiedFile } from '../../sync/uploads/requireCopiedFile';
 import { useDependencies } from '../useDependencies';
 import { useDraft } from '../useDraft';
 import { useExclusiveAction } from '../useExclusiveAction';
@@ -42,6 +43,7 @@ export function useImportDraft(companyId: string): ImportDraftControls {
       if (!file) {
         return;
       }
+      requireCopiedFile(file);
       requireLedgerFileSize(file.sizeBytes);
       const importId = createId();
       const relativePath = `${directory}/${importId}`;

@@ -10,6 +10,7 @@ import { MAX_FILES_PER_UPLOAD } from '@footing/domain/limits';
 import type { LocalFiles, PickedFile } from '../../platform/files';
 import { createId } from '../createId';
 import { getLocalFilePath } from './localPaths';
+import { requireCopiedFile } from './requireCopiedFile';
 import { writeScanPdf } from './writeScanPdf';
 
 /** A validated copy in app storage. Its id becomes the Document's. */
@@ -54,11 +55,10 @@ async function measureFile(
   return { ...file, sizeBytes, sha256: await localFiles.computeSha256(uri) };
 }
 
-async function stageFile(
-  userFiles: UserFiles,
-  { uri, fileName, sizeBytes }: PickedFile,
-): Promise<StagedFile> {
+async function stageFile(userFiles: UserFiles, pickedFile: PickedFile): Promise<StagedFile> {
   const { localFiles, userId } = userFiles;
+  const { uri, fileName, sizeBytes } = pickedFile;
+  requireCopiedFile(pickedFile);
   // The picker leaves an oversized file with its provider, where `uri` cannot be read.
   requireAllowedSize(sizeBytes);
   const leadingBytes = await localFiles

@@ -63,6 +63,18 @@ async function importPhotos({
   );
 }
 
+async function copyFromProvider(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: DEFAULT_FILE_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`keepLocalCopy failed with copyError=${copy.copyError}`);
+  }
+  return copy.localUri;
+}
+
+/** Never rejects, so that one file cannot fail the whole pick. */
 async function importDocument({ uri, name, size }: DocumentPickerResponse): Promise<PickedFile> {
   const fileName = name ?? DEFAULT_FILE_NAME;
   // The caller refuses this file by its size, and copying could first download gigabytes from a provider.
@@ -70,18 +82,12 @@ async function importDocument({ uri, name, size }: DocumentPickerResponse): Prom
     return { uri, fileName, sizeBytes: size };
   }
 
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: DEFAULT_FILE_NAME }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'success') {
-    return toPickedFile(copy.localUri, fileName);
+  try {
+    return await toPickedFile(await copyFromProvider(uri), fileName);
+  } catch (error) {
+    // On Android, copying an empty file is an error. The caller refuses that file by its size.
+    return { uri, fileName, sizeBytes: size ?? 0, copyError: size === 0 ? undefined : String(error) };
   }
-  // On Android, copying an empty file is an error. The caller refuses it and keeps the other files.
-  if (size === 0) {
-    return { uri, fileName, sizeBytes: 0 };
-  }
-  throw new Error(`keepLocalCopy failed for fileName=${fileName}: ${copy.copyError}`);
 }
 
 async function pickFiles({ allowMultiple }: { allowMultiple: boolean }): Promise<PickedFile[]> {

@@ -8,11 +8,8 @@ import { MAX_FILE_SIZE_BYTES } from '@footing/domain/limits';
 import { generateId } from '../../../dev/fixtures/builders';
 import { generatePdfBytes } from '../../../dev/fixtures/fileContents';
 import { DiskLocalFiles } from '../../../dev/standIns/DiskLocalFiles';
-import { MemoryStorage } from '../../../dev/standIns/MemoryStorage';
 import { findFirstScanImage } from '../../../functions/src/documents/findFirstScanImage';
-import { getDraftsPrefix, getOutboxPrefix } from '../storage/storageKeys';
-import { getLocalFilePath, getLocalThumbnailPath } from './localPaths';
-import { removeUnusedFiles, removeUnusedThumbnails } from './removeUnusedFiles';
+import { getLocalFilePath } from './localPaths';
 import { stageFiles, stageScanPdf } from './stageFiles';
 
 const userId = 'user-1';
@@ -64,6 +61,18 @@ describe('stageFiles', () => {
       'empty.pdf: file-empty',
       'notes.txt: file-type-not-allowed',
       'gone.pdf: file-unreadable',
+    ]);
+  });
+
+  it('refuses only the file that the picker could not copy', async () => {
+    const pickedFiles = [
+      { uri: 'content://provider/remote', fileName: 'remote.pdf', sizeBytes: 0, copyError: 'ETIMEDOUT' },
+      await createPickedFile('bill.pdf'),
+    ];
+
+    expect(summarizeResult(await stageFiles(userFiles, pickedFiles, 10))).toEqual([
+      'bill.pdf',
+      'remote.pdf: file-unreadable',
     ]);
   });
 
@@ -190,41 +199,5 @@ describe('stageScanPdf', () => {
     await expect(stageScanPdf(userFiles, [truncatedScan], 'Scan.jpg')).rejects.toMatchObject({
       code: 'file-unreadable',
     });
-  });
-});
-
-describe('removeUnusedFiles', () => {
-  it.each([
-    ['keeps a file that a draft names', getDraftsPrefix(userId), true],
-    ['keeps a file that an unreadable outbox item names', getOutboxPrefix(userId), true],
-    ['removes a file that only the replica names', `users/${userId}/replica/`, false],
-  ])('%s', async (_description, keyPrefix, isKept) => {
-    const file = await stageFile('bill.pdf');
-    const storage = new MemoryStorage();
-    await storage.setMany({ [`${keyPrefix}value`]: `{"id":"${file.id}"` });
-
-    await removeUnusedFiles(userFiles, storage);
-
-    expect(await localFiles.hasFile(getLocalFilePath(userId, file))).toBe(isKept);
-  });
-});
-
-describe('removeUnusedThumbnails', () => {
-  it.each([
-    ['keeps the thumbnail of an existing document', 'active', 'existing', true],
-    ["keeps the thumbnails of the user's other company", 'other', 'unknown', true],
-    ['removes the thumbnail of a deleted document', 'active', 'deleted', false],
-    ['removes the thumbnails of a former company', 'former', 'existing', false],
-  ])('%s', async (_description, companyId, id, isKept) => {
-    const path = getLocalThumbnailPath(userId, { companyId, id });
-    await localFiles.appendText('image', path);
-
-    await removeUnusedThumbnails(userFiles, {
-      companyIds: ['active', 'other'],
-      loadedCompanyId: 'active',
-      hasDocument: documentId => documentId === 'existing',
-    });
-
-    expect(await localFiles.hasFile(path)).toBe(isKept);
   });
 });

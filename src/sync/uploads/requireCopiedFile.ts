@@ -1,0 +1,8 @@
+import { DomainError } from '@footing/domain/errors';
+import type { PickedFile } from '../../platform/files';
+
+export function requireCopiedFile({ fileName, copyError }: PickedFile): void {
+  if (copyError !== undefined) {
+    throw new DomainError('file-unreadable', `Copying fileName=${fileName} failed: ${copyError}`);
+  }
+}
