@@ -1,8 +1,10 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { getInitials } from '../../utils/names';
+import { Icon } from './Icon';
 
 const AVATAR_TONES: readonly Tone[] = ['warning', 'success', 'primary', 'accent'];
 const FONT_SIZE_RATIO = 0.35;
@@ -31,6 +33,7 @@ export function Avatar({
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * FONT_SIZE_RATIO));
+  const initials = getInitials(name, maxInitials);
 
   return (
     <View
@@ -40,9 +43,13 @@ export function Avatar({
         { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[background] },
       ]}
     >
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize, color: colors[foreground] }]}>
-        {getInitials(name, maxInitials) || '?'}
-      </Text>
+      {initials ? (
+        <Text allowFontScaling={false} style={[styles.initials, { fontSize, color: colors[foreground] }]}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={UserRound} size={size / 2} color={foreground} />
+      )}
     </View>
   );
 }

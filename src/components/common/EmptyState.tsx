@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { AppText } from './AppText';
@@ -29,9 +30,11 @@ export function EmptyState({
   style,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  const expandedStyle = [styles.expanded, isNarrow && styles.expandedNarrow];
 
   return (
-    <View style={[styles.container, isCompact ? styles.compact : styles.expanded, style]}>
+    <View style={[styles.container, isCompact ? styles.compact : expandedStyle, style]}>
       <IconTile icon={icon} tone={tone} size="large" />
       <View style={styles.message}>
         <AppText role="heading" variant="heading" align="center">
@@ -53,6 +56,7 @@ const useStyles = createStyles(({ layout, spacing }) => ({
   compact: { padding: layout.cardPadding },
   // The larger bottom padding lifts the content to the optical center.
   expanded: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: 72 },
+  expandedNarrow: { paddingTop: spacing.md },
   message: { maxWidth: 310, gap: 6 },
   action: { minWidth: 140 },
 }));
