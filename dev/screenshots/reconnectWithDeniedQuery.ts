@@ -1,11 +1,7 @@
-import type { CollectionName } from '@footing/domain/records/collections';
 import type { PreviewDevice } from '../browser/PreviewDevice';
 
 /** Reconnects an offline phone on which loading `collection` fails, and waits for the error state. */
-export async function reconnectWithDeniedQuery(
-  device: PreviewDevice,
-  collection: CollectionName,
-): Promise<void> {
+export async function reconnectWithDeniedQuery(device: PreviewDevice, collection: string): Promise<void> {
   // The rules deny a query on an unknown collection.
   await device.page.route('**/Listen/channel*', route =>
     route.continue({

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@footing/domain/dates';
+import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { requestSignInCode } from '../../browser/signIn';
 import { buildUser } from '../../fixtures/builders';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { fetchMail } from '../../services/mailInbox';
-import { getServiceUrl } from '../../services/ServiceAddresses';
+import { getFunctionUrl, getServiceUrl } from '../../services/ServiceAddresses';
 import { LONG_EMAIL } from '../longValues';
 import type { Scene } from '../Scene';
 
@@ -11,6 +12,14 @@ const CODE_LABEL = 'Sign-in code';
 
 function getWrongCode(code: string): string {
   return code === '482000' ? '482001' : '482000';
+}
+
+async function relaunchWithRefusedSession(device: PreviewDevice): Promise<void> {
+  await device.waitForText('Hello, Maya');
+  await device.page.route('**/accounts:lookup*', route =>
+    route.fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } }),
+  );
+  await device.launchApp();
 }
 
 export const scenes: Scene[] = [
@@ -60,12 +69,20 @@ export const scenes: Scene[] = [
     name: 'session-expired',
     login: 'client',
     async run({ device, capture }) {
-      await device.waitForText('Hello, Maya');
-      await device.page.route('**/accounts:lookup*', route =>
-        route.fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } }),
-      );
-      await device.launchApp();
+      await relaunchWithRefusedSession(device);
       await device.waitForText('Your session ended');
+      await capture();
+    },
+  },
+  {
+    name: 'account-deleted',
+    login: 'client',
+    async run({ device, capture }) {
+      await device.page.route(getFunctionUrl(device.addresses, 'getAccountStatus'), route =>
+        route.fulfill({ json: { result: { isDeleted: true } } }),
+      );
+      await relaunchWithRefusedSession(device);
+      await device.waitForText('This account was deleted');
       await capture();
     },
   },

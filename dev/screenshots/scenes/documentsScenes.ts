@@ -1,3 +1,4 @@
+import { MAX_FILES_PER_UPLOAD } from '@footing/domain/limits';
 import { encodeRecord } from '../../../functions/src/core/encodeRecord';
 import { getReference } from '../../../functions/src/core/records';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
@@ -84,6 +85,37 @@ export const scenes: Scene[] = [
       await writeRecords({ companies: [{ ...demo.northwind.company, status: 'inactive' }] });
       await device.waitForText('Uploads are closed');
       await capture('read-only');
+    },
+  },
+  {
+    name: 'photos-denied',
+    login: 'client',
+    settings: { isPhotosDenied: true },
+    async run({ device, capture }) {
+      await device.pressControl('Upload bill');
+      await device.waitForText(/^Photo access is off/);
+      await capture();
+    },
+  },
+  {
+    name: 'ten-files',
+    login: 'client',
+    async run({ device, capture }) {
+      const invoiceNames = Array.from(
+        { length: MAX_FILES_PER_UPLOAD },
+        (_, index) => `Invoice ${201 + index}`,
+      );
+      await device.pressControl('Upload bill');
+      await device.pickFiles(
+        'Files',
+        await Promise.all(invoiceNames.map(name => drawPdf(`${name}.pdf`, name))),
+      );
+      await device.getControl('Upload 10').waitFor();
+      await capture();
+      await device.holdRequests('objectStore');
+      await device.pressControl('Upload 10');
+      await device.getControl('Done').waitFor();
+      await capture('sending');
     },
   },
   {
@@ -179,6 +211,29 @@ export const scenes: Scene[] = [
       await device.pressText('Mission Workspace');
       await device.waitForText('Retry');
       await capture('download-failed');
+    },
+  },
+  {
+    name: 'detail-loading',
+    login: 'client',
+    firstLoad: 'offline',
+    async run({ device, capture }) {
+      await device.pressControl('Upload bill');
+      await device.pickFiles('Files', await drawPdf('Rent.pdf', 'Rent'));
+      await device.waitForText('Rent.pdf');
+      await device.pressControl('Upload bill');
+      await device.pressControl('Done');
+      await openDocument(device, 'Rent.pdf');
+      // No control opens a document that the phone lacks, so this one is discarded under its screen.
+      await device.pressControl('Offline');
+      await device.pressControl('Discard');
+      await device.pressControl('Discard change');
+      await device.waitUntilStable();
+      await device.pressControl('Back');
+      await device.holdRequests('firestore');
+      await device.changeSettings({ isOffline: false });
+      await device.getText('Not on this phone yet').waitFor({ state: 'hidden' });
+      await capture();
     },
   },
   {

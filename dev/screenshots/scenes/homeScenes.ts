@@ -1,9 +1,11 @@
+import { getAccountPrefix } from '../../../src/sync/storage/storageKeys';
 import { signIn } from '../../browser/signIn';
 import { CompanySeed } from '../../seed/CompanySeed';
 import { getRelativeDate } from '../../seed/relativeDates';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { LONG_TITLE } from '../longValues';
 import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
+import { removeSavedValues } from '../removeSavedValues';
 import type { Scene } from '../Scene';
 
 export const scenes: Scene[] = [
@@ -34,6 +36,23 @@ export const scenes: Scene[] = [
       await signIn(device, TEST_LOGINS.client.email);
       await device.waitForText('Choose a company');
       await capture();
+    },
+  },
+  {
+    name: 'account-first-load',
+    login: 'client',
+    firstLoad: 'held',
+    async run({ device, demo, capture }) {
+      await device.waitForText('Hello, Maya');
+      await removeSavedValues(device, getAccountPrefix(demo.users.client.id));
+      await device.launchApp();
+      await device.getControl('Settings').waitFor();
+      await capture('loading');
+      await device.changeSettings({ isOffline: true });
+      await device.waitForText('Not on this phone yet');
+      await device.releaseRequests();
+      await reconnectWithDeniedQuery(device, 'companySummaries');
+      await capture('error');
     },
   },
   {

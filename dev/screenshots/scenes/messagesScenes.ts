@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@footing/domain/limits';
 import { getPastTime } from '../../seed/relativeDates';
+import { buildFirstLoadScenes } from '../buildFirstLoadScenes';
 import { LONG_TITLE } from '../longValues';
-import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
 import { refuseQueuedChanges } from '../refuseQueuedChanges';
 import type { Scene } from '../Scene';
 
@@ -52,15 +52,6 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'loading',
-    login: 'client',
-    firstLoad: 'held',
-    async run({ device, capture }) {
-      await device.pressTab('Messages');
-      await capture();
-    },
-  },
-  {
     name: 'all-read',
     login: 'accountant',
     changeData({ companies }) {
@@ -81,17 +72,7 @@ export const scenes: Scene[] = [
       await capture('empty-conversation');
     },
   },
-  {
-    name: 'nothing-saved',
-    login: 'client',
-    firstLoad: 'offline',
-    async run({ device, capture }) {
-      await device.pressTab('Messages');
-      await capture();
-      await reconnectWithDeniedQuery(device, 'messages');
-      await capture('error');
-    },
-  },
+  ...buildFirstLoadScenes('Messages', 'messages'),
   {
     name: 'read-only',
     login: 'client',

@@ -5,6 +5,8 @@ import { TEMPLATES_COLLECTION } from '../../../functions/src/staff/templateRecor
 import { getAccountPrefix } from '../../../src/sync/storage/storageKeys';
 import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { getPastTime } from '../../seed/relativeDates';
+import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
+import { removeSavedValues } from '../removeSavedValues';
 import type { Scene } from '../Scene';
 
 const LONG_COMPANY_NAME = 'Northwind Laboratories and Applied Materials Research International Incorporated';
@@ -108,16 +110,16 @@ export const scenes: Scene[] = [
     firstLoad: 'held',
     async run({ device, demo, capture }) {
       await device.waitForText('Kelp Bio');
-      await device.page.evaluate(
-        key => window.previewDevice.storage.removeMany([key]),
-        `${getAccountPrefix(demo.users.accountant.id)}todoTemplates`,
-      );
+      await removeSavedValues(device, `${getAccountPrefix(demo.users.accountant.id)}todoTemplates`);
       await device.launchApp();
       await device.pressControl('Templates');
       await capture('loading');
       await device.changeSettings({ isOffline: true });
       await device.waitForText('Not on this phone yet');
       await capture('nothing-saved');
+      await device.releaseRequests();
+      await reconnectWithDeniedQuery(device, TEMPLATES_COLLECTION);
+      await capture('error');
     },
   },
   {

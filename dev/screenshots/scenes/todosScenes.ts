@@ -1,9 +1,10 @@
 import type { PreviewDevice } from '../../browser/PreviewDevice';
 import { writeRecords } from '../../fixtures/writeRecords';
 import { getRelativeDate } from '../../seed/relativeDates';
+import { buildFirstLoadScenes } from '../buildFirstLoadScenes';
 import { LONG_TITLE } from '../longValues';
-import { reconnectWithDeniedQuery } from '../reconnectWithDeniedQuery';
 import { refuseQueuedChanges } from '../refuseQueuedChanges';
+import { relaunchWithoutCollection } from '../relaunchWithoutCollection';
 import type { Scene } from '../Scene';
 
 async function openTodo(device: PreviewDevice, title: string): Promise<void> {
@@ -130,24 +131,16 @@ export const scenes: Scene[] = [
       await capture('completed');
     },
   },
+  ...buildFirstLoadScenes('To-dos', 'todos'),
   {
-    name: 'loading',
+    name: 'detail-loading',
     login: 'client',
-    firstLoad: 'held',
-    async run({ device, capture }) {
-      await device.pressTab('To-dos');
+    settings: { isOffline: true },
+    async run({ device, demo, capture }) {
+      await relaunchWithoutCollection({ device, demo }, 'todos');
+      await device.pressControl('New reply from');
+      await device.getControl('Back').waitFor();
       await capture();
-    },
-  },
-  {
-    name: 'nothing-saved',
-    login: 'client',
-    firstLoad: 'offline',
-    async run({ device, capture }) {
-      await device.pressTab('To-dos');
-      await capture();
-      await reconnectWithDeniedQuery(device, 'todos');
-      await capture('error');
     },
   },
   {

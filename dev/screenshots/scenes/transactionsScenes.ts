@@ -8,6 +8,7 @@ import type { DemoData } from '../../seed/buildDemoData';
 import { addFlag } from '../../seed/recordHistory';
 import { getPastTime, getRelativeDate } from '../../seed/relativeDates';
 import { LONG_PAYEE } from '../longValues';
+import { relaunchWithoutCollection } from '../relaunchWithoutCollection';
 import { runWithDeniedReads } from '../runWithDeniedReads';
 import type { Scene } from '../Scene';
 
@@ -54,6 +55,24 @@ export const scenes: Scene[] = [
       await device.fillField('Search', 'Berlin');
       await device.pressControl('DevSummit Berlin');
       await capture('resolved');
+    },
+  },
+  {
+    name: 'earlier-months',
+    login: 'client',
+    changeData({ northwind }) {
+      for (let monthsAgo = 1; monthsAgo <= 12; monthsAgo += 1) {
+        northwind.addTransaction({
+          payee: 'Storage unit',
+          amountCents: -9500,
+          date: getRelativeDate(-30 * monthsAgo),
+        });
+      }
+    },
+    async run({ device, capture }) {
+      await openPage(device, 'All');
+      await device.pressControl('Earlier');
+      await capture();
     },
   },
   {
@@ -245,6 +264,18 @@ export const scenes: Scene[] = [
       await capture();
     },
   })),
+  {
+    name: 'detail-loading',
+    login: 'client',
+    settings: { isOffline: true },
+    async run({ device, demo, capture }) {
+      await relaunchWithoutCollection({ device, demo }, 'transactions');
+      await device.pressControl('All documents');
+      await device.pressText('Summit Hardware');
+      await device.pressText("Its details aren't on this phone.");
+      await capture();
+    },
+  },
   {
     name: 'error',
     login: 'client',
