@@ -11,7 +11,7 @@ describe('TestDevice', () => {
     await device.signInAs(user);
 
     const snapshot = await getDocFromServer(
-      doc(device.dependencies.getFirebase().firestore, 'users', user.id),
+      doc(device.dependencies.getFirebase().createFirestore(), 'users', user.id),
     );
     expect(snapshot.get('email')).toBe(user.email);
   });
