@@ -5,6 +5,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export class RetryTimer {
   private attemptCount = 0;
   private timer: ReturnType<typeof setTimeout> | null = null;
+  private scheduledRetry: (() => void) | null = null;
 
   get isScheduled(): boolean {
     return this.timer !== null;
@@ -16,6 +17,7 @@ export class RetryTimer {
     }
     const maxDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.attemptCount, MAX_RETRY_DELAY_MS);
     this.attemptCount += 1;
+    this.scheduledRetry = onRetry;
     this.timer = setTimeout(
       () => {
         this.timer = null;
@@ -23,6 +25,14 @@ export class RetryTimer {
       },
       maxDelayMs * (0.5 + Math.random() / 2),
     );
+  }
+
+  /** Runs the scheduled retry at once, if there is one. */
+  retryNow(): void {
+    if (this.isScheduled) {
+      this.resetBackoff();
+      this.scheduledRetry?.();
+    }
   }
 
   /** Makes the next failure start from the shortest delay. A scheduled retry still runs. */

@@ -63,6 +63,7 @@ export class UserSession {
     this.connection = new ConnectionMonitor(this.context, {
       onConnected: ({ serverTime, offsetMs }) => {
         this.account.updateAccount({ serverTimeOffsetMs: offsetMs });
+        this.account.reopenFailedListeners();
         this.replicas.subscribeToServer(serverTime);
         this.processor.resumeSending();
       },

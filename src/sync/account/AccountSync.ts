@@ -39,10 +39,6 @@ export class AccountSync {
   updateAccount(fields: Partial<AccountState>): void {
     this.context.dispatch(accountUpdated(fields));
     this.storage.saveAccount(fields);
-    // Each reconnection measures `serverTimeOffsetMs`, including the one that Retry starts.
-    if (fields.serverTimeOffsetMs !== undefined) {
-      this.reopenFailedListeners();
-    }
   }
 
   selectCompany(companyId: string, onSelected?: () => void): Promise<void> {
@@ -66,6 +62,11 @@ export class AccountSync {
     ];
   }
 
+  reopenFailedListeners(): void {
+    this.retryTimer.retryNow();
+    this.templates.reopenFailedListener();
+  }
+
   stopSync(): Promise<void> {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.templates.stopSync();
@@ -76,13 +77,6 @@ export class AccountSync {
   private handleFailure(): void {
     this.context.dispatch(accountUpdated({ hasLoadError: true }));
     this.retryTimer.scheduleRetry(() => this.subscribeToServer());
-  }
-
-  private reopenFailedListeners(): void {
-    if (this.retryTimer.isScheduled) {
-      this.retryTimer.resetBackoff();
-      this.subscribeToServer();
-    }
   }
 
   private applyUser(user: User): void {

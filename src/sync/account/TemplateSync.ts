@@ -22,6 +22,10 @@ export class TemplateSync {
     }
   }
 
+  reopenFailedListener(): void {
+    this.retryTimer.retryNow();
+  }
+
   stopSync(): void {
     this.unsubscribe?.();
     this.unsubscribe = null;
