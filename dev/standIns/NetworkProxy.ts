@@ -24,8 +24,12 @@ export class NetworkProxy {
   setReachable(isReachable: boolean): void {
     this.isForwarding = isReachable;
     if (!isReachable) {
-      this.clientSockets.forEach(socket => socket.destroy());
+      this.dropConnections();
     }
+  }
+
+  dropConnections(): void {
+    this.clientSockets.forEach(socket => socket.destroy());
   }
 
   closePorts(): void {

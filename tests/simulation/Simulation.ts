@@ -4,7 +4,7 @@ import { SeededRandom } from '../../dev/seed/SeededRandom';
 import { Counter } from './Counter';
 import { FAULT_NAMES } from './device/faultNames';
 import { RECOVERY_TIMEOUT_MS, type SimulatedDevice } from './device/SimulatedDevice';
-import { StreamWatchdog } from './device/StreamWatchdog';
+import { StreamRecovery } from './device/StreamRecovery';
 import { FaultInjector } from './FaultInjector';
 import { OUTCOMES } from './invariants/checkActions';
 import { checkInvariants } from './invariants/checkInvariants';
@@ -41,7 +41,7 @@ export class Simulation {
   private readonly operations = new Counter(OPERATIONS.map(({ name }) => name));
   private readonly faults = new Counter(FAULT_NAMES);
   private readonly outcomes = new Counter(OUTCOMES);
-  private readonly streamWatchdog = new StreamWatchdog();
+  private readonly streamRecovery = new StreamRecovery();
   private readonly random: SeededRandom;
   private attemptCount = 0;
 
@@ -61,11 +61,13 @@ export class Simulation {
   /** Runs operations on new companies and phones until `isFinished`, then throws if an invariant is violated. */
   async runRound(isFinished: () => boolean): Promise<void> {
     const scenario = await createScenario(this.random, this.faults);
-    this.streamWatchdog.setDevices(scenario.devices);
+    this.streamRecovery.setDevices(scenario.devices);
     try {
       await this.runOperations(scenario, isFinished);
       await drainOutboxes(scenario.devices, 0);
-      const violations = await checkInvariants(scenario, this.outcomes);
+      const violations = await this.streamRecovery.reconnectUntilSettled(
+        checkInvariants(scenario, this.outcomes),
+      );
       if (violations.length > 0) {
         const lines = violations.slice(0, MAX_REPORTED_VIOLATION_COUNT).join('\n');
         throw new Error(`violationCount=${violations.length}\n${lines}`);
@@ -92,7 +94,7 @@ export class Simulation {
       Operations: this.operations,
       Faults: this.faults,
       'Accepted actions': this.outcomes,
-      'Corrupt emulator streams': this.streamWatchdog.corruptStreams,
+      'Reopened emulator streams': this.streamRecovery.causes,
     };
     return Object.entries(counters)
       .flatMap(([title, { counts, totalCount }]) => [

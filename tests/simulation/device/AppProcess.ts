@@ -1,7 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
 import { getErrorDetails, isTransientErrorCode } from '@footing/domain/errors';
 import { createEmulatorFirebase } from '../../../dev/firebase/createEmulatorFirebase';
 import type { FirebaseClients } from '../../../src/platform/AppDependencies';
@@ -39,8 +38,6 @@ export interface ProcessEnvironment extends Omit<
 export class AppProcess {
   readonly store = createAppStore();
   readonly sessions: SessionManager;
-  /** The instance of the latest session. */
-  firestore: Firestore | null = null;
   /** Set by a kill. It resolves when the Firebase app is deleted. */
   termination: Promise<void> | null = null;
   /** Kills the process when it reaches 0. Each storage write has a kill point before it and one after it. */
@@ -51,14 +48,10 @@ export class AppProcess {
   constructor(private readonly environment: ProcessEnvironment) {
     const { user, network, connectivity, lifecycle, clock } = environment;
     // The SDK keeps one in-memory persistence for all apps, so it outlives this one as the keychain would.
-    const getClients = createEmulatorFirebase({
+    const getFirebase = createEmulatorFirebase({
       addresses: network.addresses,
       appName: user.id,
       getPersistence: () => inMemoryPersistence,
-    });
-    const getFirebase = (): FirebaseClients => ({
-      ...getClients(),
-      createFirestore: () => (this.firestore = getClients().createFirestore()),
     });
     const localFiles = this.wrapLocalFiles(environment.localFiles);
     const storage = this.wrapStorage(environment.storage);
