@@ -18,9 +18,12 @@ const MAX_PREVIEW_LENGTH = 140;
 
 export type RecountedSummary = Omit<CompanySummary, 'updatedAt'>;
 
-type UnreadCounts = Pick<CompanySummary, 'unreadMessageCount' | 'unreadCommentCount'>;
+type MemberFields = Pick<
+  CompanySummary,
+  'id' | 'userId' | 'role' | 'unreadMessageCount' | 'unreadCommentCount'
+>;
 
-type SharedFields = Omit<RecountedSummary, 'id' | 'userId' | 'role' | keyof UnreadCounts>;
+type SharedFields = Omit<RecountedSummary, keyof MemberFields>;
 
 export interface Recount {
   /** The summaries reflect every write that was committed up to this time. */
@@ -44,14 +47,15 @@ async function countUnread(query: Query, membership: Membership, transaction: Tr
   return totalCount - readCount;
 }
 
-async function readUnreadCounts(membership: Membership, transaction: Transaction): Promise<UnreadCounts> {
+async function readMemberFields(membership: Membership, transaction: Transaction): Promise<MemberFields> {
   const messages = queryCompanyRecords('messages', membership.companyId);
   const comments = queryCompanyRecords('comments', membership.companyId).where('kind', '==', 'user');
   const [unreadMessageCount, unreadCommentCount] = await Promise.all([
     countUnread(messages, membership, transaction),
     countUnread(comments, membership, transaction),
   ]);
-  return { unreadMessageCount, unreadCommentCount };
+  const { id, userId, role } = membership;
+  return { id, userId, role, unreadMessageCount, unreadCommentCount };
 }
 
 async function readPreview(message: Message, transaction: Transaction): Promise<string> {
@@ -139,18 +143,12 @@ export function recountCompany(companyId: string): Promise<Recount> {
       const memberships = decodeQuerySnapshot<Membership>(
         await transaction.get(queryCompanyRecords('memberships', companyId)),
       );
-      const sharedFields = await readSharedFields(company, memberships, transaction);
-      const summaries = await Promise.all(
-        memberships
-          .filter(membership => membership.removedAt === null)
-          .map(async membership => ({
-            id: membership.id,
-            userId: membership.userId,
-            role: membership.role,
-            ...sharedFields,
-            ...(await readUnreadCounts(membership, transaction)),
-          })),
-      );
+      const currentMemberships = memberships.filter(membership => membership.removedAt === null);
+      const [sharedFields, memberFields] = await Promise.all([
+        readSharedFields(company, memberships, transaction),
+        Promise.all(currentMemberships.map(membership => readMemberFields(membership, transaction))),
+      ]);
+      const summaries = memberFields.map(fields => ({ ...sharedFields, ...fields }));
       return { readTime, summaries };
     },
     { readOnly: true },
