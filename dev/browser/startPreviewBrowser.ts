@@ -17,6 +17,8 @@ export interface PreviewBrowserOptions {
 export interface PreviewBrowser {
   addresses: ServiceAddresses;
   context: BrowserContext;
+  /** Opens another window. A window paints its background tabs only once a second. */
+  createContext(): Promise<BrowserContext>;
   stop(): Promise<void>;
 }
 
@@ -27,18 +29,24 @@ export async function startPreviewBrowser(
 ): Promise<PreviewBrowser> {
   const browser = await launchChromium();
   const server = await startPreviewServer(addresses, bundleCode);
-  const context = await browser.newContext({
-    baseURL: server.url,
-    viewport: PHONE_VIEWPORT,
-    locale: 'en-US',
-    ...options,
-  });
-  context.setDefaultTimeout(STEP_TIMEOUT_MS);
-  // tsx wraps named functions in this helper, also those that `page.evaluate` sends to the page.
-  await context.addInitScript('globalThis.__name = target => target;');
+
+  async function createContext(): Promise<BrowserContext> {
+    const context = await browser.newContext({
+      baseURL: server.url,
+      viewport: PHONE_VIEWPORT,
+      locale: 'en-US',
+      ...options,
+    });
+    context.setDefaultTimeout(STEP_TIMEOUT_MS);
+    // tsx wraps named functions in this helper, also those that `page.evaluate` sends to the page.
+    await context.addInitScript('globalThis.__name = target => target;');
+    return context;
+  }
+
   return {
     addresses,
-    context,
+    context: await createContext(),
+    createContext,
     async stop() {
       await browser.close();
       await server.stop();
