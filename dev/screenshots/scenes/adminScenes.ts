@@ -141,7 +141,7 @@ export const scenes: Scene[] = [
       await device.pressText('Marlow Books');
       await device.waitForText('Dana Okafor');
       await capture();
-      await device.pressControl('Dimensions');
+      await device.pressControl(/^Dimensions/);
       await device.waitForText('Engineering');
       await capture('list');
     },
@@ -182,7 +182,7 @@ export const scenes: Scene[] = [
     login: 'admin',
     async run({ device, capture }) {
       await device.pressText('Northwind Labs');
-      await device.pressControl('Categories');
+      await device.pressControl(/^Categories/);
       await device.waitForText('Revenue');
       await capture('categories');
       await device.pressControl('Rent');
@@ -195,7 +195,7 @@ export const scenes: Scene[] = [
       await capture('draft');
       await device.pressControl('Close');
       await device.pressControl('Back');
-      await device.pressControl('Dimensions');
+      await device.pressControl(/^Dimensions/);
       await device.pressControl('Add dimension');
       await capture('new-dimension');
       await device.pressControl('Close');
