@@ -221,8 +221,9 @@ service cloud.firestore {
         return isCaller(storedDocument.uploaderId)
           && isMemberOfActiveCompany(storedDocument.companyId)
           && storedDocument.status != 'processed'
-          && getChangedFields().hasOnly(getDetailFields().concat(['status', 'updatedAt']))
+          && getChangedFields().hasOnly(getDetailFields().concat(['status', 'updatedAt', 'revision']))
           && document.updatedAt == request.time
+          && isIntegerInRange(document.get('revision', 0) - storedDocument.get('revision', 0), 0, 1)
           && hasValidDetails(document)
           && (document.status == storedDocument.status
             || (isAwaitingUpload(storedDocument) && isAwaitingUpload(document)));

@@ -1,6 +1,7 @@
 import {
   doc,
   getDocFromServer,
+  increment,
   serverTimestamp,
   setDoc,
   updateDoc,
@@ -91,7 +92,7 @@ export function createOwnerWriteService(database: FirestoreConnection): OwnerWri
     async updateRecord(write) {
       const firestore = database.getInstance();
       const { collection, id, companyId, fields, references = [] } = write;
-      const data = { ...fields, updatedAt: serverTimestamp() };
+      const data = { ...fields, updatedAt: serverTimestamp(), revision: increment(1) };
       if (
         await isWriteAllowed(
           database.writeTracker.trackWrite(updateDoc(doc(firestore, collection, id), data)),

@@ -35,7 +35,7 @@ export function mapCollections<Value>(
 
 const initialState: ReplicaState = {
   companyId: null,
-  recordSets: mapCollections(() => ({ records: [], deletionTimes: {} })),
+  recordSets: mapCollections(() => ({ records: [], tombstonesById: {} })),
   statuses: mapCollections(() => ({
     isRestored: false,
     isPriorityComplete: false,

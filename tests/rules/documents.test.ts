@@ -1,4 +1,4 @@
-import { deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { deleteField, doc, increment, serverTimestamp, updateDoc } from 'firebase/firestore';
 import {
   MAX_DOCUMENT_NOTE_LENGTH,
   MAX_FILE_NAME_LENGTH,
@@ -134,6 +134,14 @@ describe('updating a document', () => {
     ["the phone's time as updatedAt", { updatedAt: new Date() }],
   ])('denies %s', async (_description, fields) => {
     expect(await canUpdate({ status: 'pending' }, fields)).toBe(false);
+  });
+
+  it.each([
+    [1, true],
+    [2, false],
+    [-1, false],
+  ])('with a revision increment of %d is allowed: %s', async (revisionIncrement, expected) => {
+    expect(await canUpdate({ revision: 5 }, { revision: increment(revisionIncrement) })).toBe(expected);
   });
 
   it('denies optional fields once it is processed', async () => {

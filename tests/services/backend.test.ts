@@ -2,6 +2,7 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { getMembershipId } from '@footing/domain/companies/membership';
+import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import { createEmulatorFirebase } from '../../dev/firebase/createEmulatorFirebase';
 import { createBackend } from '../../src/services/createBackend';
 import {
@@ -35,6 +36,16 @@ async function connectAsUploader(documentFields = {}) {
 // The SDK logs every denial.
 beforeAll(() => setLogLevel('silent'));
 afterEach(() => deleteApp(getFirebase().auth.app));
+
+describe('updateRecord', () => {
+  it('stores a newer version than an earlier commit that has a later updatedAt', async () => {
+    const { seeded, writeNote } = await connectAsUploader();
+    const earlierVersion = { updatedAt: Date.now() + 30_000, revision: 1 };
+    await updateRecord('documents', seeded.documents[0].id, earlierVersion);
+
+    expect(isNewerVersion(await writeNote('Lunch'), earlierVersion)).toBe(true);
+  });
+});
 
 describe('updateRecord of a processed document', () => {
   it('counts as sent when the edit is already stored', async () => {

@@ -44,8 +44,6 @@ export function isTombstone(record: object): record is Tombstone {
 }
 
 export function buildDeletion(collection: CollectionName, record: CompanyRecord, now: EpochMs): RecordChange {
-  return {
-    collection,
-    record: { id: record.id, companyId: record.companyId, updatedAt: now, deletedAt: now },
-  };
+  const { id, companyId, revision = 0 } = record;
+  return { collection, record: { id, companyId, updatedAt: now, revision: revision + 1, deletedAt: now } };
 }

@@ -2,8 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ClassificationCollection } from '@footing/domain/admin/types';
 import { DomainError } from '@footing/domain/errors';
 import type { RecordsByCollection } from '@footing/domain/records/collections';
-import { encodeRecord } from '../core/encodeRecord';
-import { getReference, queryCompanyRecords, readDocument, readQuery } from '../core/records';
+import { queryCompanyRecords, readDocument, readQuery } from '../core/records';
+import { replaceRecord } from '../core/replaceRecord';
 import { requireActiveCompany } from './requireCompany';
 
 export function listClassifications<Name extends ClassificationCollection>(
@@ -31,5 +31,5 @@ export async function saveClassification<Name extends ClassificationCollection>(
   requireUnique(companyRecords.filter(companyRecord => companyRecord.id !== id));
 
   const newRecord = { ...record, archived: storedRecord?.archived ?? false };
-  transaction.set(getReference(collection, id), encodeRecord(newRecord));
+  replaceRecord(transaction, collection, newRecord);
 }

@@ -4,9 +4,9 @@ import type { Membership } from '@footing/domain/companies/types';
 import type { Todo } from '@footing/domain/todos/types';
 import type { User } from '@footing/domain/users/types';
 import { readUserMemberships } from '../auth/readUserMemberships';
-import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { getReference, readQuery } from '../core/records';
+import { replaceRecord } from '../core/replaceRecord';
 import { updateRecord } from '../core/updateRecord';
 
 /** Also replaces a removed membership. A user who has signed in before accepts at once. */
@@ -25,7 +25,7 @@ export function startMembership(companyId: string, user: User, transaction: Tran
     removedAt: null,
     updatedAt: now,
   };
-  transaction.set(getReference('memberships', membership.id), encodeRecord(membership));
+  replaceRecord(transaction, 'memberships', membership);
   if (!user.hasMembership) {
     transaction.update(getReference('users', user.id), { hasMembership: true });
   }

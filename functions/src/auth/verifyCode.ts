@@ -1,9 +1,10 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { verifyCodeSchema } from '@footing/domain/auth/schemas';
 import type { User } from '@footing/domain/users/types';
 import { definePublicCallable } from '../core/defineCallable';
+import { encodeFields } from '../core/encodeRecord';
 import { getAdminAuth, getDatabase } from '../core/firebase';
 import { getReference, readDocument } from '../core/records';
+import { updateRecord } from '../core/updateRecord';
 import { hashSignInCode } from './hashSignInCode';
 import { readUserMemberships } from './readUserMemberships';
 import { requireInvitedUser } from './requireInvitedUser';
@@ -15,13 +16,13 @@ function acceptInvitations(userId: string): Promise<void> {
   return getDatabase().runTransaction(async transaction => {
     const user = await readDocument<User>('users', userId, transaction);
     const memberships = await readUserMemberships(userId, transaction);
-    const now = FieldValue.serverTimestamp();
+    const now = Date.now();
     if (user?.firstSignedInAt === null) {
-      transaction.update(getReference('users', userId), { firstSignedInAt: now });
+      transaction.update(getReference('users', userId), encodeFields({ firstSignedInAt: now }));
     }
     for (const { id, acceptedAt, removedAt } of memberships) {
       if (acceptedAt === null && removedAt === null) {
-        transaction.update(getReference('memberships', id), { acceptedAt: now, updatedAt: now });
+        updateRecord(transaction, 'memberships', id, { acceptedAt: now });
       }
     }
   });

@@ -13,6 +13,7 @@ import { createCallable, requireCallerUserId, type Callable } from './defineCall
 import { encodeRecord } from './encodeRecord';
 import { getDatabase } from './firebase';
 import { CompanyRecordReader, getReference, readDocument } from './records';
+import { replaceRecord } from './replaceRecord';
 
 const RECEIPTS_COLLECTION = 'mutationReceipts';
 
@@ -101,7 +102,7 @@ export function defineMutation<Payload>(
         transaction,
       });
       for (const { collection, record } of changes) {
-        transaction.set(getReference(collection, record.id), encodeRecord(record));
+        replaceRecord(transaction, collection, record);
       }
       const recordKeys = changes.map(({ collection, record }) => ({ collection, id: record.id }));
       const newReceipt: MutationReceipt = { id: receiptId, companyId, recordKeys, warning };

@@ -26,7 +26,12 @@ export function encodeFields(fields: object): DocumentData {
   return Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, encodeValue(name, value)]));
 }
 
-/** Returns the document data of `record`: without `id`, and with the commit time as `updatedAt`. */
+/** Returns the document data of `record`: without `id`, and with the server time as `updatedAt`. */
 export function encodeRecord({ id: _id, ...fields }: { id: string }): DocumentData {
   return { ...encodeFields(fields), updatedAt: FieldValue.serverTimestamp() };
+}
+
+/** Returns the data that changes a stored record to `fields`. Replicas order the changes by `revision`. */
+export function encodeChange(fields: { id: string }): DocumentData {
+  return { ...encodeRecord(fields), revision: FieldValue.increment(1) };
 }

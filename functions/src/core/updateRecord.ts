@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Company } from '@footing/domain/companies/types';
 import type { RecordsByCollection } from '@footing/domain/records/collections';
-import { encodeRecord } from './encodeRecord';
+import { encodeChange } from './encodeRecord';
 import { getReference } from './records';
 
 type UpdatableRecords = RecordsByCollection & { companies: Company };
@@ -13,5 +13,5 @@ export function updateRecord<Name extends keyof UpdatableRecords>(
   id: string,
   fields: Partial<UpdatableRecords[Name]>,
 ): void {
-  transaction.update(getReference(collection, id), encodeRecord({ ...fields, id }));
+  transaction.update(getReference(collection, id), encodeChange({ ...fields, id }));
 }

@@ -8,9 +8,9 @@ import { fileRequestSchema } from '@footing/domain/documents/schemas';
 import type { Document } from '@footing/domain/documents/types';
 import { DomainError } from '@footing/domain/errors';
 import { defineCallable } from '../core/defineCallable';
-import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
-import { getReference, readDocument } from '../core/records';
+import { readDocument } from '../core/records';
+import { replaceRecord } from '../core/replaceRecord';
 import { getObjectStore, OBJECT_STORE_SECRETS } from '../objectStore/getObjectStore';
 import { createThumbnail } from './createThumbnail';
 import { findFirstScanImage } from './findFirstScanImage';
@@ -50,7 +50,7 @@ async function updateDocument(document: Document, update: (current: Document) =>
   const isUpdated = await getDatabase().runTransaction(async transaction => {
     const current = await readDocument<Document>('documents', document.id, transaction);
     if (current) {
-      transaction.set(getReference('documents', document.id), encodeRecord(update(current)));
+      replaceRecord(transaction, 'documents', update(current));
     }
     return current !== null;
   });

@@ -7,6 +7,7 @@ import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { getCompanyDate } from '../core/getCompanyDate';
 import { getReference, readDocument } from '../core/records';
+import { replaceRecord } from '../core/replaceRecord';
 import { isCurrentClient } from '../todos/isCurrentClient';
 
 /** The new to-dos and the advanced period index are one commit, so each period is created exactly once. */
@@ -39,6 +40,6 @@ export function advanceRecurrence(recurrenceId: string, now: EpochMs): Promise<v
       const record = hasAssignee ? todo : { ...todo, assigneeUserId: null };
       transaction.create(getReference('todos', todo.id), encodeRecord(record));
     }
-    transaction.set(getReference('todoRecurrences', recurrenceId), encodeRecord(recurrence));
+    replaceRecord(transaction, 'todoRecurrences', recurrence);
   });
 }

@@ -11,7 +11,7 @@ import {
 import { getTransactionId } from '@footing/domain/transactions/transactionId';
 import type { ImportCounts, ImportRow, LedgerFields } from '@footing/domain/transactions/types';
 import { retryOnConflict } from '../core/compareAndSet';
-import { encodeRecord } from '../core/encodeRecord';
+import { encodeChange, encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { decodeSnapshot, getReference } from '../core/records';
 
@@ -35,27 +35,25 @@ function addRowWrite(
   if (outcome === 'updated') {
     // Writing only the ledger fields keeps an edit that was committed after the read.
     const fields = { id: snapshot.id, ...pickLedgerFields(row), updatedBy: userId };
-    batch.update(snapshot.ref, encodeRecord(fields));
+    batch.update(snapshot.ref, encodeChange(fields));
   }
   if (outcome === 'created') {
-    const data = encodeRecord(
-      buildNewTransaction(row, {
-        companyId,
-        userId,
-        source: 'import',
-        importId: importId ?? null,
-        now: Date.now(),
-      }),
-    );
+    const record = buildNewTransaction(row, {
+      companyId,
+      userId,
+      source: 'import',
+      importId: importId ?? null,
+      now: Date.now(),
+    });
     // Both writes fail if a concurrent import has created the record since the read.
     if (snapshot.exists) {
       batch.update(
         snapshot.ref,
-        { ...data, deletedAt: FieldValue.delete() },
+        { ...encodeChange(record), deletedAt: FieldValue.delete() },
         { lastUpdateTime: snapshot.updateTime },
       );
     } else {
-      batch.create(snapshot.ref, data);
+      batch.create(snapshot.ref, encodeRecord(record));
     }
   }
   return outcome;

@@ -78,7 +78,7 @@ export class OptimisticView implements RecordView {
 
   isDeleted(collection: CollectionName, id: string): boolean {
     const changedRecord = this.changedRecords[collection]?.get(id);
-    return changedRecord ? isTombstone(changedRecord) : id in this.recordSets[collection].deletionTimes;
+    return changedRecord ? isTombstone(changedRecord) : id in this.recordSets[collection].tombstonesById;
   }
 
   /** Includes tombstones. */
@@ -87,9 +87,9 @@ export class OptimisticView implements RecordView {
   }
 
   private isCreatedRecordStored(item: OutboxItem, collection: CollectionName, id: string): boolean {
-    const { records, deletionTimes } = this.recordSets[collection];
+    const { records, tombstonesById } = this.recordSets[collection];
     const isCreatedByItem = getOrdering(item).provides.includes(getCreationKey(collection, id));
-    return isCreatedByItem && (id in deletionTimes || getRecordIndex(records).has(id));
+    return isCreatedByItem && (id in tombstonesById || getRecordIndex(records).has(id));
   }
 
   private computeChanges(item: OutboxItem, actor: MutationContext['actor']): RecordChange[] {

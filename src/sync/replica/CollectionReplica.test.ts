@@ -96,6 +96,19 @@ describe('saving', () => {
     expect(writtenNames).toEqual(['manifest', 'history-0']);
   });
 
+  it('saves a higher revision that has an earlier updatedAt', async () => {
+    const [transaction] = buildTransactions(1, { revision: 1 });
+    const newVersion = { ...transaction, payee: 'X', updatedAt: transaction.updatedAt - 19, revision: 2 };
+    harness.backend.records.transactions = [transaction];
+    await harness.signIn();
+
+    harness.backend.emitChanges('transactions', [newVersion]);
+    await harness.setConnected(false);
+    await harness.restartApp();
+
+    expect(harness.listRecords('transactions')).toEqual([newVersion]);
+  });
+
   it('does not advance the saved cursor while the storage is full', async () => {
     await harness.signIn();
     const [[, firstCursor]] = listCalls('subscribeToChanges', 'todos');

@@ -1,5 +1,4 @@
-import { MINUTE_MS } from '@footing/domain/dates';
-import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import { MAX_COMMIT_DELAY_MS, type CompanyRecord, type EpochMs } from '@footing/domain/records/types';
 import type { Unsubscribe } from '../../platform/device';
 import type { CollectionScope } from '../../services/Backend';
 import { collectionUpdated, type CollectionStatus, type CollectionUpdate } from '../../store/replicaReducer';
@@ -11,7 +10,7 @@ import { CollectionStorage, type SyncProgress } from './CollectionStorage';
 import { isPriorityRecord } from './isPriorityRecord';
 
 /** Covers writes that commit after the server time was read but carry an earlier timestamp. */
-export const CURSOR_OVERLAP_MS = MINUTE_MS;
+export const CURSOR_OVERLAP_MS = MAX_COMMIT_DELAY_MS;
 
 /** Keeps one collection of one company current, in the store and in storage. */
 export class CollectionReplica {

@@ -1,3 +1,4 @@
+import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
 import type { KeyValueStorage } from '../../platform/device';
 import type { BackfillPosition } from '../../services/Backend';
@@ -126,7 +127,7 @@ export class CollectionStorage {
     const oldChunk = this.chunksByRecordId.get(record.id);
     const oldRecord = oldChunk?.recordsById.get(record.id);
     if (oldChunk && oldRecord) {
-      if (record.updatedAt <= oldRecord.updatedAt) {
+      if (!isNewerVersion(record, oldRecord)) {
         return;
       }
       oldChunk.recordsById.delete(record.id);

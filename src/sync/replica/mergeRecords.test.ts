@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { mergeRecords } from './mergeRecords';
 
-const EMPTY_SET = { records: [], deletionTimes: {} };
+const EMPTY_SET = { records: [], tombstonesById: {} };
 
 function mergeBatches(...batches) {
   return batches.reduce((recordSet, batch) => mergeRecords('todos', recordSet, batch), EMPTY_SET);
@@ -12,6 +12,14 @@ describe('mergeRecords', () => {
     const newVersion = { id: 'a', createdAt: 1, updatedAt: 20 };
 
     const { records } = mergeBatches([newVersion], [{ id: 'a', createdAt: 1, updatedAt: 10 }]);
+
+    expect(records).toEqual([newVersion]);
+  });
+
+  it('applies a higher revision that has an earlier updatedAt', () => {
+    const newVersion = { id: 'a', createdAt: 1, updatedAt: 10, revision: 2 };
+
+    const { records } = mergeBatches([{ id: 'a', createdAt: 1, updatedAt: 20, revision: 1 }], [newVersion]);
 
     expect(records).toEqual([newVersion]);
   });

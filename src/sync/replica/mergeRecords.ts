@@ -1,12 +1,13 @@
 import { isTombstone, type CollectionName } from '@footing/domain/records/collections';
-import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
+import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
+import type { CompanyRecord, Tombstone } from '@footing/domain/records/types';
 import { getRecordComparator, type Comparator } from './recordOrder';
 
 export interface RecordSet {
   /** Sorted, without tombstones. */
   records: CompanyRecord[];
-  /** The `updatedAt` of each tombstone by record id, so that an older version cannot restore the record. */
-  deletionTimes: Record<string, EpochMs>;
+  /** Kept so that an older version cannot restore a deleted record. */
+  tombstonesById: Record<string, Tombstone>;
 }
 
 function findInsertionIndex<Value>(
@@ -74,15 +75,15 @@ export function mergeRecords(
   }
   const newVersionsById = new Map<string, CompanyRecord>();
   for (const record of incomingRecords) {
-    const knownUpdatedAt = newVersionsById.get(record.id)?.updatedAt ?? stored.deletionTimes[record.id];
-    if (knownUpdatedAt === undefined || record.updatedAt > knownUpdatedAt) {
+    const knownVersion = newVersionsById.get(record.id) ?? stored.tombstonesById[record.id];
+    if (!knownVersion || isNewerVersion(record, knownVersion)) {
       newVersionsById.set(record.id, record);
     }
   }
   // A backfill page can arrive after the listener has delivered a newer version of the record.
   for (const storedRecord of stored.records) {
     const newVersion = newVersionsById.get(storedRecord.id);
-    if (newVersion && newVersion.updatedAt <= storedRecord.updatedAt) {
+    if (newVersion && !isNewerVersion(newVersion, storedRecord)) {
       newVersionsById.delete(storedRecord.id);
     }
   }
@@ -91,12 +92,12 @@ export function mergeRecords(
   }
 
   const newVersions = [...newVersionsById.values()];
-  const newDeletions = newVersions.filter(isTombstone).map(tombstone => [tombstone.id, tombstone.updatedAt]);
+  const tombstoneEntries = newVersions.filter(isTombstone).map(tombstone => [tombstone.id, tombstone]);
   return {
     records: replaceRecords(collection, stored.records, newVersions),
-    deletionTimes:
-      newDeletions.length > 0
-        ? { ...stored.deletionTimes, ...Object.fromEntries(newDeletions) }
-        : stored.deletionTimes,
+    tombstonesById:
+      tombstoneEntries.length > 0
+        ? { ...stored.tombstonesById, ...Object.fromEntries(tombstoneEntries) }
+        : stored.tombstonesById,
   };
 }

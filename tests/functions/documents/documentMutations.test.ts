@@ -126,6 +126,7 @@ describe('deleteDocument', () => {
       'companyId',
       'deletedAt',
       'id',
+      'revision',
       'updatedAt',
     ]);
     expect(await readReceiptIds(transaction)).toEqual([]);

@@ -1,8 +1,7 @@
 import { FieldPath, type Query } from 'firebase-admin/firestore';
-import { MINUTE_MS } from '@footing/domain/dates';
 import type { ExportCursor, TransactionExportScope } from '@footing/domain/ledger/types';
 import { decodeRecord } from '@footing/domain/records/decodeRecord';
-import type { EpochMs } from '@footing/domain/records/types';
+import { MAX_COMMIT_DELAY_MS, type EpochMs } from '@footing/domain/records/types';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { toTimestamp } from '../../core/encodeRecord';
 import { decodeSnapshot, queryCompanyRecords } from '../../core/records';
@@ -10,8 +9,6 @@ import { readLastExport } from './lastExport';
 
 /** With every text at its length limit, a page stays below the response limit of 32 MB. */
 const PAGE_ROW_COUNT = 2000;
-/** `updatedAt` can precede the commit, so the query starts earlier and the commit time decides. */
-const COMMIT_DELAY_MS = MINUTE_MS;
 
 export interface ExportPage {
   transactions: Transaction[];
@@ -21,8 +18,9 @@ export interface ExportPage {
 
 /** Newest first: a record that changes during the export moves behind the cursor and is not listed twice. */
 function queryByChange(companyId: string, changedSince: EpochMs, cursor: ExportCursor | null): Query {
+  // `updatedAt` can precede the commit, so the query starts earlier and the commit time decides.
   const query = queryCompanyRecords('transactions', companyId)
-    .where('updatedAt', '>', toTimestamp(Math.max(changedSince - COMMIT_DELAY_MS, 0)))
+    .where('updatedAt', '>', toTimestamp(Math.max(changedSince - MAX_COMMIT_DELAY_MS, 0)))
     .orderBy('updatedAt', 'desc')
     .orderBy(FieldPath.documentId(), 'desc');
   return cursor ? query.startAfter(toTimestamp(cursor.updatedAt), cursor.id) : query;

@@ -4,9 +4,9 @@ import { pickLedgerFields } from '@footing/domain/transactions/importRows';
 import { applyLedgerFields } from '@footing/domain/transactions/manualTransactions';
 import { getTransactionId } from '@footing/domain/transactions/transactionId';
 import type { ImportRow, Transaction } from '@footing/domain/transactions/types';
-import { encodeRecord } from '../../core/encodeRecord';
 import { getDatabase } from '../../core/firebase';
-import { CompanyRecordReader, getReference } from '../../core/records';
+import { CompanyRecordReader } from '../../core/records';
+import { replaceRecord } from '../../core/replaceRecord';
 
 /**
  * Moves a stored transaction, with its history and documents, to the id of `row`. It keeps its `importId`,
@@ -45,7 +45,7 @@ export async function replaceTransaction(
       })),
     ];
     for (const { collection, record } of changes) {
-      databaseTransaction.set(getReference(collection, record.id), encodeRecord(record));
+      replaceRecord(databaseTransaction, collection, record);
     }
   });
 }
