@@ -110,7 +110,7 @@ export function defineMutation<Payload>(
       return newReceipt;
     });
 
-    await onCommitted?.(payload, companyId);
-    return { changes: await readCurrentVersions(receipt), warning: receipt.warning };
+    const [changes] = await Promise.all([readCurrentVersions(receipt), onCommitted?.(payload, companyId)]);
+    return { changes, warning: receipt.warning };
   });
 }

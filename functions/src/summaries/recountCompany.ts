@@ -13,6 +13,7 @@ import {
   getReference,
   queryCompanyRecords,
 } from '../core/records';
+import { recountFlags } from './recountFlags';
 
 const MAX_PREVIEW_LENGTH = 140;
 
@@ -93,23 +94,15 @@ async function readSharedFields(
   transaction: Transaction,
 ): Promise<SharedFields> {
   const todos = queryCompanyRecords('todos', company.id);
-  const transactions = queryCompanyRecords('transactions', company.id);
   const documents = queryCompanyRecords('documents', company.id);
-  const [
-    clientTodos,
-    submittedTodoCount,
-    flaggedCount,
-    answeredCount,
-    unprocessedDocumentCount,
-    lastMessage,
-  ] = await Promise.all([
-    transaction.get(todos.where('status', 'in', WAITING_ON_CLIENT_STATUSES).select('dueDate')),
-    countRecords(todos.where('status', 'in', WAITING_ON_STAFF_STATUSES), transaction),
-    countRecords(transactions.where('flagState', '==', 'flagged'), transaction),
-    countRecords(transactions.where('flagState', '==', 'answered'), transaction),
-    countRecords(documents.where('status', '==', 'uploaded'), transaction),
-    readLastMessage(company.id, memberships, transaction),
-  ]);
+  const [clientTodos, submittedTodoCount, { flagCounts }, unprocessedDocumentCount, lastMessage] =
+    await Promise.all([
+      transaction.get(todos.where('status', 'in', WAITING_ON_CLIENT_STATUSES).select('dueDate')),
+      countRecords(todos.where('status', 'in', WAITING_ON_STAFF_STATUSES), transaction),
+      recountFlags(company.id, transaction),
+      countRecords(documents.where('status', '==', 'uploaded'), transaction),
+      readLastMessage(company.id, memberships, transaction),
+    ]);
   return {
     companyId: company.id,
     companyName: company.name,
@@ -123,8 +116,7 @@ async function readSharedFields(
     openDueDates: decodeQuerySnapshot<Pick<Todo, 'id' | 'dueDate'>>(clientTodos)
       .flatMap(todo => todo.dueDate ?? [])
       .sort(),
-    flaggedCount,
-    answeredCount,
+    ...flagCounts,
     unprocessedDocumentCount,
     lastMessage,
   };

@@ -1,24 +1,38 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { DocumentSnapshot, Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, QuerySnapshot, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import type { CompanySummary } from '@footing/domain/companies/types';
 import { createCompareAndSetBatch, retryOnConflict } from '../core/compareAndSet';
 import { encodeRecord } from '../core/encodeRecord';
 import { getDatabase } from '../core/firebase';
 import { decodeQuerySnapshot, getReference, queryCompanyRecords } from '../core/records';
 import type { Recount, RecountedSummary } from './recountCompany';
+import type { FlagCounts, FlagRecount } from './recountFlags';
 
-/** The latest read time is kept apart from the summaries, so that an unchanged summary fires no listener. */
+/** Kept apart from the summaries, so that an unchanged summary fires no listener. */
+interface LatestRecount {
+  /** The read time of the latest recount of either kind. */
+  readAt: Timestamp;
+  /** The read time of the latest recount of every field. */
+  fullReadAt: Timestamp;
+  /** The result of the latest recount of the flags alone. */
+  flagCounts: FlagCounts;
+}
+
 function readLatestRecount(companyId: string): Promise<DocumentSnapshot> {
   return getReference('summaryRecounts', companyId).get();
 }
 
-function coversTime(latestRecount: DocumentSnapshot, time: Timestamp): boolean {
-  return latestRecount.exists && latestRecount.get('readAt') >= time;
+function readSummaries(companyId: string): Promise<QuerySnapshot> {
+  return getDatabase().collection('companySummaries').where('companyId', '==', companyId).get();
+}
+
+function coversTime(storedReadTime: Timestamp | undefined, time: Timestamp): boolean {
+  return storedReadTime !== undefined && storedReadTime >= time;
 }
 
 /** Returns whether the stored summaries reflect every write that was committed up to `time`. */
 export async function hasRecountSince(companyId: string, time: Timestamp): Promise<boolean> {
-  return coversTime(await readLatestRecount(companyId), time);
+  return coversTime((await readLatestRecount(companyId)).get('fullReadAt'), time);
 }
 
 /** Either write fails the batch if the member is removed before the commit. */
@@ -44,27 +58,55 @@ export function storeRecount(companyId: string, { readTime, summaries }: Recount
   return retryOnConflict(async () => {
     // Read first, so that the batch fails if another recount is stored during the reads below.
     const latestRecount = await readLatestRecount(companyId);
-    if (coversTime(latestRecount, readTime)) {
+    const { readAt, fullReadAt, flagCounts }: Partial<LatestRecount> = latestRecount.data() ?? {};
+    if (coversTime(fullReadAt, readTime)) {
       return;
     }
     // The memberships are read again, because a member can be removed after readTime.
     const [{ docs: memberships }, summarySnapshot] = await Promise.all([
       queryCompanyRecords('memberships', companyId).where('removedAt', '==', null).get(),
-      getDatabase().collection('companySummaries').where('companyId', '==', companyId).get(),
+      readSummaries(companyId),
     ]);
     const storedSummaries = decodeQuerySnapshot<CompanySummary>(summarySnapshot);
 
-    const batch = createCompareAndSetBatch(latestRecount, { readAt: readTime });
+    const hasNewerFlagCounts = coversTime(readAt, readTime);
+    const batch = createCompareAndSetBatch(latestRecount, {
+      readAt: hasNewerFlagCounts ? readAt : readTime,
+      fullReadAt: readTime,
+    });
     for (const summary of summaries) {
       const membership = memberships.find(({ id }) => id === summary.id);
       const storedSummary = storedSummaries.find(({ id }) => id === summary.id);
       if (membership) {
-        addSummaryWrite(batch, summary, storedSummary, membership);
+        const newSummary = hasNewerFlagCounts ? { ...summary, ...flagCounts } : summary;
+        addSummaryWrite(batch, newSummary, storedSummary, membership);
       }
     }
     for (const { id, ref } of summarySnapshot.docs) {
       if (!memberships.some(membership => membership.id === id)) {
         batch.delete(ref);
+      }
+    }
+    await batch.commit();
+  });
+}
+
+/** Writes `flagCounts` to the summaries that have others, unless a later recount is already stored. */
+export function storeFlagRecount(companyId: string, { readTime, flagCounts }: FlagRecount): Promise<void> {
+  return retryOnConflict(async () => {
+    const latestRecount = await readLatestRecount(companyId);
+    if (coversTime(latestRecount.get('readAt'), readTime)) {
+      return;
+    }
+    const storedSummaries = decodeQuerySnapshot<CompanySummary>(await readSummaries(companyId));
+
+    const batch = createCompareAndSetBatch(latestRecount, { readAt: readTime, flagCounts });
+    for (const summary of storedSummaries) {
+      if (!isDeepStrictEqual(summary, { ...summary, ...flagCounts })) {
+        batch.update(
+          getReference('companySummaries', summary.id),
+          encodeRecord({ id: summary.id, ...flagCounts }),
+        );
       }
     }
     await batch.commit();

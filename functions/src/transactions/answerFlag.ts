@@ -1,13 +1,13 @@
 import { applyAnswer } from '@footing/domain/transactions/flags';
 import { answerFlagSchema } from '@footing/domain/transactions/schemas';
 import { defineMutation } from '../core/defineMutation';
-import { recomputeCompanySummaries } from '../summaries/recomputeCompanySummaries';
+import { recomputeFlagCounts } from '../summaries/recomputeFlagCounts';
 
 export const answerFlag = defineMutation(
   {
     schema: answerFlagSchema,
     role: 'client',
-    onCommitted: (_payload, companyId) => recomputeCompanySummaries(companyId),
+    onCommitted: (_payload, companyId) => recomputeFlagCounts(companyId),
   },
   async (payload, context) => {
     const [transaction, documents] = await Promise.all([

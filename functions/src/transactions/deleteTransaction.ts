@@ -1,13 +1,13 @@
 import { applyDeletion } from '@footing/domain/transactions/manualTransactions';
 import { deleteTransactionSchema } from '@footing/domain/transactions/schemas';
 import { defineMutation } from '../core/defineMutation';
-import { recomputeCompanySummaries } from '../summaries/recomputeCompanySummaries';
+import { recomputeFlagCounts } from '../summaries/recomputeFlagCounts';
 
 export const deleteTransaction = defineMutation(
   {
     schema: deleteTransactionSchema,
     role: 'accountant',
-    onCommitted: (_payload, companyId) => recomputeCompanySummaries(companyId),
+    onCommitted: (_payload, companyId) => recomputeFlagCounts(companyId),
   },
   async ({ transactionId }, context) => {
     const [transaction, comments, documents] = await Promise.all([
