@@ -60,7 +60,7 @@ export function selectRecords<Name extends CollectionName>(
   return recordListSelectors[collection](state) as RecordsByCollection[Name][];
 }
 
-/** Looks one record up by id, with the outbox applied, in constant time. */
+/** Looks one record up by id, with the outbox applied. A repeated lookup takes constant time. */
 export function selectRecord<Name extends CollectionName>(
   state: RootState,
   collection: Name,

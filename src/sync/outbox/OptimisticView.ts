@@ -12,22 +12,10 @@ import type { RecordView } from '../mutations/MutationDefinition';
 import { getDefinition, getOrdering } from '../mutations/mutationDefinitions';
 import { getCreationKey } from '../mutations/orderingKeys';
 import type { RecordSet } from '../replica/mergeRecords';
+import { findRecordById } from './findRecordById';
 import type { OutboxItem } from './OutboxItem';
 
-const indexesByRecordList = new WeakMap<CompanyRecord[], Map<string, CompanyRecord>>();
 const previousChangesByItem = new WeakMap<OutboxItem, { json: string; changes: RecordChange[] }>();
-
-function getRecordIndex(records: CompanyRecord[]): Map<string, CompanyRecord> {
-  let index = indexesByRecordList.get(records);
-  if (!index) {
-    index = new Map();
-    for (const record of records) {
-      index.set(record.id, record);
-    }
-    indexesByRecordList.set(records, index);
-  }
-  return index;
-}
 
 /** Returns the item's previous changes if they equal `changes`, so that its rows do not render again. */
 function reuseEqualChanges(item: OutboxItem, changes: RecordChange[]): RecordChange[] {
@@ -68,7 +56,7 @@ export class OptimisticView implements RecordView {
     id: string,
   ): RecordsByCollection[Name] | undefined {
     const record =
-      this.changedRecords[collection]?.get(id) ?? getRecordIndex(this.recordSets[collection].records).get(id);
+      this.changedRecords[collection]?.get(id) ?? findRecordById(this.recordSets[collection].records, id);
     return record && !isTombstone(record) ? (record as RecordsByCollection[Name]) : undefined;
   }
 
@@ -89,7 +77,7 @@ export class OptimisticView implements RecordView {
   private isCreatedRecordStored(item: OutboxItem, collection: CollectionName, id: string): boolean {
     const { records, tombstonesById } = this.recordSets[collection];
     const isCreatedByItem = getOrdering(item).provides.includes(getCreationKey(collection, id));
-    return isCreatedByItem && (id in tombstonesById || getRecordIndex(records).has(id));
+    return isCreatedByItem && (id in tombstonesById || findRecordById(records, id) !== undefined);
   }
 
   private computeChanges(item: OutboxItem, actor: MutationContext['actor']): RecordChange[] {
