@@ -28,33 +28,37 @@ export interface QueueSection {
   summaries: CompanySummary[];
 }
 
+function countOverdueTodos(summary: CompanySummary, today: CalendarDate): number {
+  return summary.openDueDates.filter(dueDate => dueDate < today).length;
+}
+
 const COUNT_GETTERS: Record<QueueCountName, (summary: CompanySummary, today: CalendarDate) => number> = {
   submitted: summary => summary.submittedTodoCount,
   answered: summary => summary.answeredCount,
   documents: summary => summary.unprocessedDocumentCount,
   messages: summary => summary.unreadMessageCount,
   comments: summary => summary.unreadCommentCount,
-  overdue: (summary, today) => summary.openDueDates.filter(dueDate => dueDate < today).length,
-  open: summary => summary.clientTodoCount,
+  overdue: countOverdueTodos,
+  // When every open to-do is overdue, both counts would describe the same list.
+  open: (summary, today) =>
+    summary.clientTodoCount > countOverdueTodos(summary, today) ? summary.clientTodoCount : 0,
   flagged: summary => summary.flaggedCount,
 };
 
-/** Returns those of `names` that are above zero. An inactive company has none, since nobody can act there. */
+/** An inactive company counts nothing, since nobody can act there. */
+function getQueueCount(summary: CompanySummary, name: QueueCountName, today: CalendarDate): number {
+  return summary.companyStatus === 'active' ? COUNT_GETTERS[name](summary, today) : 0;
+}
+
+/** Returns those of `names` that are above zero. */
 export function listQueueCounts(
   summary: CompanySummary,
   names: readonly QueueCountName[],
   today: CalendarDate,
 ): QueueCount[] {
-  if (summary.companyStatus !== 'active') {
-    return [];
-  }
-  return (
-    names
-      .map(name => ({ name, count: COUNT_GETTERS[name](summary, today) }))
-      .filter(({ count }) => count > 0)
-      // When every open to-do is overdue, both counts describe the same list.
-      .filter(({ name, count }) => name !== 'open' || count > COUNT_GETTERS.overdue(summary, today))
-  );
+  return names
+    .map(name => ({ name, count: getQueueCount(summary, name, today) }))
+    .filter(({ count }) => count > 0);
 }
 
 export function sumQueueCounts(
@@ -62,9 +66,13 @@ export function sumQueueCounts(
   names: readonly QueueCountName[],
   today: CalendarDate,
 ): number {
-  return summaries
-    .flatMap(summary => listQueueCounts(summary, names, today))
-    .reduce((total, { count }) => total + count, 0);
+  let total = 0;
+  for (const summary of summaries) {
+    for (const name of names) {
+      total += getQueueCount(summary, name, today);
+    }
+  }
+  return total;
 }
 
 /** Returns the summaries that have any of `names`, the largest total first. */

@@ -26,6 +26,8 @@ const SEPARATOR = ' · ';
 /** Further chips show an icon in place of their word, so that they fit on one line. */
 const MAX_LABELED_CHIP_COUNT = 2;
 
+type LabeledCount = QueueCount & { label: string };
+
 interface QueueRowProps {
   summary: CompanySummary;
   today: CalendarDate;
@@ -52,22 +54,22 @@ export const QueueRow = memo(function QueueRowView({
   const { companyId, companyName, companyStatus } = summary;
   const { t } = useTranslation('staff');
   const { reminderText, wasRemindedToday } = useLastReminder(summary, today);
-  const readyCounts = listQueueCounts(summary, READY_COUNT_NAMES, today);
-  const waitingCounts = listQueueCounts(summary, WAITING_COUNT_NAMES, today);
+  const readyCounts = listQueueCounts(summary, READY_COUNT_NAMES, today).map(addLabel);
+  const waitingCounts = listQueueCounts(summary, WAITING_COUNT_NAMES, today).map(addLabel);
   const counts = [...readyCounts, ...waitingCounts];
   const [firstCount] = filter ? listQueueCounts(summary, QUEUE_FILTERS[filter], today) : counts;
   const isWaiting = waitingCounts.length > 0;
   const canRemind = isWaiting && !wasRemindedToday;
   const hasMenu = counts.length > 1 || canRemind;
 
-  function getCountLabel({ name, count }: QueueCount): string {
-    return t(`queue.counts.${name}`, { count });
+  function addLabel({ name, count }: QueueCount): LabeledCount {
+    return { name, count, label: t(`queue.counts.${name}`, { count }) };
   }
 
-  function renderChip({ name, count }: QueueCount, index: number): ReactElement {
+  function renderChip({ name, count, label }: LabeledCount, index: number): ReactElement {
     const content =
       index < MAX_LABELED_CHIP_COUNT
-        ? { label: getCountLabel({ name, count }) }
+        ? { label }
         : { label: t('queue.number', { value: count }), icon: QUEUE_COUNT_ICONS[name] };
     return <StatusChip key={name} tone={QUEUE_COUNT_TONES[name]} {...content} />;
   }
@@ -100,7 +102,7 @@ export const QueueRow = memo(function QueueRowView({
       }
       hasChevron={!hasMenu}
       trailingControl={controls}
-      accessibilityLabel={[companyName, ...counts.map(getCountLabel), isWaiting && reminderText]
+      accessibilityLabel={[companyName, ...counts.map(count => count.label), isWaiting && reminderText]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onOpenList(companyId, firstCount?.name ?? 'allTodos')}
@@ -114,7 +116,7 @@ export const QueueRow = memo(function QueueRowView({
             <Fragment key={count.name}>
               {index > 0 && SEPARATOR}
               <AppText variant="caption" color={count.name === 'overdue' ? 'danger' : 'textSecondary'}>
-                {getCountLabel(count)}
+                {count.label}
               </AppText>
             </Fragment>
           ))}

@@ -1,17 +1,27 @@
+import { TabActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import type { QueueCountName } from '@footing/domain/staff/workQueue';
 import type { TodoFilter } from '@footing/domain/todos/todoFilters';
-import type { AppNavigation } from '../../navigation/types';
+import type { AppNavigation, TabParams } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useUserSession } from '../useUserSession';
 
+/** The work queue is a tab itself. Opening another through the stack would take a second render pass. */
+function openTab<Name extends keyof TabParams>(
+  navigation: AppNavigation,
+  name: Name,
+  params: TabParams[Name],
+): void {
+  navigation.dispatch(TabActions.jumpTo(name, params));
+}
+
 function openTodos(navigation: AppNavigation, filter: TodoFilter | undefined): void {
-  navigation.popTo('Main', { screen: 'Todos', params: { filter } });
+  openTab(navigation, 'Todos', { filter });
 }
 
 function openFlags(navigation: AppNavigation, flagState: 'flagged' | 'answered'): void {
-  navigation.popTo('Main', { screen: 'Transactions', params: { page: 'flagged', flagState } });
+  openTab(navigation, 'Transactions', { page: 'flagged', flagState });
 }
 
 const LIST_OPENERS: Record<QueueCountName | 'allTodos', (navigation: AppNavigation) => void> = {

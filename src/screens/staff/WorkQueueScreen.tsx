@@ -67,14 +67,14 @@ export function WorkQueueScreen(): ReactElement {
         sections={sections}
         header={
           <View style={styles.header}>
-            {!hasQuery && (
+            <View style={hasQuery && styles.hidden}>
               <QueueTotalsCard
                 summaries={summaries}
                 today={today}
                 filter={filter}
                 onFilterChange={setSelectedFilter}
               />
-            )}
+            </View>
             <QueueToolbar companyCount={summaries.length} query={query} onQueryChange={setQuery} />
           </View>
         }
@@ -115,4 +115,6 @@ export function WorkQueueScreen(): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { gap: spacing.md },
+  // The card stays mounted, so ending a search does not add up every company again.
+  hidden: { display: 'none' },
 }));

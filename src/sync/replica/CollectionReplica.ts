@@ -97,7 +97,8 @@ export class CollectionReplica {
   /** Resolves when no storage write is in progress. */
   stopSync(): Promise<void> {
     this.isStopped = true;
-    this.unsubscribe?.();
+    // The SDK's work would delay the next company's first paint. A stopped replica ignores its listener.
+    this.context.scheduleAfterPaint(() => this.unsubscribe?.());
     this.retryTimer.resetBackoff();
     return this.storageQueue.waitUntilIdle();
   }
