@@ -78,6 +78,35 @@ describe('with unsent work', () => {
     expect(harness.localFiles.removePath).toHaveBeenCalledWith(`users/${harness.user.id}`);
   });
 
+  it('leaves nothing to restore for a process that ends as soon as sign-out shows Sign-in', async () => {
+    let keysAtSignIn;
+    harness.store.subscribe(() => {
+      if (harness.state.session.status === 'signedOut') {
+        keysAtSignIn ??= [...harness.storage.entries.keys()];
+      }
+    });
+
+    await harness.sessions.signOut();
+
+    expect(keysAtSignIn).toEqual([]);
+  });
+
+  it('deletes it on sign-out although the keychain fails', async () => {
+    harness.backend.auth.signOut = () => Promise.reject(new Error('Keychain failed'));
+
+    await expect(harness.sessions.signOut()).rejects.toThrow('Keychain failed');
+
+    expect(listUserKeys()).toEqual([]);
+  });
+
+  it('signs out although its files cannot be removed', async () => {
+    harness.localFiles.removePath.mockRejectedValue(new Error('Unlink failed'));
+
+    await expect(harness.sessions.signOut()).rejects.toThrow('Unlink failed');
+
+    expect(harness.state.session.status).toBe('signedOut');
+  });
+
   it('sends it after session expiry and a fresh sign-in', async () => {
     await expireSession();
     await harness.setConnected(true);

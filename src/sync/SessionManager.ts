@@ -62,8 +62,7 @@ export class SessionManager {
     const session = this.currentSession;
     return this.transitionQueue.runTask(async () => {
       if (session) {
-        await this.closeSession(session);
-        await this.eraseUserData(session.userId);
+        await this.eraseSession(session);
       }
     });
   }
@@ -74,8 +73,7 @@ export class SessionManager {
     return this.transitionQueue.runTask(async () => {
       if (session) {
         await this.dependencies.backend.callFunction('deleteAccount', {});
-        await this.closeSession(session);
-        await this.eraseUserData(session.userId);
+        await this.eraseSession(session);
       }
     });
   }
@@ -131,6 +129,17 @@ export class SessionManager {
       await this.eraseUserData(userId);
     }
     this.store.dispatch(endReasonResolved(isDeleted ? 'accountDeleted' : 'expired'));
+  }
+
+  /** Shows Sign-in last. The user may then end the process, and the next launch must find no session. */
+  private async eraseSession(session: UserSession): Promise<void> {
+    await session.stopSession();
+    try {
+      await this.eraseUserData(session.userId);
+    } finally {
+      await removeValues(this.dependencies.storage, [SESSION_KEY]);
+      await this.closeSession(session);
+    }
   }
 
   private async eraseUserData(userId: string): Promise<void> {
