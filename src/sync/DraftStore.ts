@@ -49,9 +49,12 @@ export class DraftStore {
     return () => this.listeners.delete(listener);
   };
 
-  /** Resolves when no storage write is in progress. */
+  /** Writes the drafts that the storage refused once more, and resolves when no write is in progress. */
   closeStore(): Promise<void> {
-    this.isClosed = true;
+    if (!this.isClosed) {
+      this.isClosed = true;
+      void this.writeQueue.runTask(() => this.saveDrafts());
+    }
     return this.writeQueue.waitUntilIdle();
   }
 

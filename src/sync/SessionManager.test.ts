@@ -47,6 +47,18 @@ it('restores a draft after a restart', async () => {
   expect(harness.session.drafts.getDraft('comment/1')).toBe('Half a sente');
 });
 
+it('keeps a draft through session expiry although the storage refused it at first', async () => {
+  harness.storage.isFull = true;
+  harness.session.drafts.setDraft('comment/1', 'Half a sente');
+  await advanceTime();
+  harness.storage.isFull = false;
+
+  await expireSession();
+  await harness.signIn();
+
+  expect(harness.session.drafts.getDraft('comment/1')).toBe('Half a sente');
+});
+
 it("discards a user's response that arrives after another user has signed in", async () => {
   let resolveCall;
   harness.backend.callMutation.mockReturnValue(new Promise(resolve => (resolveCall = resolve)));
