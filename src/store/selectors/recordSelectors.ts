@@ -4,6 +4,7 @@ import type { Membership } from '@footing/domain/companies/types';
 import type { MutationContext } from '@footing/domain/mutations';
 import type { CollectionName, RecordsByCollection } from '@footing/domain/records/collections';
 import { OptimisticView } from '../../sync/outbox/OptimisticView';
+import type { OutboxItem } from '../../sync/outbox/OutboxItem';
 import { replaceRecords } from '../../sync/replica/mergeRecords';
 import type { RootState } from '../createAppStore';
 import { mapCollections } from '../replicaReducer';
@@ -34,6 +35,14 @@ export const selectOptimisticView = createAppSelector(
       actor,
     ),
 );
+
+/** Returns the records that the server will apply `item` to: without the items that were queued after it. */
+export function selectViewBeforeItem(state: RootState, item: OutboxItem): OptimisticView {
+  const earlierItems = state.outbox.items.filter(
+    ({ companyId, createdAt }) => companyId === selectActiveCompanyId(state) && createdAt < item.createdAt,
+  );
+  return new OptimisticView(state.replica.recordSets, earlierItems, selectActor(state));
+}
 
 const recordListSelectors = mapCollections(collection => {
   const selectChangedRecords = createAppSelector(

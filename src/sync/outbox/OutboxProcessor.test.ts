@@ -271,6 +271,21 @@ describe('a transition that was queued on top of a stale one', () => {
 
     expect(harness.backend.callMutation).toHaveBeenCalledTimes(1);
   });
+
+  it('does not raise the statusVersion that the stale one is retried with', async () => {
+    const { callMutation } = harness.backend;
+    const staleTransition = buildSubmission();
+    const laterTransition = { ...staleTransition, payload: { ...staleTransition.payload, statusVersion: 1 } };
+    callMutation.mockImplementationOnce(rejectWith('todo-status-stale'));
+    await harness.enqueueMutations(staleTransition, laterTransition);
+    harness.backend.emitChanges('todos', [
+      { ...todo, status: 'in_progress', statusVersion: 1, updatedAt: todo.updatedAt + 1 },
+    ]);
+
+    await harness.session.retryItem(harness.outboxItems[0].id);
+
+    expect(callMutation.mock.calls[1][1]).toMatchObject({ statusVersion: 1 });
+  });
 });
 
 describe('a denial without a known cause', () => {

@@ -2,7 +2,7 @@ import { getErrorDetails, isTransientErrorCode, type ErrorDetails } from '@footi
 import type { MutationResponse } from '@footing/domain/mutations';
 import { REQUEST_TIMEOUT_MS } from '../../services/withTimeout';
 import { requestProgressed, requestSettled } from '../../store/outboxSlice';
-import { selectOptimisticView } from '../../store/selectors/recordSelectors';
+import { selectViewBeforeItem } from '../../store/selectors/recordSelectors';
 import { getDefinition } from '../mutations/mutationDefinitions';
 import { RetryTimer } from '../RetryTimer';
 import type { SessionContext } from '../SessionContext';
@@ -67,7 +67,7 @@ export class OutboxProcessor {
     const item = this.outbox.items.find(({ id }) => id === itemId);
     if (item?.status === 'failed') {
       const { type, payload } = item.mutation;
-      const view = selectOptimisticView(this.context.getState());
+      const view = selectViewBeforeItem(this.context.getState(), item);
       const mutation = {
         type,
         payload: getDefinition(item.mutation).rebasePayload?.(payload, view) ?? payload,
