@@ -67,6 +67,24 @@ describe('restoring', () => {
 
     expect(harness.listRecords('transactions')).toHaveLength(3);
   });
+
+  it.each(['manifest', 'priority-0', 'history-0'])(
+    'fetches a collection again when the read of its %s rejects',
+    async valueName => {
+      const openFlags = buildTransactions(1, { flagState: 'flagged' });
+      harness.backend.records.transactions = [...openFlags, ...buildTransactions(2)];
+      await harness.signIn();
+      const getMany = harness.storage.getMany.bind(harness.storage);
+      harness.storage.getMany = keys =>
+        keys.some(key => key.endsWith(`transactions/${valueName}`))
+          ? Promise.reject(new Error('SQLITE_IOERR'))
+          : getMany(keys);
+
+      await harness.restartApp();
+
+      expect(harness.listRecords('transactions')).toHaveLength(3);
+    },
+  );
 });
 
 describe('saving', () => {

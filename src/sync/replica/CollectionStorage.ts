@@ -2,7 +2,7 @@ import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
 import type { KeyValueStorage } from '../../platform/device';
 import type { BackfillPosition } from '../../services/Backend';
-import { readValue, readValues, removeMatchingValues, writeValues } from '../storage/storedValues';
+import { readValue, readValues, removeValues, writeValues } from '../storage/storedValues';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a value stays under 500 KB. */
 const MAX_CHUNK_LENGTH = 160_000;
@@ -62,8 +62,13 @@ export class CollectionStorage {
     return this.chunks.history.length > 0;
   }
 
+  private get manifestKey(): string {
+    return `${this.keyPrefix}manifest`;
+  }
+
+  /** An unreadable manifest counts as missing, so that the collection is fetched again. */
   async restoreManifest(): Promise<void> {
-    const manifest = await readValue<Manifest>(this.storage, `${this.keyPrefix}manifest`);
+    const manifest = await readValue<Manifest>(this.storage, this.manifestKey).catch(() => undefined);
     if (manifest) {
       const { chunkLengths, ...progress } = manifest;
       this.progress = progress;
@@ -72,7 +77,7 @@ export class CollectionStorage {
     }
   }
 
-  /** A missing or corrupt chunk resets the collection, so that it is fetched again. */
+  /** A missing, corrupt or unreadable chunk resets the collection, so that it is fetched again. */
   async restorePartition(partition: Partition): Promise<CompanyRecord[]> {
     const restoredRecords: CompanyRecord[] = [];
     for (let startIndex = 0; startIndex < this.chunks[partition].length; startIndex += CHUNKS_PER_READ) {
@@ -80,7 +85,7 @@ export class CollectionStorage {
       const values = await readValues<CompanyRecord[]>(
         this.storage,
         chunks.map(chunk => chunk.key),
-      );
+      ).catch(() => []);
       for (const [index, chunk] of chunks.entries()) {
         const records = values[index];
         if (!Array.isArray(records)) {
@@ -114,7 +119,7 @@ export class CollectionStorage {
         history: this.chunks.history.map(chunk => chunk.length),
       },
     };
-    const valuesByKey: Record<string, unknown> = { [`${this.keyPrefix}manifest`]: manifest };
+    const valuesByKey: Record<string, unknown> = { [this.manifestKey]: manifest };
     for (const chunk of this.unsavedChunks) {
       valuesByKey[chunk.key] = [...chunk.recordsById.values()];
     }
@@ -155,9 +160,10 @@ export class CollectionStorage {
   }
 
   private async resetCollection(): Promise<void> {
+    const chunkKeys = [...this.chunks.priority, ...this.chunks.history].map(chunk => chunk.key);
     this.progress = INITIAL_PROGRESS;
     this.chunks = { priority: [], history: [] };
     this.chunksByRecordId.clear();
-    await removeMatchingValues(this.storage, key => key.startsWith(this.keyPrefix));
+    await removeValues(this.storage, [this.manifestKey, ...chunkKeys]);
   }
 }
