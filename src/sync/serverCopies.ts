@@ -1,6 +1,11 @@
 import type { SessionContext } from './SessionContext';
 import { getExportsDirectory } from './storage/ledgerPaths';
-import { getAccountPrefix, getReplicaPrefix, getReplicasPrefix } from './storage/storageKeys';
+import {
+  getAccountPrefix,
+  getCollectionPrefix,
+  getReplicaPrefix,
+  getReplicasPrefix,
+} from './storage/storageKeys';
 import { readStoredText, removeMatchingValues } from './storage/storedValues';
 import { getThumbnailsDirectory } from './uploads/localPaths';
 import { removeUnusedFiles } from './uploads/removeUnusedFiles';
@@ -13,7 +18,7 @@ type UserStorage = Pick<SessionContext, 'userId' | 'storage' | 'localFiles'>;
 export async function removeCompanyCopies(userStorage: UserStorage, companyId: string): Promise<void> {
   const { userId, storage, localFiles } = userStorage;
   const replicaPrefix = getReplicaPrefix(userId, companyId);
-  const documentsText = await readStoredText(storage, `${replicaPrefix}documents/`);
+  const documentsText = await readStoredText(storage, getCollectionPrefix(userId, companyId, 'documents'));
   await removeMatchingValues(storage, key => key.startsWith(replicaPrefix));
   await removeUnusedFiles(userStorage, storage, documentId => documentsText.includes(documentId));
   await localFiles.removePath(`${getThumbnailsDirectory(userId)}/${companyId}`);

@@ -44,7 +44,7 @@ function measureRecord(record: CompanyRecord): number {
 
 /**
  * Saves one collection of one company in chunks, so that a change rewrites only its own chunk.
- * Callers run one method at a time, and restore both partitions before they save.
+ * Callers run one method at a time. They restore a partition, `priority` first, before they save to it.
  */
 export class CollectionStorage {
   progress = INITIAL_PROGRESS;
@@ -99,6 +99,9 @@ export class CollectionStorage {
         }
       }
     }
+    if (partition === 'history') {
+      this.mergeDuplicateRecords();
+    }
     return restoredRecords;
   }
 
@@ -128,6 +131,24 @@ export class CollectionStorage {
     }
   }
 
+  /** `updateSavedReplica` does not read the history, so it can leave a record in both partitions. */
+  private mergeDuplicateRecords(): void {
+    for (const chunk of this.chunks.priority) {
+      for (const record of chunk.recordsById.values()) {
+        if (this.chunksByRecordId.get(record.id) !== chunk) {
+          this.removeRecord(chunk, record);
+          this.putRecord(record);
+        }
+      }
+    }
+  }
+
+  private removeRecord(chunk: Chunk, record: CompanyRecord): void {
+    chunk.recordsById.delete(record.id);
+    chunk.length -= measureRecord(record);
+    this.unsavedChunks.add(chunk);
+  }
+
   private putRecord(record: CompanyRecord): void {
     const oldChunk = this.chunksByRecordId.get(record.id);
     const oldRecord = oldChunk?.recordsById.get(record.id);
@@ -135,9 +156,7 @@ export class CollectionStorage {
       if (!isNewerVersion(record, oldRecord)) {
         return;
       }
-      oldChunk.recordsById.delete(record.id);
-      oldChunk.length -= measureRecord(oldRecord);
-      this.unsavedChunks.add(oldChunk);
+      this.removeRecord(oldChunk, oldRecord);
     }
 
     const partition = this.getPartition(record);

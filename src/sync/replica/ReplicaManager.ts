@@ -6,6 +6,7 @@ import { removeCompanyCopies } from '../serverCopies';
 import type { SessionContext } from '../SessionContext';
 import { getReplicasPrefix } from '../storage/storageKeys';
 import { CompanyReplica } from './CompanyReplica';
+import { updateSavedReplica } from './updateSavedReplica';
 
 /** Holds the replica of the active company. The other companies' replicas stay in storage. */
 export class ReplicaManager {
@@ -44,12 +45,13 @@ export class ReplicaManager {
     this.syncActiveReplica();
   }
 
-  /** Another company's replica receives its changes from its listener, on the next visit. */
-  async applyChanges(companyId: string, changes: RecordChange[]): Promise<void> {
-    await this.activationQueue.waitUntilIdle();
-    if (this.activeReplica?.companyId === companyId) {
-      await this.activeReplica.applyChanges(changes);
-    }
+  /** A company switch waits for this, because a stopped replica would drop `changes`. */
+  applyChanges(companyId: string, changes: RecordChange[]): Promise<void> {
+    return this.activationQueue.runTask(() =>
+      this.activeReplica?.companyId === companyId
+        ? this.activeReplica.applyChanges(changes)
+        : updateSavedReplica(this.context, companyId, changes),
+    );
   }
 
   /** Deletes the saved replica and the downloaded files of every company that is not in `companyIds`. */

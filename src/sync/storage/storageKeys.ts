@@ -1,3 +1,5 @@
+import type { CollectionName } from '@footing/domain/records/collections';
+
 export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
 
@@ -24,4 +26,8 @@ export function getReplicasPrefix(userId: string): string {
 
 export function getReplicaPrefix(userId: string, companyId: string): string {
   return `${getReplicasPrefix(userId)}${companyId}/`;
+}
+
+export function getCollectionPrefix(userId: string, companyId: string, collection: CollectionName): string {
+  return `${getReplicaPrefix(userId, companyId)}${collection}/`;
 }
