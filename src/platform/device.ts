@@ -13,6 +13,7 @@ export interface KeyValueStorage {
 export interface Connectivity {
   /** False only when the system reports no network. A captive portal counts as connected. */
   isConnected(): boolean;
+  /** Reports each change of `isConnected`, and each move to another type of network. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 

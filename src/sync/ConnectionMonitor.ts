@@ -61,6 +61,13 @@ export class ConnectionMonitor {
     }
   }
 
+  /** A probe is a callable, which can succeed while a stream delivers nothing, so this always reconnects. */
+  reportStalledStream(): void {
+    if (this.status === 'online') {
+      void this.probeServer(true);
+    }
+  }
+
   private handleLifecycleChange(state: LifecycleState): void {
     if (state === 'background') {
       this.wasInBackground = true;

@@ -21,6 +21,8 @@ export interface SessionContext extends SyncDependencies {
   dispatch: (action: UnknownAction) => void;
   /** Returns to Sign-in and keeps the user's unsent work. */
   expireSession: () => void;
+  /** Reopens Firestore's streams and the replica's listeners, if the server is reachable. */
+  reportStalledStream: () => void;
 }
 
 /** Returns the phone's time, corrected by its last known offset from the server's. */

@@ -46,6 +46,7 @@ export class UserSession {
           onExpired();
         }
       },
+      reportStalledStream: () => this.connection.reportStalledStream(),
     };
     this.drafts = new DraftStore(dependencies.storage, userId);
     this.replicas = new ReplicaManager(this.context);

@@ -35,9 +35,18 @@ describe('createConnectivity', () => {
 
     emitNetworkState({ type: 'none', isConnected: false });
     emitNetworkState({ type: 'cellular', isConnected: true });
-    emitNetworkState({ type: 'wifi', isConnected: true });
+    emitNetworkState({ type: 'cellular', isConnected: true });
 
     expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+
+  it('notifies a listener of a move from Wi-Fi to cellular', () => {
+    createConnectivity(lifecycle).subscribe(listener);
+
+    emitNetworkState({ type: 'wifi', isConnected: true });
+    emitNetworkState({ type: 'cellular', isConnected: true });
+
+    expect(listener.mock.calls).toEqual([[true]]);
   });
 
   it('stops notifying after an unsubscribe', () => {

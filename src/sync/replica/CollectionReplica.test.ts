@@ -246,3 +246,42 @@ describe('synchronizing', () => {
     });
   });
 });
+
+describe('a listen stream that stalls while callables succeed', () => {
+  function countStreamRestarts() {
+    return harness.backend.setNetworkEnabled.mock.calls.filter(([isEnabled]) => !isEnabled).length;
+  }
+
+  function delayFirstSnapshots(getDelayMs) {
+    harness.backend.replica.subscribeToChanges.mockImplementation((_scope, _cursor, observer) => {
+      const timer = setTimeout(() => observer.onNext({ records: [], isFromServer: true }), getDelayMs());
+      return () => clearTimeout(timer);
+    });
+  }
+
+  it('is reopened, so that the company loads', async () => {
+    delayFirstSnapshots(() => (countStreamRestarts() === 0 ? 3_600_000 : 0));
+    await harness.signIn();
+
+    await advanceTime(31_000);
+
+    expect(selectLoadStatus(harness.state, 'todos')).toBe('complete');
+  });
+
+  it('still delivers a snapshot that takes longer than the first timeout', async () => {
+    delayFirstSnapshots(() => 100_000);
+    await harness.signIn();
+
+    await advanceTime(300_000);
+
+    expect(selectLoadStatus(harness.state, 'todos')).toBe('complete');
+  });
+
+  it('is not reported for an idle listener that is up to date', async () => {
+    await harness.signIn();
+
+    await advanceTime(3_600_000);
+
+    expect(countStreamRestarts()).toBe(0);
+  });
+});

@@ -5,9 +5,10 @@ import { collectionUpdated, type CollectionStatus, type CollectionUpdate } from 
 import { RetryTimer } from '../RetryTimer';
 import { SerialQueue } from '../SerialQueue';
 import type { SessionContext } from '../SessionContext';
-import { getReplicaPrefix } from '../storage/storageKeys';
+import { getCollectionPrefix } from '../storage/storageKeys';
 import { CollectionStorage, type SyncProgress } from './CollectionStorage';
 import { isPriorityRecord } from './isPriorityRecord';
+import type { SnapshotTimer } from './SnapshotTimer';
 
 /** Covers writes that commit after the server time was read but carry an earlier timestamp. */
 export const CURSOR_OVERLAP_MS = MAX_COMMIT_DELAY_MS;
@@ -25,8 +26,9 @@ export class CollectionReplica {
   constructor(
     private readonly context: SessionContext,
     private readonly scope: CollectionScope,
+    private readonly snapshotTimer: SnapshotTimer,
   ) {
-    const keyPrefix = `${getReplicaPrefix(context.userId, scope.companyId)}${scope.collection}/`;
+    const keyPrefix = getCollectionPrefix(context.userId, scope.companyId, scope.collection);
     this.storage = new CollectionStorage(context.storage, keyPrefix, record =>
       isPriorityRecord(scope.collection, record, context.userId) ? 'priority' : 'history',
     );
@@ -59,6 +61,7 @@ export class CollectionReplica {
     // A retry can carry an older time than a reconnect since. The backfill must still reach the listener's start.
     const nextCursor = Math.max(serverTime - CURSOR_OVERLAP_MS, this.storage.progress.cursor ?? 0);
     let isCurrent = false;
+    this.snapshotTimer.startWaiting(this.scope.collection);
     this.unsubscribe?.();
     this.unsubscribe = this.context.backend.replica.subscribeToChanges(
       this.scope,
@@ -67,6 +70,7 @@ export class CollectionReplica {
         onNext: ({ records, isFromServer }) => {
           if (isFromServer && !isCurrent) {
             isCurrent = true;
+            this.snapshotTimer.stopWaiting(this.scope.collection);
             void this.applyRecords(records, { cursor: nextCursor }).then(() =>
               this.runBackfill(nextCursor, serverTime),
             );
@@ -74,7 +78,10 @@ export class CollectionReplica {
             void this.applyRecords(records);
           }
         },
-        onError: () => this.scheduleRetry(serverTime),
+        onError: () => {
+          this.snapshotTimer.stopWaiting(this.scope.collection);
+          this.scheduleRetry(serverTime);
+        },
       },
     );
   }
@@ -100,6 +107,7 @@ export class CollectionReplica {
     // The SDK's work would delay the next company's first paint. A stopped replica ignores its listener.
     this.context.scheduleAfterPaint(() => this.unsubscribe?.());
     this.retryTimer.resetBackoff();
+    this.snapshotTimer.stopWaiting(this.scope.collection);
     return this.storageQueue.waitUntilIdle();
   }
 

@@ -7,6 +7,7 @@ import type { EpochMs } from '@footing/domain/records/types';
 import { mapCollections, type CollectionUpdate } from '../../store/replicaReducer';
 import type { SessionContext } from '../SessionContext';
 import { CollectionReplica } from './CollectionReplica';
+import { SnapshotTimer } from './SnapshotTimer';
 
 /** The replicas of every collection of one company. */
 export class CompanyReplica {
@@ -16,7 +17,10 @@ export class CompanyReplica {
     context: SessionContext,
     readonly companyId: string,
   ) {
-    this.replicas = mapCollections(collection => new CollectionReplica(context, { companyId, collection }));
+    const snapshotTimer = new SnapshotTimer(context.reportStalledStream);
+    this.replicas = mapCollections(
+      collection => new CollectionReplica(context, { companyId, collection }, snapshotTimer),
+    );
   }
 
   restorePriorityRecords(): Promise<CollectionUpdate[]> {
