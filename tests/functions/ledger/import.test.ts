@@ -321,7 +321,38 @@ describe('replacing a corrected row', () => {
   });
 });
 
+it('records the correction of each row that one import replaces', async () => {
+  const seeded = await seedCompany({
+    records: {
+      transactions: [
+        { date: '2026-03-14', payee: 'Cafe', amountCents: -540 },
+        { date: '2026-03-20', payee: 'Shop', amountCents: -70 },
+      ],
+    },
+  });
+  const { rows } = await previewFile(seeded, [HEADER, CAFE, SHOP]);
+  const replacements = rows.map(({ externalId }, index) => ({
+    externalId,
+    transactionId: seeded.transactions[index].id,
+  }));
+
+  await importFile(seeded, [HEADER, CAFE, SHOP], { replacements });
+
+  const comments = await queryRecords('comments', { companyId: seeded.company.id });
+  expect(comments.map(comment => comment.event.oldValue).sort()).toEqual(['-0.70', '-5.40']);
+});
+
 describe('undoLedgerImport', () => {
+  it("splits its removals into commits that stay within Firestore's size limit", async () => {
+    const seeded = await seedCompany();
+    const { id } = await importFile(seeded, [HEADER, ...Array(401).fill(CAFE)]);
+
+    expect([await undoImport(seeded, id), await undoImport(seeded, id)]).toMatchObject([
+      { status: 'undoing', removedCount: 400 },
+      { status: 'undone', removedCount: 401 },
+    ]);
+  });
+
   it('removes only the transactions that the import created', async () => {
     const seeded = await seedCompany();
     await importFile(seeded, [HEADER, CAFE]);

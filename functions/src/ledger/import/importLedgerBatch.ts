@@ -1,7 +1,6 @@
 import { DomainError } from '@footing/domain/errors';
 import type { LedgerImportKey } from '@footing/domain/ledger/contracts';
 import { ledgerImportKeySchema } from '@footing/domain/ledger/schemas';
-import type { MutationContext } from '@footing/domain/mutations';
 import { requireMembership } from '../../core/authorization';
 import { defineCallable } from '../../core/defineCallable';
 import { getDatabase } from '../../core/firebase';
@@ -58,10 +57,9 @@ export const importLedgerBatch = defineCallable<'importLedgerBatch'>(
     if (!rows) {
       return record;
     }
-    const context: MutationContext = { mutationId: importId, companyId, actor: membership, now: Date.now() };
     for (const row of rows) {
       if (row.replacedTransactionId) {
-        await replaceTransaction(row.replacedTransactionId, row, context);
+        await replaceTransaction(row.replacedTransactionId, row, membership);
       }
     }
     await upsertTransactions(rows, { companyId, userId, importId });

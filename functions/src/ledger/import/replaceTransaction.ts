@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import type { Membership } from '@footing/domain/companies/types';
 import type { MutationContext } from '@footing/domain/mutations';
 import { buildDeletion, type RecordChange } from '@footing/domain/records/collections';
 import { pickLedgerFields } from '@footing/domain/transactions/importRows';
@@ -12,14 +14,13 @@ import { replaceRecord } from '../../core/replaceRecord';
  * Moves a stored transaction, with its history and documents, to the id of `row`. It keeps its `importId`,
  * so undoing this import does not remove it. Does nothing if the old id is gone or the new one exists.
  */
-export async function replaceTransaction(
-  storedId: string,
-  row: ImportRow,
-  context: MutationContext,
-): Promise<void> {
-  const transactionId = getTransactionId(context.companyId, row.externalId);
+export async function replaceTransaction(storedId: string, row: ImportRow, actor: Membership): Promise<void> {
+  const { companyId } = actor;
+  // The ids of the history comments derive from `mutationId`, so each replacement needs its own.
+  const context: MutationContext = { mutationId: randomUUID(), companyId, actor, now: Date.now() };
+  const transactionId = getTransactionId(companyId, row.externalId);
   await getDatabase().runTransaction(async databaseTransaction => {
-    const records = new CompanyRecordReader(context.companyId, databaseTransaction);
+    const records = new CompanyRecordReader(companyId, databaseTransaction);
     const [storedRecord, recordWithNewId, comments, documents] = await Promise.all([
       records.findRecord('transactions', storedId),
       records.findRecord('transactions', transactionId),

@@ -11,7 +11,8 @@ import { decodeQuerySnapshot, getReference, queryCompanyRecords } from '../../co
 import { hasMemberActivity } from './hasMemberActivity';
 import { requireImport, writeImport, type StoredImport } from './importRecords';
 
-const UNDO_BATCH_ROW_COUNT = 1000;
+/** A commit's limit of 10 MiB counts each removed record and its index entries, which take up to 22 KB. */
+const UNDO_BATCH_ROW_COUNT = 400;
 
 /** A document joins `receiptIds` only when its upload completes. */
 async function readIdsWithUnfinishedUploads(
