@@ -7,6 +7,7 @@ import type { ErrorDetails } from '@footing/domain/errors';
 import type { MutationContext, MutationResponse } from '@footing/domain/mutations';
 import type { CollectionName, RecordChange } from '@footing/domain/records/collections';
 import { decodeRecord } from '@footing/domain/records/decodeRecord';
+import { UNCONFIRMED_UPDATED_AT } from '@footing/domain/records/types';
 import { parseInput, recordIdSchema, uuidSchema } from '@footing/domain/validation';
 import { requireMembership } from './authorization';
 import { createCallable, requireCallerUserId, type Callable } from './defineCallable';
@@ -48,6 +49,15 @@ interface MutationReceipt {
   companyId: string;
   recordKeys: { collection: CollectionName; id: string }[];
   warning: ErrorDetails | null;
+}
+
+function writeChange(transaction: Transaction, { collection, record }: RecordChange): void {
+  if (record.updatedAt === UNCONFIRMED_UPDATED_AT) {
+    // A new system comment's id derives from `mutationId`, which the caller can have used in another company.
+    transaction.create(getReference(collection, record.id), encodeRecord(record));
+  } else {
+    replaceRecord(transaction, collection, record);
+  }
 }
 
 async function readCurrentVersions({ recordKeys }: MutationReceipt): Promise<RecordChange[]> {
@@ -101,8 +111,8 @@ export function defineMutation<Payload>(
         records: new CompanyRecordReader(companyId, transaction),
         transaction,
       });
-      for (const { collection, record } of changes) {
-        replaceRecord(transaction, collection, record);
+      for (const change of changes) {
+        writeChange(transaction, change);
       }
       const recordKeys = changes.map(({ collection, record }) => ({ collection, id: record.id }));
       const newReceipt: MutationReceipt = { id: receiptId, companyId, recordKeys, warning };

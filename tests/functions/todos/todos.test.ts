@@ -60,6 +60,19 @@ describe('transitionTodo', () => {
     expect(await listCommentBodies(todo)).toHaveLength(2);
   });
 
+  it('keeps a system comment when its author reuses the mutationId in another company', async () => {
+    const { client, todo, callTransition } = await seedTodo();
+    const other = await seedCompany({ client, records: { todos: [{}] } });
+    const payload = { todoId: other.todos[0].id, toStatus: 'submitted', statusVersion: 0, nextStep: null };
+    const mutationId = generateId();
+    await callTransition(client, { toStatus: 'submitted' }, mutationId);
+
+    const call = callMutation(client, 'transitionTodo', other.company.id, payload, mutationId);
+
+    await expect(call).rejects.toThrow();
+    expect(await listCommentBodies(todo)).toHaveLength(1);
+  });
+
   it('refuses completion by a client', async () => {
     const { client, callTransition } = await seedTodo({ status: 'submitted' });
 
