@@ -65,8 +65,15 @@ service cloud.firestore {
       return value is int && value >= min && value <= max;
     }
 
+    function isLeapYear(year) {
+      return year % 4 == 0 && (year % 100 != 0 || year % 400 == 0);
+    }
+
     function isCalendarDate(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string
+        && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && !value.matches('.*-(02-30|(02|04|06|09|11)-31)')
+        && (!value.matches('.*-02-29') || isLeapYear(int(value[0:4])));
     }
 
     function getUuidPattern() {

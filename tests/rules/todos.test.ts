@@ -36,6 +36,8 @@ describe('creating a to-do', () => {
     ['the longest description', { description: 'x'.repeat(MAX_TODO_DESCRIPTION_LENGTH) }],
     ['the longest next step', { nextStep: 'x'.repeat(MAX_NEXT_STEP_LENGTH) }],
     ['a due date that passed while it was queued', { dueDate: '2020-01-31' }],
+    ['a due date on a leap day', { dueDate: '2028-02-29' }],
+    ['a due date whose month and day have leading zeros', { dueDate: '2027-08-09' }],
     ['a client as the assignee', { assigneeUserId: USER_IDS.client }],
   ])('accepts %s', async (_description, overrides) => {
     expect(await canCreateTodo(overrides)).toBe(true);
@@ -57,6 +59,8 @@ describe('creating a to-do', () => {
     ['a description that is too long', { description: 'x'.repeat(MAX_TODO_DESCRIPTION_LENGTH + 1) }],
     ['a next step that is too long', { nextStep: 'x'.repeat(MAX_NEXT_STEP_LENGTH + 1) }],
     ['a malformed due date', { dueDate: '2027-13-01' }],
+    ['a due date past the end of its month', { dueDate: '2027-09-31' }],
+    ['a due date on February 29 of a common year', { dueDate: '2027-02-29' }],
     ['an omitted optional field', { dueDate: undefined }],
     ['an assignee of another company', { assigneeUserId: USER_IDS.outsider }],
     ['a removed assignee', { assigneeUserId: USER_IDS.removedMember }],
