@@ -1,4 +1,12 @@
-import { string, ValidationError, type Schema, type StringSchema } from 'yup';
+import {
+  array,
+  string,
+  ValidationError,
+  type AnyObject,
+  type ArraySchema,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import { isCalendarDate } from './dates';
 import { DomainError } from './errors';
 import { RECORD_ID_PATTERN } from './records/types';
@@ -36,13 +44,24 @@ export function buildLineSchema(maxLength: number): StringSchema<string> {
   return buildTextSchema(maxLength).transform((text: string | null) => text && text.replace(/\s+/g, ' '));
 }
 
+/** yup casts every element before it checks the length, so a longer list is first cut to `maxLength + 1`. */
+export function buildListSchema<Element>(
+  elementSchema: Schema<Element>,
+  maxLength: number,
+): ArraySchema<Element[] | undefined, AnyObject> {
+  return array(elementSchema)
+    .transform((list: unknown) => (Array.isArray(list) ? list.slice(0, maxLength + 1) : list))
+    .max(maxLength, 'tooLong');
+}
+
 /** Returns `input` cast by `schema`, without unknown fields, or throws an `invalid-request` DomainError. */
 export function parseInput<Output>(schema: Schema<Output>, input: unknown): Output {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
     // yup's trim() and lowercase() throw on an object or an array, before its type check runs.
-    if (error instanceof TypeError) {
+    // That check overflows the stack when it prints a deeply nested value.
+    if (error instanceof TypeError || error instanceof RangeError) {
       throw new DomainError('invalid-request', 'field=request has a value of the wrong type', {
         field: 'request',
       });

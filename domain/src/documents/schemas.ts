@@ -1,6 +1,6 @@
-import { array, boolean, number, object, string } from 'yup';
+import { boolean, number, object, string } from 'yup';
 import { MAX_DOCUMENT_NOTE_LENGTH, MAX_VENDOR_LENGTH } from '../limits';
-import { calendarDateSchema, recordIdSchema, uuidSchema } from '../validation';
+import { buildListSchema, calendarDateSchema, recordIdSchema, uuidSchema } from '../validation';
 import { MAX_PROCESSED_BATCH_SIZE } from './fileLimits';
 
 export const fileRequestSchema = object({ fileKey: string().required('required').max(300, 'tooLong') });
@@ -32,6 +32,6 @@ export const linkDocumentSchema = object({
 export const deleteDocumentSchema = object({ documentId: uuidSchema });
 
 export const setDocumentsProcessedSchema = object({
-  documentIds: array(recordIdSchema).required('required').max(MAX_PROCESSED_BATCH_SIZE, 'tooLong'),
+  documentIds: buildListSchema(recordIdSchema, MAX_PROCESSED_BATCH_SIZE).required('required'),
   isProcessed: boolean().required('required'),
 });

@@ -1,12 +1,18 @@
-import { array, lazy, number, object, string, type ObjectSchema } from 'yup';
+import { lazy, number, object, string, type ObjectSchema } from 'yup';
 import { MAX_FILE_NAME_LENGTH } from '../limits';
 import { MAX_ACCOUNT_LENGTH, MAX_EXTERNAL_ID_LENGTH } from '../transactions/limits';
-import { buildTextSchema, calendarDateSchema, recordIdSchema, uuidSchema } from '../validation';
+import {
+  buildListSchema,
+  buildTextSchema,
+  calendarDateSchema,
+  recordIdSchema,
+  uuidSchema,
+} from '../validation';
 import { MAX_LEDGER_ACCOUNT_COUNT, MAX_LEDGER_COLUMN_COUNT, MAX_MISSING_ROW_COUNT } from './limits';
 import { COLUMN_FIELDS, DATE_ORDERS, SIGN_CONVENTIONS, type LedgerOptions } from './reading';
 
 const columnIndexSchema = number().integer().min(0).lessThan(MAX_LEDGER_COLUMN_COUNT).nullable();
-const accountsSchema = array(buildTextSchema(MAX_ACCOUNT_LENGTH)).max(MAX_LEDGER_ACCOUNT_COUNT);
+const accountsSchema = buildListSchema(buildTextSchema(MAX_ACCOUNT_LENGTH), MAX_LEDGER_ACCOUNT_COUNT);
 
 export const accountNameSchema = buildTextSchema(MAX_ACCOUNT_LENGTH).min(1, 'required');
 
@@ -41,11 +47,10 @@ export const ledgerImportKeySchema = companyRequestSchema.shape({ importId: uuid
 export const startLedgerImportSchema = ledgerFileRequestSchema.shape({
   importId: uuidSchema,
   fileName: buildTextSchema(MAX_FILE_NAME_LENGTH),
-  replacements: array(
+  replacements: buildListSchema(
     object({ transactionId: recordIdSchema, externalId: string().required().max(MAX_EXTERNAL_ID_LENGTH) }),
-  )
-    .required()
-    .max(MAX_MISSING_ROW_COUNT),
+    MAX_MISSING_ROW_COUNT,
+  ).required(),
 });
 
 const monthPeriodSchema = object({

@@ -1,7 +1,7 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { MAX_READ_MARKER_COUNT } from '../comments/readMarkers';
-import { recordIdSchema } from '../validation';
+import { buildListSchema, recordIdSchema } from '../validation';
 
 export const markMessagesReadSchema = object({
-  messageIds: array(recordIdSchema).max(MAX_READ_MARKER_COUNT).required(),
+  messageIds: buildListSchema(recordIdSchema, MAX_READ_MARKER_COUNT).required(),
 });

@@ -1,8 +1,8 @@
-import { array, number, object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { MAX_READ_MARKER_COUNT } from '../comments/readMarkers';
 import { MAX_NEXT_STEP_LENGTH, MAX_TODO_DESCRIPTION_LENGTH, MAX_TODO_TITLE_LENGTH } from '../limits';
 import type { CalendarDate } from '../records/types';
-import { buildTextSchema, calendarDateSchema, recordIdSchema } from '../validation';
+import { buildListSchema, buildTextSchema, calendarDateSchema, recordIdSchema } from '../validation';
 import { OPEN_TODO_STATUSES } from './todoStatus';
 
 export const todoFieldsSchema = object({
@@ -36,5 +36,5 @@ export const transitionTodoSchema = object({
 export const deleteTodoSchema = object({ todoId: recordIdSchema });
 
 export const markCommentsReadSchema = object({
-  commentIds: array(recordIdSchema).max(MAX_READ_MARKER_COUNT).required(),
+  commentIds: buildListSchema(recordIdSchema, MAX_READ_MARKER_COUNT).required(),
 });

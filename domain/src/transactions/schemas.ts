@@ -1,7 +1,14 @@
 import { array, number, object, string } from 'yup';
 import { DomainError } from '../errors';
 import { MAX_AMOUNT_CENTS } from '../money';
-import { buildTextSchema, calendarDateSchema, parseInput, recordIdSchema, uuidSchema } from '../validation';
+import {
+  buildListSchema,
+  buildTextSchema,
+  calendarDateSchema,
+  parseInput,
+  recordIdSchema,
+  uuidSchema,
+} from '../validation';
 import type { StaffFlagState } from './contracts';
 import {
   MAX_ACCOUNT_LENGTH,
@@ -60,7 +67,7 @@ export const editTransactionSchema = object({
 export const answerFlagSchema = flagTargetSchema.shape({ answer: flagAnswerSchema });
 
 export const transitionFlagsSchema = object({
-  targets: array(flagTargetSchema.required()).required().min(1).max(MAX_FLAG_TARGET_COUNT),
+  targets: buildListSchema(flagTargetSchema.required(), MAX_FLAG_TARGET_COUNT).required().min(1),
   toState: string<StaffFlagState>().required().oneOf(['none', 'flagged', 'resolved']),
   question: string()
     .nullable()
