@@ -1,3 +1,4 @@
+import { getMembershipId } from '@footing/domain/companies/membership';
 import * as deployedFunctions from '../../functions/src';
 import { updateRecord } from '../support/server';
 import { CALLABLES, CALLERS } from './callableTable';
@@ -68,6 +69,19 @@ describe.each(CALLERS)('the caller %s', caller => {
 
     expect(getOutcomes(results)).toEqual(mapByName(allowedCallables, callable => callable.allowedOutcome));
   });
+});
+
+it('refuses a removed client in every callable that serves only a member client', async () => {
+  const fixture = await seedFixture();
+  const membershipId = getMembershipId(fixture.ids.companyId, fixture.users.client.id);
+  await updateRecord('memberships', membershipId, { removedAt: Date.now() });
+  const clientCallables = CALLABLES.filter(
+    ({ allowedCallers }) => allowedCallers.includes('client') && !allowedCallers.includes('outsideClient'),
+  );
+
+  const results = await callEach(clientCallables, fixture, 'client');
+
+  expect(getOutcomes(results)).toEqual(mapByName(clientCallables, () => 'not-a-member'));
 });
 
 it('refuses exactly the listed writes in an inactive company', async () => {
