@@ -113,6 +113,7 @@ export type RowErrorCause =
   | 'invalidCurrency'
   | 'undecodableText'
   | 'externalIdTooLong'
+  | 'externalIdRounded'
   | 'repeatedExternalId'
   | 'repeatedRow'
   | 'differentColumns'

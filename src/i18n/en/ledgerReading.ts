@@ -148,6 +148,7 @@ export const ledgerReading = {
     invalidCurrency: 'Its currency, "{{text}}", is not a three-letter code.',
     undecodableText: 'Its text, "{{text}}", has a damaged character. Export the file again as UTF-8 or XLSX.',
     externalIdTooLong: 'Its ID is too long.',
+    externalIdRounded: 'A spreadsheet has rounded its ID to "{{text}}". Import the file as it was exported.',
     repeatedExternalId: 'A later row has the same ID, "{{text}}".',
     repeatedRow: 'It repeats an earlier row with the ID "{{text}}".',
     differentColumns: 'It belongs to a second table, with other columns. Import that table as its own file.',

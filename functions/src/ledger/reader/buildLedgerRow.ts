@@ -8,6 +8,8 @@ import { isPaymentRequest } from './vocabulary';
 
 const MISSING_PAYEE = '(no payee)';
 const REPLACEMENT_CHARACTER = '\ufffd';
+/** Excel saves a long number as `2.02603E+15`, so different ids would overwrite one record. */
+const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 export interface RowFormat {
   mapping: ColumnMapping;
@@ -36,6 +38,9 @@ export function buildLedgerRow(line: ParsedLine, format: RowFormat): LedgerRow |
   const externalId = getText(line, mapping.externalId);
   if (externalId.length > MAX_EXTERNAL_ID_LENGTH) {
     return buildRowError(line, 'externalIdTooLong', externalId);
+  }
+  if (ROUNDED_NUMBER_PATTERN.test(externalId)) {
+    return buildRowError(line, 'externalIdRounded', externalId);
   }
   const currencyText = getText(line, mapping.currency);
   if (!/^([a-z]{3}|\p{Sc})?$/iu.test(currencyText)) {

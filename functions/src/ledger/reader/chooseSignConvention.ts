@@ -19,6 +19,8 @@ export interface SignContext {
   namesDebits: boolean;
   /** Whether a header names a card or its holder. */
   hasCardColumn: boolean;
+  /** Whether the file's words suggest that its debits are those of a ledger. */
+  hasLedgerDebits: boolean;
 }
 
 interface Inference {
@@ -54,9 +56,12 @@ function scoreWords(lines: ParsedLine[], mapping: ColumnMapping): number {
 }
 
 /** A bank calls an outflow a debit. The company's own ledger calls an inflow a debit. */
-function inferDebitConvention(lines: ParsedLine[], { mapping, source }: SignContext): Inference {
+function inferDebitConvention(
+  lines: ParsedLine[],
+  { mapping, source, hasLedgerDebits }: SignContext,
+): Inference {
   const doDebitsRaiseBalance = scoreBalances(lines, mapping) < 0;
-  if (source === 'statement' || source === 'signed') {
+  if ((source === 'statement' && !hasLedgerDebits) || source === 'signed') {
     // Debits also raise the amount owed on a card, so the balance alone does not prove a ledger.
     return { convention: 'standard', isCertain: !doDebitsRaiseBalance };
   }

@@ -84,13 +84,17 @@ function getLabel(row: Row): string {
   return truncateText(cleanText(String(getFilledCells(row)[0])), MAX_ACCOUNT_LENGTH);
 }
 
-/** Headings name accounts when a total repeats one, as `Total for Checking` does. */
-function hasAccountSections(rows: ClassifiedRow[]): boolean {
+/** A row names an account when a total repeats its label, as `Total for Checking` does. It can hold a balance. */
+function findAccountHeadings(rows: ClassifiedRow[]): Set<ClassifiedRow> {
   const totalSubjects = new Set(
     rows.filter(({ kind }) => kind === 'summary').map(({ row }) => getTotalSubject(getLabel(row))),
   );
   totalSubjects.delete('');
-  return rows.some(({ row, kind }) => kind === 'heading' && totalSubjects.has(toKeywords(getLabel(row))));
+  return new Set(
+    rows
+      .filter(({ kind }) => kind === 'heading' || kind === 'note')
+      .filter(({ row }) => totalSubjects.has(toKeywords(getLabel(row)))),
+  );
 }
 
 function isContinuation(row: Row, mapping: ColumnMapping): boolean {
@@ -117,7 +121,8 @@ function unifyAccountNames(lines: Line[]): void {
 /** Drops titles, headings, balances and totals, and gives each remaining row its date and account. */
 export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLines {
   const rows = classifyRows(table.rows, mapping);
-  const hasSections = hasAccountSections(rows);
+  const accountHeadings = findAccountHeadings(rows);
+  const hasSections = accountHeadings.size > 0;
   const hasEntries = isJournal(rows, mapping);
   const lines: Line[] = [];
   const rowErrors: RowError[] = [];
@@ -127,7 +132,7 @@ export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLin
 
   for (const classifiedRow of rows) {
     const { row, kind } = classifiedRow;
-    if (kind === 'heading') {
+    if (kind === 'heading' || accountHeadings.has(classifiedRow)) {
       heading = getLabel(row);
     } else if (kind === 'header') {
       isUnderOtherHeader = toKeywords(row.cells.join(' ')) !== toKeywords(table.header?.join(' ') ?? '');

@@ -7,10 +7,10 @@ const POSTED_DATE_NAMES = `posting date, posted date, post date, date posted, po
   completed date, effective date, clearing date, settlement date, processed date, value date, wertstellung,
   date completed, clearing time, valuta datum, date de valeur, date valeur, date val, fecha valor, data valuta`;
 
-const NARRATIVE_NAMES = `description, transaction description, memo description, narrative, narration,
-  particulars, transaction details, details, verwendungszweck, beschreibung, libelle, libelle operation,
-  concepto, descripcion, descricao, historico, descrizione, causale, omschrijving, beskrivning, tekst, text,
-  opis, tytul, kozlemeny, description 1, description 2, lancamento, detalhes, memo`;
+const NARRATIVE_NAMES = `description, transaction description, memo description, bank description, narrative,
+  narration, particulars, transaction details, details, verwendungszweck, beschreibung, libelle,
+  libelle operation, concepto, descripcion, descricao, historico, descrizione, causale, omschrijving,
+  beskrivning, tekst, text, opis, tytul, kozlemeny, description 1, description 2, lancamento, detalhes, memo`;
 
 /** The headers that denote each field, most specific first, without accents or punctuation. */
 const HEADER_NAMES: Record<ColumnField, string> = {
@@ -29,7 +29,7 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     partner name, to from, from to, zahlungsempfanger in, target name, ${NARRATIVE_NAMES}, buchungstext,
     transaction, label`,
   payer: 'payer name, source name, zahlungspflichtiger',
-  amount: `amount, transaction amount, amount cents, amount in cents, billing amount, amt, gross,
+  amount: `amount, billing amount, transaction amount, amount cents, amount in cents, amt, gross,
     gross amount, net amount, net, value, total, sum, betrag, umsatz, montant, importe, monto, valor, importo,
     bedrag, belopp, beløp, beløb, kwota, castka, osszeg`,
   debit: `debit, debits, debit amount, amount debit, dr, withdrawal, withdrawals, withdrawal amount,
@@ -46,7 +46,7 @@ const HEADER_NAMES: Record<ColumnField, string> = {
   account: `account name, account, source account, bank account, account number, account no, kontoname, konto,
     auftragskonto, kontonummer, compte, cuenta, conta, conto, rekening, szamlaszam, account label`,
   description: `${NARRATIVE_NAMES}, notes, note, comment, comments, payment reference, mededelingen, notiz`,
-  category: 'category, category name, split, kategorie, categorie, categoria, kategoria',
+  category: 'category, category name, split, split account, kategorie, categorie, categoria, kategoria',
   categoryCode: 'category code, gl code',
   dimension: 'dimension, class, department, project, cost center, cost centre, location, kostenstelle',
   status: 'status, transaction status, state, statut, estado, stato',
@@ -69,6 +69,9 @@ export const DEBIT_CREDIT_KEY_PAIRS = [
   ['charge', 'payment'],
   ['charges', 'payments'],
 ] as const;
+
+/** QuickBooks' names for the account of a journal line. */
+export const JOURNAL_ACCOUNT_KEYS = ['distributionaccount', 'accountfullname'];
 
 /** `Amount (Foreign Currency)` is not the amount that the account was charged. */
 const REMARK_PATTERN = /\((?!foreign|original)[^()]*\)/gi;

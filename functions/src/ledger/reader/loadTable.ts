@@ -16,6 +16,8 @@ const ZIP_SIGNATURE = '504b0304';
 const PDF_SIGNATURE = '25504446';
 /** An .xls file, or an .xlsx file with a password. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+const UNSUPPORTED_TEXT_PATTERN =
+  /^\s*(<(!doctype|html|table|\?xml)|!(type|account|option|hdr|trns|accnt))\b/i;
 
 /** Each further legacy encoding makes the detector misread more Windows-1252 files. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252', 'windows-1250'];
@@ -29,6 +31,19 @@ function decodeText(bytes: Buffer): string {
   });
   // iconv-lite removes a byte order mark by itself, and has no separate name for UTF-8 with one.
   return iconv.decode(bytes, String(encoding).replace(/-sig$/i, ''));
+}
+
+function parseText(text: string): Table | null {
+  if (isOfxText(text)) {
+    return readOfxTable(text);
+  }
+  if (UNSUPPORTED_TEXT_PATTERN.test(text)) {
+    throw new DomainError(
+      'ledger-unreadable',
+      'The file is HTML, XML, QIF or IIF; expected CSV, XLSX, OFX, QFX or QBO',
+    );
+  }
+  return findTable(readCsvRows(text));
 }
 
 function chooseSheet(sheets: Sheet[], sheetName: string | undefined): Decision<Table> | null {
@@ -66,8 +81,7 @@ async function parseFile(bytes: Buffer, sheetName: string | undefined): Promise<
         context: 'pdf',
       });
     default: {
-      const text = decodeText(bytes);
-      const table = isOfxText(text) ? readOfxTable(text) : findTable(readCsvRows(text));
+      const table = parseText(decodeText(bytes));
       return table && { value: table, question: null };
     }
   }

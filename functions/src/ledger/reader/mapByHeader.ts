@@ -1,7 +1,7 @@
 import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@footing/domain/ledger/reading';
 import { hasDigit, isMajority, isMapped, toKeywords, type ColumnIndex } from './cells';
 import { getUnmappedColumns, isDirectionColumn, type SampledColumn } from './columns';
-import { DEBIT_CREDIT_KEY_PAIRS, getHeaderKey, getHeaderRank } from './headerNames';
+import { DEBIT_CREDIT_KEY_PAIRS, getHeaderKey, getHeaderRank, JOURNAL_ACCOUNT_KEYS } from './headerNames';
 import type { Cell } from './types';
 import { isDebitOrCredit } from './vocabulary';
 
@@ -79,6 +79,11 @@ export function mapByHeader(columns: SampledColumn[]): ColumnMapping {
       candidates.find(candidate => canHoldField(candidate, field)) ??
       (FIELDS_ALLOWED_EMPTY.includes(field) ? candidates.find(({ cells }) => cells.length === 0) : undefined);
     mapping[field] = column?.index ?? null;
+  }
+  // A report with balances names its accounts in its headings, and stored ids depend on those names.
+  if (!isMapped(mapping.balance)) {
+    mapping.account ??=
+      columns.find(({ name }) => JOURNAL_ACCOUNT_KEYS.includes(getHeaderKey(name)))?.index ?? null;
   }
   const pair = isMapped(mapping.amount) ? {} : findDebitCreditPair(columns);
   return removeRedundantAmounts({ ...mapping, ...pair }, columns);

@@ -6,6 +6,7 @@ import { completeByContent } from './completeByContent';
 import { hasDateAndAmount } from './findTable';
 import { getHeaderRank } from './headerNames';
 import { mapByHeader } from './mapByHeader';
+import { matchCurrencyColumn, unmapForeignCurrency } from './matchCurrencyColumn';
 import type { Decision, Table } from './types';
 import { unmapOffsetAccounts } from './unmapOffsetAccounts';
 
@@ -41,12 +42,14 @@ export function mapColumns(
   columns: SampledColumn[],
   overrides: ColumnMapping | undefined,
 ): Decision<ColumnMapping> {
-  const headerMapping = mapByHeader(columns);
-  const detectedMapping = unmapOffsetAccounts(table, completeByContent(headerMapping, columns));
+  const headerMapping = matchCurrencyColumn(mapByHeader(columns), columns);
+  const contentMapping = unmapOffsetAccounts(table, completeByContent(headerMapping, columns));
+  const detectedMapping = unmapForeignCurrency(contentMapping, columns);
   const isCertain =
     isMappingComplete(headerMapping) &&
     isMapped(headerMapping.payee) &&
     detectedMapping.account === headerMapping.account &&
+    detectedMapping.currency === headerMapping.currency &&
     !hasConflictingColumn(columns, headerMapping, 'date') &&
     !hasConflictingColumn(columns, headerMapping, 'amount');
   const mapping = applyOverrides(detectedMapping, overrides ?? {}, columns.length);

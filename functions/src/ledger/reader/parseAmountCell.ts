@@ -13,11 +13,16 @@ export function getAmountMarker(cell: Cell): string | undefined {
   return MARKER_PATTERN.exec(String(cell))?.[1]?.toLowerCase();
 }
 
+/** A spreadsheet stores 2.675 as the binary fraction 2.67499…, and shows it as 2.68: it reads 15 digits. */
+function roundToCents(amount: number): number {
+  const absoluteCents = Number((Math.abs(amount) * 100).toPrecision(15));
+  return (Math.sign(amount) * Math.round(absoluteCents)) / 100;
+}
+
 /** A `DR` marker makes the amount negative. */
 export function parseAmountCell(cell: Cell, decimalSeparator?: DecimalSeparator): AmountParseResult {
   if (typeof cell === 'number' || EXPONENT_PATTERN.test(cell)) {
-    // A spreadsheet stores binary fractions, such as 0.30000000000000004, and shows them rounded.
-    return parseAmountCents(Number(cell).toFixed(2));
+    return parseAmountCents(roundToCents(Number(cell)).toFixed(2));
   }
   const text = unescapeFormula(cell).normalize('NFKC').replace(MARKER_PATTERN, '');
   const result = parseAmountCents(text, { decimalSeparator });

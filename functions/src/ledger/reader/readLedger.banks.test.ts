@@ -86,6 +86,36 @@ describe('amount columns', () => {
   });
 });
 
+describe('a type column beside unsigned amounts', () => {
+  function readWithType(type) {
+    return readLedger(
+      buildCsv(
+        'Date,Payee,Type,Amount',
+        `2026-03-14,Bank,${type},15.00`,
+        '2026-03-15,Cafe,Purchase,4.50',
+        '2026-03-16,Acme,Deposit,9.00',
+      ),
+    );
+  }
+
+  it.each([
+    ['Incoming Wire Fee', -1500],
+    ['Returned Deposit Fee', -1500],
+    ['Fee Refund', 1500],
+    ['Return Credit', 1500],
+    ['Refund of Fee', 1500],
+  ])('reads %p as %p cents', async (type, amountCents) => {
+    expect((await readWithType(type)).rows[0]).toMatchObject({ amountCents });
+  });
+
+  it.each(['Purchase Return', 'Returned Deposit', 'Fee Reversal', 'Reversed Fee'])(
+    'leaves out %p, which names the direction of another transaction',
+    async type => {
+      expect((await readWithType(type)).rowErrors).toMatchObject([{ cause: 'unknownDirection', text: type }]);
+    },
+  );
+});
+
 describe('an account column', () => {
   const HEADER = 'Date,Payee,Amount,Balance,Account';
 

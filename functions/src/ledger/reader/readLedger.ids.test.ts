@@ -69,6 +69,15 @@ describe('external ids', () => {
     ]);
   });
 
+  it.each(['2.02603E+15', '"2,02603E+15"', '1E+15'])(
+    'leaves out a row whose externalId a spreadsheet has rounded to %s',
+    async externalId => {
+      const { rowErrors } = await readLedger(buildCsv(`externalId,${HEADER}`, `${externalId},${PURCHASE}`));
+
+      expect(rowErrors).toMatchObject([{ rowNumber: 2, cause: 'externalIdRounded' }]);
+    },
+  );
+
   it('uses the last row of a repeated externalId and lists the other', async () => {
     const reading = await readLedger(
       buildCsv(`externalId,${HEADER}`, `A,${PURCHASE}`, 'A,2026-03-14,Cafe,-5.40'),

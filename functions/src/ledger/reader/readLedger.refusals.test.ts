@@ -25,6 +25,13 @@ describe('refusals', () => {
     ['an empty file', Buffer.alloc(0), 'ledger-no-transactions'],
     ['a header without rows', buildCsv(HEADER), 'ledger-no-transactions'],
     ['a PDF', Buffer.from('%PDF-1.7'), 'ledger-unreadable'],
+    ['a web page that a bank names .xls', Buffer.from('<html><table><tr><td>Date'), 'ledger-unreadable'],
+    ['a QIF file', buildCsv('!Type:Bank', 'D03/14/2026', 'T-4.50', '^'), 'ledger-unreadable'],
+    [
+      'an IIF file',
+      buildCsv('!TRNS\tDATE\tAMOUNT', '!SPL\tDATE\tAMOUNT', 'TRNS\t3/14/2026\t-4.50'),
+      'ledger-unreadable',
+    ],
     ['an .xls file', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'ledger-legacy-workbook'],
     ['a truncated workbook', WORKBOOK.subarray(0, 300), 'ledger-unreadable'],
     ['a truncated OFX file', OFX_FILE.subarray(0, OFX_FILE.indexOf('.50')), 'ledger-unreadable'],

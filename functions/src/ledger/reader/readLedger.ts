@@ -11,9 +11,10 @@ import { buildLedgerRow, findAmountCurrency, type RowFormat } from './buildLedge
 import { formatCells, isMapped } from './cells';
 import { chooseAmountFormat } from './chooseAmountFormat';
 import { chooseDateOrder } from './chooseDateOrder';
-import { chooseSignConvention } from './chooseSignConvention';
+import { chooseSignConvention, type SignContext } from './chooseSignConvention';
 import { isMappingComplete, sampleColumns } from './columns';
 import { extractLines } from './extractLines';
+import { hasLedgerDebits } from './hasLedgerDebits';
 import { isCardHeader } from './headerNames';
 import { loadTable } from './loadTable';
 import { mapColumns } from './mapColumns';
@@ -72,9 +73,14 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
   const isSelected = ({ rowNumber }: { rowNumber: number }): boolean => !excludedRowNumbers.has(rowNumber);
   const selectedLines = parsedLines.filter(isSelected);
 
-  const namesDebits = !isMapped(mapping.amount) || lineFormat.signSource !== 'amount';
-  const hasCardColumn = table.header?.some(isCardHeader) ?? false;
-  const signs = chooseSignConvention(selectedLines, { mapping, source, namesDebits, hasCardColumn }, options);
+  const signContext: SignContext = {
+    mapping,
+    source,
+    namesDebits: !isMapped(mapping.amount) || lineFormat.signSource !== 'amount',
+    hasCardColumn: table.header?.some(isCardHeader) ?? false,
+    hasLedgerDebits: hasLedgerDebits(table, mapping),
+  };
+  const signs = chooseSignConvention(selectedLines, signContext, options);
   const headerCurrency = findAmountCurrency({ rowNumber: 0, cells: table.header ?? [] }, mapping);
   const rowFormat: RowFormat = {
     mapping,

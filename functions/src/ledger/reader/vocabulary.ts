@@ -6,6 +6,8 @@ const OUTFLOW_TYPE_PATTERN =
   /^(d|dr|db|dbit|s|soll|af|out|check|cheque)$|\b(debit|debito|withdrawal|outflow|outgoing|expense|purchase|fee|cargo|addebito|ausgang|ausgabe|debet|uscita|gasto|saida|depense)\b/;
 const INFLOW_TYPE_PATTERN =
   /^(c|cr|crdt|h|haben|bij|in)$|\b(credit(?! card)|credito|deposit|inflow|incoming|income|refund|abono|accredito|eingang|einnahme|kredit|entrata|ingreso|entrada|recette)\b/;
+const LEDGER_ENTRY_TYPE_PATTERN =
+  /^((spend|receive) money|(payable|receivable) payment|(manual|general) journal)$/;
 const OUTFLOW_PAYEE_PATTERN = /\b(fee|purchase|withdrawal|subscription|(transfer|payment) to)\b/;
 const INFLOW_PAYEE_PATTERN =
   /\b(deposit|payout|refund|salary|invoice|dividend|cashback|(transfer|payment) from|gutschrift|gehalt)\b/;
@@ -32,8 +34,7 @@ const NOMINAL_ACCOUNT_PATTERN =
 /** -1 for an outflow, 1 for an inflow, 0 when unknown. */
 export type Direction = -1 | 0 | 1;
 
-function matchDirection(cell: Cell, inflowPattern: RegExp, outflowPattern: RegExp): Direction {
-  const keywords = toKeywords(cell);
+function matchDirection(keywords: string, inflowPattern: RegExp, outflowPattern: RegExp): Direction {
   // Inflow words take precedence: a "fee refund" is an inflow.
   if (inflowPattern.test(keywords)) {
     return 1;
@@ -42,7 +43,20 @@ function matchDirection(cell: Cell, inflowPattern: RegExp, outflowPattern: RegEx
 }
 
 export function getTypeDirection(transactionType: Cell): Direction {
-  return matchDirection(transactionType, INFLOW_TYPE_PATTERN, OUTFLOW_TYPE_PATTERN);
+  const keywords = toKeywords(transactionType);
+  // An "incoming wire fee" is a fee, whatever it is charged for.
+  if (keywords.endsWith(' fee') && !/\b(refund|revers)/.test(keywords)) {
+    return -1;
+  }
+  // A "purchase return" names the original transaction, whereas a "return credit" names its own direction.
+  if (/\b(return|revers)/.test(keywords) && !/\b(return|reversal) (debit|credit)$/.test(keywords)) {
+    return 0;
+  }
+  return matchDirection(keywords, INFLOW_TYPE_PATTERN, OUTFLOW_TYPE_PATTERN);
+}
+
+export function isLedgerEntryType(cell: Cell): boolean {
+  return LEDGER_ENTRY_TYPE_PATTERN.test(toKeywords(cell));
 }
 
 export function isDebitOrCredit(transactionType: Cell): boolean {
@@ -50,7 +64,7 @@ export function isDebitOrCredit(transactionType: Cell): boolean {
 }
 
 export function getPayeeDirection(payee: Cell): Direction {
-  return matchDirection(payee, INFLOW_PAYEE_PATTERN, OUTFLOW_PAYEE_PATTERN);
+  return matchDirection(toKeywords(payee), INFLOW_PAYEE_PATTERN, OUTFLOW_PAYEE_PATTERN);
 }
 
 export function isCardPayment(payeeOrCategory: Cell): boolean {
