@@ -11,6 +11,9 @@ import {
 import { MAX_LEDGER_ACCOUNT_COUNT, MAX_LEDGER_COLUMN_COUNT, MAX_MISSING_ROW_COUNT } from './limits';
 import { COLUMN_FIELDS, DATE_ORDERS, SIGN_CONVENTIONS, type LedgerOptions } from './reading';
 
+/** A Firestore Timestamp ends with the year 9999. */
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31);
+
 const columnIndexSchema = number().integer().min(0).lessThan(MAX_LEDGER_COLUMN_COUNT).nullable();
 const accountsSchema = buildListSchema(buildTextSchema(MAX_ACCOUNT_LENGTH), MAX_LEDGER_ACCOUNT_COUNT);
 
@@ -80,7 +83,7 @@ export const exportTransactionsSchema = companyRequestSchema.shape({
   cursor: object({
     id: recordIdSchema,
     date: calendarDateSchema.nullable(),
-    updatedAt: number().required().min(0),
+    updatedAt: number().required().min(0).max(MAX_TIMESTAMP_MS),
     startedAt: number().required().min(0),
   })
     .nullable()
