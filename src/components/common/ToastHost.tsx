@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBannerBottom } from '../../hooks/useBannerBottom';
 import type { ToastType } from '../../hooks/useFeedback';
 import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { createStyles } from '../../theme/createStyles';
@@ -17,6 +18,7 @@ import { PressableScale } from './PressableScale';
 
 /** Keeps a toast below the header, whose Back and Cancel buttons stay within reach. */
 const HEADER_CLEARANCE = 62;
+const BANNER_GAP = 8;
 
 type ToastParams = ToastConfigParams<{ hasAction?: boolean }>;
 
@@ -41,12 +43,13 @@ function ToastContainer({
 }: ToastParams & { children: ReactNode }): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingTop = Math.max(insets.top + HEADER_CLEARANCE, useBannerBottom() + BANNER_GAP);
   const isAppCovered = useIsAppCovered();
   useAnnouncement(isVisible && !isAppCovered ? text1 : null);
 
   // The library keeps a dismissed toast mounted off screen, so it is hidden from screen readers here.
   return text1 ? (
-    <View aria-hidden={!isVisible} style={[styles.container, { paddingTop: insets.top + HEADER_CLEARANCE }]}>
+    <View testID="toast" aria-hidden={!isVisible} style={[styles.container, { paddingTop }]}>
       {children}
     </View>
   ) : null;

@@ -22,8 +22,14 @@ export function SettingsScreen({ navigation }: StackRouteProps<'Settings'>): Rea
   const user = useAppSelector(selectUser);
 
   return (
-    <Screen header={<StackHeader title={t('common:settings')} onBack={() => navigation.goBack()} />}>
-      <ConnectionRequiredBanner text={t('offlineText')} />
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('common:settings')} onBack={() => navigation.goBack()} />
+          <ConnectionRequiredBanner text={t('offlineText')} />
+        </>
+      }
+    >
       <ScreenScrollView>
         {user ? <ProfileCard user={user} /> : <SkeletonList rowCount={1} />}
         <CompanySection />

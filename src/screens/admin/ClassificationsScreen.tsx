@@ -38,20 +38,24 @@ export function ClassificationsScreen({ route }: StackRouteProps<'AdminClassific
 
   return (
     <Screen
-      header={<AdminHeader title={title} subtitle={company.value.name} />}
+      header={
+        <>
+          <AdminHeader title={title} subtitle={company.value.name} />
+          {!isActive && (
+            <HeaderBanner
+              tone="neutral"
+              icon={Lock}
+              title={t('navigation:readOnly.title')}
+              text={t('company.inactiveText')}
+            />
+          )}
+        </>
+      }
       footer={
         isActive &&
         !isKeyboardVisible && <Button label={t(`${collection}.add`)} icon={Plus} onPress={openForm} />
       }
     >
-      {!isActive && (
-        <HeaderBanner
-          tone="neutral"
-          icon={Lock}
-          title={t('navigation:readOnly.title')}
-          text={t('company.inactiveText')}
-        />
-      )}
       <ClassificationList
         collection={collection}
         records={records.value}

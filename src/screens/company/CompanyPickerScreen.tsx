@@ -32,16 +32,18 @@ export function CompanyPickerScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TabHeader
-          companyName={t('common:appName')}
-          title={hasOptions ? t('companyPicker.title') : t('companyPicker.welcome')}
-          userName={userName}
-          avatarTone="primary"
-          onAvatarPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <TabHeader
+            companyName={t('common:appName')}
+            title={hasOptions ? t('companyPicker.title') : t('companyPicker.welcome')}
+            userName={userName}
+            avatarTone="primary"
+            onAvatarPress={() => navigation.navigate('Settings')}
+          />
+          <SyncBanner />
+        </>
       }
     >
-      <SyncBanner />
       {hasOptions ? (
         <CompanyList options={options} />
       ) : (

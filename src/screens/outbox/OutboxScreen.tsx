@@ -19,8 +19,14 @@ export function OutboxScreen({ navigation }: StackRouteProps<'Outbox'>): ReactEl
   const items = useAppSelector(selectUnsentItems);
 
   return (
-    <Screen header={<StackHeader title={t('title')} onBack={() => navigation.goBack()} />}>
-      <SyncBanner isLink={false} />
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('title')} onBack={() => navigation.goBack()} />
+          <SyncBanner isLink={false} />
+        </>
+      }
+    >
       {items.length === 0 ? (
         <ScreenScrollView>
           <EmptyState
