@@ -151,7 +151,7 @@ export const scenes: Scene[] = [
     login: 'admin',
     changeData({ northwind }) {
       northwind.company.name = LONG_COMPANY_NAME;
-      const email = 'accounts.payable.department@northwind-laboratories.example';
+      const email = 'accounts_payable_department@northwindlaboratory.example';
       northwind.addMember(buildUser({ email, displayName: '', firstSignedInAt: null }), {
         invitationSentAt: null,
       });

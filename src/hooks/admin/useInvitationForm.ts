@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { invitationFormSchema } from '@footing/domain/admin/schemas';
 import type { InvitationFields } from '@footing/domain/admin/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { addEmailBreakPoints } from '../../utils/addEmailBreakPoints';
 import { useCallable } from '../useCallable';
 import { useFeedback } from '../useFeedback';
 import { useServerForm, type ServerForm } from '../useServerForm';
@@ -24,7 +25,7 @@ export function useInvitationForm(
       alreadyInvited: showInfo,
       alreadyMember: showInfo,
     }[outcome];
-    showToast(t(`invite.${outcome}`, { email: fields.email }));
+    showToast(t(`invite.${outcome}`, { email: addEmailBreakPoints(fields.email) }));
     if (navigation.isFocused()) {
       navigation.goBack();
     }
