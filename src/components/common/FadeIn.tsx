@@ -3,6 +3,9 @@ import { Animated, Easing, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '../../theme/useReducedMotion';
 import { useTheme } from '../../theme/useTheme';
 
+/** Above zero, so that the content is visible in its first frame. */
+const INITIAL_OPACITY = 0.3;
+
 interface FadeInProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -12,7 +15,7 @@ interface FadeInProps {
 export function FadeIn({ children, style }: FadeInProps): ReactElement {
   const duration = useTheme().durationMs.normal;
   const isMotionReduced = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : INITIAL_OPACITY));
 
   useEffect(() => {
     const animation = Animated.timing(opacity, {

@@ -11,9 +11,11 @@ import {
   selectUpNextTodos,
 } from '../../store/selectors/homeSelectors';
 import { selectCountsLoadStatus, selectCurrentSummary } from '../../store/selectors/summarySelectors';
+import { createStyles } from '../../theme/createStyles';
 import { ListGroup } from '../common/ListGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { SkeletonList } from '../common/SkeletonList';
+import { FirstLoadFade } from '../sync/FirstLoadFade';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { CaughtUpCard } from './CaughtUpCard';
 import { PartialLoadNotice } from './PartialLoadNotice';
@@ -22,6 +24,7 @@ import { QuestionsRow, ReplyRow, UnreadMessagesRow, UpNextTodoRow } from './UpNe
 /** What waits on the client, most urgent first. */
 export function UpNext(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const today = useToday();
   const todos = useAppSelector(selectUpNextTodos);
@@ -30,42 +33,52 @@ export function UpNext(): ReactElement {
   const loadStatus = useAppSelector(selectCountsLoadStatus);
   const { openTodoCount = 0, unreadMessageCount = 0 } = useAppSelector(selectCurrentSummary) ?? {};
   const hasTasks = todos.length + flags.length + replies.length > 0;
+  const hasRows = hasTasks || (unreadMessageCount > 0 && loadStatus === 'complete');
 
   function renderTodo(todo: Todo): ReactElement {
     return <UpNextTodoRow key={todo.id} todo={todo} today={today} />;
   }
 
-  if (!hasTasks && (unreadMessageCount === 0 || loadStatus !== 'complete')) {
-    const skeleton = (
-      <>
-        <SectionHeader title={t('upNext')} />
-        <SkeletonList rowCount={3} />
-      </>
-    );
-    return (
-      <LoadPlaceholder status={loadStatus} skeleton={skeleton}>
-        <CaughtUpCard openTodoCount={openTodoCount} />
-      </LoadPlaceholder>
-    );
-  }
+  const skeleton = (
+    <>
+      <SectionHeader title={t('upNext')} />
+      <SkeletonList rowCount={3} />
+    </>
+  );
   const seeAllAction = {
     label: t('common:seeAll'),
     onPress: () => navigation.popTo('Main', { screen: 'Todos', params: {} }),
   };
 
   return (
-    <>
-      {loadStatus === 'error' && <PartialLoadNotice />}
-      <SectionHeader title={t('upNext')} action={todos.length > 0 ? seeAllAction : undefined} />
-      <ListGroup>
-        {todos.filter(todo => isOverdue(todo, today)).map(renderTodo)}
-        {flags.length > 0 ? <QuestionsRow transactions={flags} /> : null}
-        {todos.filter(todo => !isOverdue(todo, today)).map(renderTodo)}
-        {replies.map(comment => (
-          <ReplyRow key={comment.id} comment={comment} />
-        ))}
-        {hasTasks ? null : <UnreadMessagesRow count={unreadMessageCount} />}
-      </ListGroup>
-    </>
+    <FirstLoadFade
+      collection="todos"
+      hasSkeleton={!hasRows && loadStatus === 'loading'}
+      style={styles.section}
+    >
+      {hasRows ? (
+        <>
+          {loadStatus === 'error' && <PartialLoadNotice />}
+          <SectionHeader title={t('upNext')} action={todos.length > 0 ? seeAllAction : undefined} />
+          <ListGroup>
+            {todos.filter(todo => isOverdue(todo, today)).map(renderTodo)}
+            {flags.length > 0 ? <QuestionsRow transactions={flags} /> : null}
+            {todos.filter(todo => !isOverdue(todo, today)).map(renderTodo)}
+            {replies.map(comment => (
+              <ReplyRow key={comment.id} comment={comment} />
+            ))}
+            {hasTasks ? null : <UnreadMessagesRow count={unreadMessageCount} />}
+          </ListGroup>
+        </>
+      ) : (
+        <LoadPlaceholder status={loadStatus} skeleton={skeleton}>
+          <CaughtUpCard openTodoCount={openTodoCount} />
+        </LoadPlaceholder>
+      )}
+    </FirstLoadFade>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  section: { gap: spacing.md },
+}));

@@ -11,6 +11,7 @@ import { ScreenScrollView } from '../common/ScreenScrollView';
 import { flattenSections, type ListSection, type SectionItem } from '../common/sectionItems';
 import { SectionLabel } from '../common/SectionLabel';
 import { SkeletonList } from '../common/SkeletonList';
+import { FirstLoadFade } from '../sync/FirstLoadFade';
 import { LoadPlaceholder } from '../sync/LoadPlaceholder';
 import { useRefreshControl } from '../sync/useRefreshControl';
 import { TodoRow } from './TodoRow';
@@ -36,36 +37,37 @@ export function TodoList({ sections, emptyState, resetKey }: TodoListProps): Rea
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [companyId, resetKey]);
 
-  if (items.length === 0) {
-    return (
-      <ScreenScrollView refreshControl={refreshControl}>
-        <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList hasLeading={false} />}>
-          {emptyState}
-        </LoadPlaceholder>
-      </ScreenScrollView>
-    );
-  }
   return (
-    <FlashList
-      {...drawDistanceProps}
-      ref={listRef}
-      data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      renderItem={({ item, index }) =>
-        item.type === 'label' ? (
-          <SectionLabel isInList style={index === 0 && styles.firstLabel}>
-            {item.key}
-          </SectionLabel>
-        ) : (
-          <TodoRow todo={item.row} today={today} isFirst={item.isFirst} isLast={item.isLast} />
-        )
-      }
-      refreshControl={refreshControl}
-      // Anchoring on a visible row would hide a to-do that is added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-    />
+    <FirstLoadFade collection="todos" hasSkeleton={items.length === 0 && loadStatus === 'loading'}>
+      {items.length === 0 ? (
+        <ScreenScrollView refreshControl={refreshControl}>
+          <LoadPlaceholder status={loadStatus} skeleton={<SkeletonList hasLeading={false} />}>
+            {emptyState}
+          </LoadPlaceholder>
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          {...drawDistanceProps}
+          ref={listRef}
+          data={items}
+          keyExtractor={item => item.key}
+          getItemType={item => item.type}
+          renderItem={({ item, index }) =>
+            item.type === 'label' ? (
+              <SectionLabel isInList style={index === 0 && styles.firstLabel}>
+                {item.key}
+              </SectionLabel>
+            ) : (
+              <TodoRow todo={item.row} today={today} isFirst={item.isFirst} isLast={item.isLast} />
+            )
+          }
+          refreshControl={refreshControl}
+          // Anchoring on a visible row would hide a to-do that is added above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </FirstLoadFade>
   );
 }
 

@@ -4,7 +4,9 @@ import { filterTransactions, type TransactionFilter } from '@footing/domain/tran
 import type { Transaction } from '@footing/domain/transactions/types';
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import { selectReceiptPredicate, selectTransactions } from '../../store/selectors/transactionSelectors';
+import { FirstLoadFade } from '../sync/FirstLoadFade';
 import { NoTransactionsState } from './NoTransactionsState';
 import { ResultsHeader } from './ResultsHeader';
 import { TransactionList } from './TransactionList';
@@ -20,7 +22,15 @@ interface FilteredTransactionsProps {
 export function FilteredTransactions(props: FilteredTransactionsProps): ReactElement {
   // An edit shows on the detail screen before this list, which is under it, renders.
   const transactions = useDeferredValue(useAppSelector(selectTransactions));
-  return <FilterResults {...props} transactions={transactions} />;
+  const hasSkeleton = useAppSelector(
+    state => transactions.length === 0 && selectLoadStatus(state, 'transactions') === 'loading',
+  );
+
+  return (
+    <FirstLoadFade collection="transactions" hasSkeleton={hasSkeleton}>
+      <FilterResults {...props} transactions={transactions} />
+    </FirstLoadFade>
+  );
 }
 
 const FilterResults = memo(function FilterResultsView({

@@ -6,6 +6,7 @@ import type { FlagState, Transaction } from '@footing/domain/transactions/types'
 import type { TransactionSelection } from '../../hooks/transactions/useTransactionSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectIsReadOnly } from '../../store/selectors/accountSelectors';
+import { selectLoadStatus } from '../../store/selectors/recordSelectors';
 import {
   selectActionableFlags,
   selectActionableFlagState,
@@ -13,6 +14,7 @@ import {
 } from '../../store/selectors/transactionSelectors';
 import { FilterPills } from '../common/FilterPills';
 import { SectionLabel } from '../common/SectionLabel';
+import { FirstLoadFade } from '../sync/FirstLoadFade';
 import { FlaggedCard } from './FlaggedCard';
 import { NoFlagsState } from './NoFlagsState';
 import { ReviewAllCard } from './ReviewAllCard';
@@ -38,6 +40,9 @@ export function FlaggedPage({
   const flagState = useAppSelector(selectActionableFlagState);
   const actionableCount = useAppSelector(state => selectActionableFlags(state).length);
   const isReadOnly = useAppSelector(selectIsReadOnly);
+  const hasSkeleton = useAppSelector(
+    state => flags.length === 0 && selectLoadStatus(state, 'transactions', 'priority') === 'loading',
+  );
   const isFiltered = flagFilter !== null && flagFilter !== flagState && flags.length > actionableCount;
   const listedFlags = useMemo(
     () => (isFiltered ? flags.slice(actionableCount) : flags),
@@ -80,13 +85,15 @@ export function FlaggedPage({
   }
 
   return (
-    <TransactionList
-      transactions={listedFlags}
-      resetKey={flagFilter}
-      renderItem={renderItem}
-      selection={selection}
-      header={renderHeader()}
-    />
+    <FirstLoadFade collection="transactions" hasSkeleton={hasSkeleton}>
+      <TransactionList
+        transactions={listedFlags}
+        resetKey={flagFilter}
+        renderItem={renderItem}
+        selection={selection}
+        header={renderHeader()}
+      />
+    </FirstLoadFade>
   );
 }
 

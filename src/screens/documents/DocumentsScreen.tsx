@@ -16,6 +16,7 @@ import { CompanyStackHeader } from '../../components/company/CompanyStackHeader'
 import { DocumentList } from '../../components/documents/DocumentList';
 import { DocumentsEmptyState } from '../../components/documents/DocumentsEmptyState';
 import { UnsentUploadNotices } from '../../components/documents/UnsentUploadNotices';
+import { FirstLoadFade } from '../../components/sync/FirstLoadFade';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useDocumentActions } from '../../hooks/documents/useDocumentActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -132,22 +133,27 @@ export function DocumentsScreen({ navigation, route }: StackRouteProps<'Document
         {!isReadOnly && <UnsentUploadNotices />}
         {hasQuery && loadStatus !== 'complete' && <Notice tone="neutral" text={t('list.historyLoading')} />}
       </View>
-      <DocumentList
-        key={filter}
-        documents={isSelecting ? selectableDocuments : documents}
-        selectedIds={selection.selectedIds}
-        onToggle={selection.toggleId}
-        emptyState={
-          <LoadPlaceholder status={loadStatus}>
-            <DocumentsEmptyState
-              filter={isSelecting ? 'unprocessed' : filter}
-              hasQuery={hasQuery}
-              uploadAction={uploadAction}
-              onShowAll={showAllDocuments}
-            />
-          </LoadPlaceholder>
-        }
-      />
+      <FirstLoadFade
+        collection="documents"
+        hasSkeleton={allDocuments.length === 0 && loadStatus === 'loading'}
+      >
+        <DocumentList
+          key={filter}
+          documents={isSelecting ? selectableDocuments : documents}
+          selectedIds={selection.selectedIds}
+          onToggle={selection.toggleId}
+          emptyState={
+            <LoadPlaceholder status={loadStatus}>
+              <DocumentsEmptyState
+                filter={isSelecting ? 'unprocessed' : filter}
+                hasQuery={hasQuery}
+                uploadAction={uploadAction}
+                onShowAll={showAllDocuments}
+              />
+            </LoadPlaceholder>
+          }
+        />
+      </FirstLoadFade>
     </Screen>
   );
 }

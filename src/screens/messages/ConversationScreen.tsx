@@ -10,6 +10,7 @@ import { CompanyTabHeader } from '../../components/company/CompanyTabHeader';
 import { ConversationSkeleton } from '../../components/messages/ConversationSkeleton';
 import { MessageComposer } from '../../components/messages/MessageComposer';
 import { MessageList } from '../../components/messages/MessageList';
+import { FirstLoadFade } from '../../components/sync/FirstLoadFade';
 import { LoadPlaceholder } from '../../components/sync/LoadPlaceholder';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
@@ -47,20 +48,22 @@ export function ConversationScreen({ isTab = false }: { isTab?: boolean }): Reac
       footer={footer}
       style={isTab && !footer && styles.aboveRaisedButton}
     >
-      {hasMessages ? (
-        <MessageList key={companyId} />
-      ) : (
-        <ScreenScrollView>
-          <LoadPlaceholder status={loadStatus} skeleton={<ConversationSkeleton />}>
-            <EmptyState
-              icon={MessageCircle}
-              tone="accent"
-              title={t('emptyTitle')}
-              text={isReadOnly ? undefined : t(isStaff ? 'staffEmptyText' : 'clientEmptyText')}
-            />
-          </LoadPlaceholder>
-        </ScreenScrollView>
-      )}
+      <FirstLoadFade collection="messages" hasSkeleton={!hasMessages && loadStatus === 'loading'}>
+        {hasMessages ? (
+          <MessageList key={companyId} />
+        ) : (
+          <ScreenScrollView>
+            <LoadPlaceholder status={loadStatus} skeleton={<ConversationSkeleton />}>
+              <EmptyState
+                icon={MessageCircle}
+                tone="accent"
+                title={t('emptyTitle')}
+                text={isReadOnly ? undefined : t(isStaff ? 'staffEmptyText' : 'clientEmptyText')}
+              />
+            </LoadPlaceholder>
+          </ScreenScrollView>
+        )}
+      </FirstLoadFade>
     </Screen>
   );
 }
