@@ -19,6 +19,10 @@ export type TabParams = {
   Messages: undefined;
 };
 
+export interface TabOptions {
+  isTabBarHidden?: boolean;
+}
+
 export type StackParams = { Main: NavigatorScreenParams<TabParams> | undefined } & TodoRouteParams &
   TransactionRouteParams &
   DocumentRouteParams &

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import { ComponentProviders } from '../../../tests/support/ComponentProviders';
+import { KEYBOARD_FRAME, showKeyboard } from '../../../tests/support/keyboard';
 import { Screen } from './Screen';
 
 describe('Screen', () => {
@@ -12,11 +13,9 @@ describe('Screen', () => {
         persist: jest.fn(),
         nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
       });
-      DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
-        endCoordinates: { screenX: 0, screenY: 544, width: 390, height: 300 },
-      });
     });
+    await showKeyboard();
 
-    expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+    expect(screen.root).toHaveStyle({ paddingBottom: KEYBOARD_FRAME.height });
   });
 });

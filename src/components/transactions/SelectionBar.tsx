@@ -3,14 +3,17 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canTransitionFlag } from '@footing/domain/transactions/flags';
 import type { Transaction } from '@footing/domain/transactions/types';
 import { useTransactionActions } from '../../hooks/transactions/useTransactionActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
 import { selectTransactions } from '../../store/selectors/transactionSelectors';
 import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { QuestionSheet } from './QuestionSheet';
@@ -27,6 +30,9 @@ interface SelectionBarProps {
 export function SelectionBar({ listedTransactions, selectedIds, onChange }: SelectionBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['transactions', 'common']);
+  const { spacing } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const isKeyboardVisible = useKeyboardVisible();
   const { transitionFlags } = useTransactionActions();
   const companyId = useAppSelector(selectActiveCompanyId);
   const transactions = useAppSelector(selectTransactions);
@@ -59,38 +65,43 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
     }
   });
 
+  // Above the keyboard, the bar would leave no space for the results of a search.
   return (
-    <View style={styles.bar}>
-      <View style={styles.line}>
-        <Button label={t('common:cancel')} variant="plain" size="small" onPress={() => onChange(null)} />
-        <AppText aria-live="polite" variant="label" align="center" style={styles.flexible}>
-          {t('selection.count', { count: selectedTransactions.length })}
-        </AppText>
-        <Button
-          label={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
-          variant="plain"
-          size="small"
-          onPress={toggleAll}
-        />
-      </View>
-      <View style={styles.line}>
-        <Button
-          label={getActionLabel(t('action.flag'), flaggableTransactions.length)}
-          icon={Flag}
-          variant={resolvableTransactions.length > 0 ? 'soft' : 'primary'}
-          isDisabled={flaggableTransactions.length === 0}
-          onPress={() => setIsQuestionVisible(true)}
-          style={styles.flexible}
-        />
-        <Button
-          label={getActionLabel(t('action.resolve'), resolvableTransactions.length)}
-          icon={Check}
-          variant={resolvableTransactions.length > 0 ? 'primary' : 'soft'}
-          isDisabled={resolvableTransactions.length === 0}
-          onPress={resolveFlags}
-          style={styles.flexible}
-        />
-      </View>
+    <>
+      {!isKeyboardVisible && (
+        <View style={[styles.bar, { paddingBottom }]}>
+          <View style={styles.line}>
+            <Button label={t('common:cancel')} variant="plain" size="small" onPress={() => onChange(null)} />
+            <AppText aria-live="polite" variant="label" align="center" style={styles.flexible}>
+              {t('selection.count', { count: selectedTransactions.length })}
+            </AppText>
+            <Button
+              label={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
+              variant="plain"
+              size="small"
+              onPress={toggleAll}
+            />
+          </View>
+          <View style={styles.line}>
+            <Button
+              label={getActionLabel(t('action.flag'), flaggableTransactions.length)}
+              icon={Flag}
+              variant={resolvableTransactions.length > 0 ? 'soft' : 'primary'}
+              isDisabled={flaggableTransactions.length === 0}
+              onPress={() => setIsQuestionVisible(true)}
+              style={styles.flexible}
+            />
+            <Button
+              label={getActionLabel(t('action.resolve'), resolvableTransactions.length)}
+              icon={Check}
+              variant={resolvableTransactions.length > 0 ? 'primary' : 'soft'}
+              isDisabled={resolvableTransactions.length === 0}
+              onPress={resolveFlags}
+              style={styles.flexible}
+            />
+          </View>
+        </View>
+      )}
       <QuestionSheet
         isVisible={isQuestionVisible}
         transactions={flaggableTransactions}
@@ -98,17 +109,15 @@ export function SelectionBar({ listedTransactions, selectedIds, onChange }: Sele
         onClose={() => setIsQuestionVisible(false)}
         onFlagged={() => onChange(null)}
       />
-    </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors, layout, spacing }) => ({
-  // The bottom padding keeps the buttons clear of the tab bar's raised button.
   bar: {
     gap: spacing.xs,
     paddingHorizontal: layout.screenPadding,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xxxl,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,7 +1,7 @@
 import { TabActions, TabRouter, useNavigationBuilder } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { TabParams } from '../types';
+import type { TabOptions, TabParams } from '../types';
 import { TabBar } from './TabBar';
 
 /** Mounts a tab on its first visit and keeps it mounted. Android's Back goes to the first tab, then exits. */
@@ -11,6 +11,7 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactElemen
     backBehavior: 'firstRoute',
   });
   const activeTab = state.routeNames[state.index] as keyof TabParams;
+  const activeOptions: TabOptions | undefined = descriptors[state.routes[state.index]?.key ?? '']?.options;
   const [visitedTabs, setVisitedTabs] = useState<string[]>([activeTab]);
   if (!visitedTabs.includes(activeTab)) {
     setVisitedTabs([...visitedTabs, activeTab]);
@@ -43,7 +44,7 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactElemen
             </View>
           ))}
       </View>
-      <TabBar activeTab={activeTab} onTabPress={openTab} />
+      {!activeOptions?.isTabBarHidden && <TabBar activeTab={activeTab} onTabPress={openTab} />}
     </NavigationContent>
   );
 }

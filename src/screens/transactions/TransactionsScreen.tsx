@@ -10,7 +10,9 @@ import { TransactionsMenu } from '../../components/transactions/TransactionsMenu
 import { useTransactionSelection } from '../../hooks/transactions/useTransactionSelection';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useValueChange } from '../../hooks/useValueChange';
+import { useHiddenTabBar } from '../../navigation/tabs/useHiddenTabBar';
 import type { TabRouteProps } from '../../navigation/types';
 import { selectActiveCompanyId, selectIsStaff } from '../../store/selectors/accountSelectors';
 import { selectOpenFlags } from '../../store/selectors/summarySelectors';
@@ -33,9 +35,15 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
   );
   const canManage = useAppSelector(selectCanManageTransactions);
   const selection = useTransactionSelection();
+  const isSelecting = selection.selectedIds !== null;
+  const isNarrow = useIsNarrowLayout();
   const [pageIndex, setPageIndex] = useState(PAGE_INDEXES[params?.page ?? 'flagged']);
   const [flagFilter, setFlagFilter] = useState(params?.flagState ?? null);
   const [isAllPageMounted, setIsAllPageMounted] = useState(false);
+
+  // The selection bar replaces the tab bar. On a small phone the rows also need the space of the segments.
+  const hasSegments = !(isSelecting && isNarrow);
+  useHiddenTabBar(isSelecting);
 
   useValueChange(companyId, () => {
     selection.setSelectedIds(null);
@@ -61,19 +69,25 @@ export function TransactionsScreen({ route: { params } }: TabRouteProps<'Transac
       header={
         <CompanyTabHeader
           title={t('title')}
-          actions={<TransactionsMenu onStartSelection={() => selection.setSelectedIds(new Set())} />}
+          actions={
+            <TransactionsMenu
+              onStartSelection={() => selection.setSelectedIds(new Set(selection.selectedIds))}
+            />
+          }
         />
       }
     >
-      <SegmentedControl
-        options={[
-          { value: PAGE_INDEXES.flagged, label: t('flags.page'), count: flagCount },
-          { value: PAGE_INDEXES.all, label: t('common:all') },
-        ]}
-        value={pageIndex}
-        onChange={changePage}
-        style={styles.segments}
-      />
+      {hasSegments && (
+        <SegmentedControl
+          options={[
+            { value: PAGE_INDEXES.flagged, label: t('flags.page'), count: flagCount },
+            { value: PAGE_INDEXES.all, label: t('common:all') },
+          ]}
+          value={pageIndex}
+          onChange={changePage}
+          style={styles.segments}
+        />
+      )}
       <Pager pageIndex={pageIndex} onPageChange={changePage}>
         <View key="flagged" aria-hidden={pageIndex !== PAGE_INDEXES.flagged} style={styles.page}>
           <FlaggedPage

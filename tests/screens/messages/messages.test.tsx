@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { DAY_MS, HOUR_MS } from '@footing/domain/dates';
 import { launchAs, pressButton, pressByRole, pressTab, typeText } from '../../support/app';
+import { KEYBOARD_FRAME, showKeyboard } from '../../support/keyboard';
 import { readRecord, seedCompany, seedRecords, waitUntil } from '../../support/server';
 
 function seedAccountantMessage(message = {}) {
@@ -149,12 +150,10 @@ describe('the conversation', () => {
     const layout = { x: 0, y: 0, width: 390, height: 760 };
     await act(async () => fireEvent(container, 'layout', { nativeEvent: { layout }, persist: () => {} }));
 
-    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-    const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
-    await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+    await showKeyboard();
 
     expect(layout.height - StyleSheet.flatten(container.props.style).paddingBottom).toBe(
-      endCoordinates.screenY,
+      KEYBOARD_FRAME.screenY,
     );
   });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { HOUR_MS } from '@footing/domain/dates';
 import { MAX_FLAG_TARGET_COUNT } from '@footing/domain/transactions/limits';
 import {
@@ -10,6 +11,7 @@ import {
   restartApp,
   typeText,
 } from '../../support/app';
+import { hideKeyboard, showKeyboard } from '../../support/keyboard';
 import { callMutation, generatePdf, queryRecords, updateRecord, waitUntil } from '../../support/server';
 import {
   ANSWERED_FIELDS,
@@ -29,6 +31,11 @@ function listPayees() {
 
 async function waitForPayeeCount(expectedCount) {
   await waitUntil(() => listPayees().length === expectedCount);
+}
+
+async function startSelection() {
+  await pressButton('More actions');
+  await pressButton(/^Select transactions/);
 }
 
 describe('the lists', () => {
@@ -271,8 +278,7 @@ describe('staff actions', () => {
     await launchAs(accountant);
     await openAllTransactions();
     await screen.findAllByText('Cloud hosting');
-    await pressButton('More actions');
-    await pressButton(/^Select transactions/);
+    await startSelection();
 
     await pressButton('Select all');
     await pressButton(`Flag · ${transactionCount}`);
@@ -295,28 +301,13 @@ describe('staff actions', () => {
     ]);
     await launchAs(accountant);
     await pressTab(/^Transactions/);
-    await pressButton('More actions');
-    await pressButton(/^Select transactions/);
+    await startSelection();
     await pressByRole('checkbox', /Cloud hosting/);
     await pressByRole('checkbox', /Skyline Air/);
 
     await pressButton('Resolve · 1');
 
     expect(await waitForFlagState(transactionId, 'resolved')).toMatchObject({ updatedBy: accountant.id });
-  });
-
-  it('leaves selection mode when the company becomes inactive', async () => {
-    const { company, accountant } = await seedTransactions([ANSWERED_FIELDS]);
-    await launchAs(accountant);
-    await pressTab(/^Transactions/);
-    await pressButton('More actions');
-    await pressButton(/^Select transactions/);
-    await screen.findByText('0 selected');
-
-    await updateRecord('companies', company.id, { status: 'inactive' });
-
-    await screen.findByText('This company is inactive');
-    expect(screen.queryByText('0 selected')).toBeNull();
   });
 
   it('moves to the next answer after flagging one again', async () => {
@@ -417,5 +408,63 @@ describe('staff actions', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('No transactions yet')).toBeOnTheScreen();
+  });
+});
+
+describe('selection mode', () => {
+  afterEach(hideKeyboard);
+
+  async function selectTransaction() {
+    const seeded = await seedTransactions([ANSWERED_FIELDS]);
+    await launchAs(seeded.accountant);
+    await pressTab(/^Transactions/);
+    await startSelection();
+    await pressByRole('checkbox', /Cloud hosting/);
+    await screen.findByText('1 selected');
+    return seeded;
+  }
+
+  it('ends when the company becomes inactive', async () => {
+    const { company } = await selectTransaction();
+
+    await updateRecord('companies', company.id, { status: 'inactive' });
+
+    await screen.findByText('This company is inactive');
+    expect(screen.queryByText(/ selected$/)).toBeNull();
+  });
+
+  it('replaces the tab bar until it is canceled', async () => {
+    await selectTransaction();
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('keeps the selected rows when it is chosen again', async () => {
+    await selectTransaction();
+
+    await startSelection();
+
+    await waitUntil(() => screen.UNSAFE_queryAllByType(Modal).length === 0);
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  it('hides its bar while the keyboard is open', async () => {
+    await selectTransaction();
+
+    await showKeyboard();
+
+    expect(screen.queryByText('1 selected')).toBeNull();
+  });
+
+  it('keeps the question sheet while the keyboard is open', async () => {
+    await selectTransaction();
+    await pressButton('Flag · 1');
+
+    await showKeyboard();
+
+    expect(screen.getByRole('button', { name: 'Send question' })).toBeOnTheScreen();
   });
 });
