@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@footing/domain/dates';
+import { generateId } from '../../dev/fixtures/builders';
 import { FakeFileStore } from '../../dev/standIns/FakeFileStore';
 import { getFirstName } from '../../src/utils/names';
 import { createTestDevice, launchAs, pressButton, pressTab } from '../support/app';
 import { uploadBill } from '../support/documentSteps';
 import { findRenderedTexts } from '../support/findRenderedTexts';
-import { seedCompany, updateRecord, waitUntil } from '../support/server';
+import { queryRecords, seedCompany, updateRecord, waitUntil } from '../support/server';
 import { openTodo, sendComment } from '../support/todoSteps';
-import { seedTransactions } from '../support/transactions';
+import { FLAGGED_FIELDS, seedTransactions } from '../support/transactions';
 import { openAllTransactions } from '../support/transactionSteps';
 
 it('renders only the row of a changed transaction', async () => {
@@ -23,6 +24,44 @@ it('renders only the row of a changed transaction', async () => {
   });
 
   expect(renderedTexts).toEqual(['Café Métro']);
+});
+
+it('renders only the card of a changed flag', async () => {
+  const payees = ['Rideshare', 'Skyline Air'];
+  const { client, transactions } = await seedTransactions(
+    payees.map(payee => ({ ...FLAGGED_FIELDS, payee })),
+  );
+  await launchAs(client);
+  await pressTab(/^Transactions/);
+  await screen.findByText('Skyline Air');
+
+  const renderedTexts = await findRenderedTexts(payees, async () => {
+    await updateRecord('transactions', transactions[1].id, { flagQuestion: 'Who flew?' });
+    await screen.findByText('Who flew?');
+  });
+
+  expect(renderedTexts).toEqual(['Skyline Air']);
+});
+
+it("renders only the row of a changed to-do under Home's Up next", async () => {
+  const todoId = generateId();
+  const { client, todos } = await seedCompany({
+    records: ({ accountant }) => ({
+      todos: [{ id: todoId, title: 'Bank statement' }, { title: 'Lease' }],
+      comments: [{ todoId, authorUserId: accountant.id }],
+      transactions: [{ ...FLAGGED_FIELDS, flaggedBy: accountant.id }],
+    }),
+  });
+  await launchAs(client);
+  const otherTitles = ['Bank statement', '1 question from Daniel', 'New reply from Daniel'];
+  await waitUntil(() => otherTitles.every(title => screen.queryByText(title)));
+
+  const renderedTexts = await findRenderedTexts([...otherTitles, 'Signed lease'], async () => {
+    await updateRecord('todos', todos[1].id, { title: 'Signed lease' });
+    await screen.findByText('Signed lease');
+  });
+
+  expect(renderedTexts).toEqual(['Signed lease']);
 });
 
 it('renders only the row of a changed to-do', async () => {
@@ -80,6 +119,48 @@ it('renders only the row of a message that is read', async () => {
   });
 
   expect(renderedTexts).toEqual([readStatus]);
+});
+
+it.each([
+  ['work queue', /^Home/, /^Kelp Bio, 7 messages/],
+  ['conversation list', /^Messages/, /^Kelp Bio, 7 unread/],
+])('renders only the row of a changed company in the %s', async (_listName, tabName, changedRowName) => {
+  // Alder Labs is the active company, whose row also renders while its records load.
+  const { accountant } = await seedCompany({ company: { name: 'Alder Labs' } });
+  await seedCompany({ company: { name: 'Fern Health' }, accountant });
+  const { company } = await seedCompany({
+    company: { name: 'Kelp Bio' },
+    accountant,
+    records: { messages: [{}] },
+  });
+  const [summary] = await queryRecords('companySummaries', { companyId: company.id, userId: accountant.id });
+  await launchAs(accountant);
+  await pressTab(tabName);
+  await screen.findByText('Kelp Bio');
+
+  const renderedTexts = await findRenderedTexts(['Fern Health', 'Kelp Bio'], async () => {
+    await updateRecord('companySummaries', summary.id, { unreadMessageCount: 7 });
+    await screen.findByRole('button', { name: changedRowName });
+  });
+
+  expect(renderedTexts).toEqual(['Kelp Bio']);
+});
+
+it('renders only the row of a changed document', async () => {
+  const fileNames = ['Lease.pdf', 'Rent.pdf'];
+  const { client, documents } = await seedCompany({
+    records: { documents: fileNames.map(fileName => ({ fileName })) },
+  });
+  await launchAs(client);
+  await pressButton('All documents');
+  await screen.findByText('Rent.pdf');
+
+  const renderedTexts = await findRenderedTexts(fileNames, async () => {
+    await updateRecord('documents', documents[1].id, { status: 'processed' });
+    await screen.findByText('Processed');
+  });
+
+  expect(renderedTexts).toEqual(['Rent.pdf']);
 });
 
 it('renders only the row of an upload that progresses', async () => {

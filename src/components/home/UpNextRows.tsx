@@ -56,7 +56,11 @@ export const UpNextTodoRow = memo(function UpNextTodoRowView({
   );
 });
 
-export function QuestionsRow({ transactions }: { transactions: Transaction[] }): ReactElement {
+export const QuestionsRow = memo(function QuestionsRowView({
+  transactions,
+}: {
+  transactions: Transaction[];
+}): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatters();
@@ -93,9 +97,9 @@ export function QuestionsRow({ transactions }: { transactions: Transaction[] }):
       }
     />
   );
-}
+});
 
-export function ReplyRow({ comment }: { comment: Comment }): ReactElement {
+export const ReplyRow = memo(function ReplyRowView({ comment }: { comment: Comment }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const authorName = useMemberName(comment.authorUserId);
@@ -112,7 +116,7 @@ export function ReplyRow({ comment }: { comment: Comment }): ReactElement {
       onPress={todoId ? () => navigation.navigate('TodoDetail', { todoId }) : undefined}
     />
   );
-}
+});
 
 export function UnreadMessagesRow({ count }: { count: number }): ReactElement {
   const { t } = useTranslation('home');
