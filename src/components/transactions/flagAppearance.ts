@@ -4,6 +4,6 @@ import type { Tone } from '../../theme/theme';
 export const FLAG_TONES: Record<FlagState, Tone> = {
   none: 'neutral',
   flagged: 'warning',
-  answered: 'primary',
+  answered: 'accent',
   resolved: 'success',
 };
