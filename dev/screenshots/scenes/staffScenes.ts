@@ -35,6 +35,7 @@ export const scenes: Scene[] = [
       await device.fillField('Search', 'zeta');
       await capture('no-matches');
       await device.pressControl('Show all');
+      await device.waitForText(/items are ready for you$/);
       await device.scrollToText('Tandem AI');
       await capture('waiting');
       await device.pressControl('More for Northwind Labs');
