@@ -6,7 +6,7 @@ import { getFirstName } from '../../src/utils/names';
 import { createTestDevice, launchAs, pressButton, pressTab } from '../support/app';
 import { uploadBill } from '../support/documentSteps';
 import { findRenderedTexts } from '../support/findRenderedTexts';
-import { queryRecords, seedCompany, updateRecord, waitUntil } from '../support/server';
+import { seedCompany, seedRecords, updateRecord, waitUntil } from '../support/server';
 import { openTodo, sendComment } from '../support/todoSteps';
 import { FLAGGED_FIELDS, seedTransactions } from '../support/transactions';
 import { openAllTransactions } from '../support/transactionSteps';
@@ -122,24 +122,23 @@ it('renders only the row of a message that is read', async () => {
 });
 
 it.each([
-  ['work queue', /^Home/, /^Kelp Bio, 7 messages/],
-  ['conversation list', /^Messages/, /^Kelp Bio, 7 unread/],
+  ['work queue', /^Home/, /^Kelp Bio, 2 messages/],
+  ['conversation list', /^Messages/, /^Kelp Bio, 2 unread/],
 ])('renders only the row of a changed company in the %s', async (_listName, tabName, changedRowName) => {
   // Alder Labs is the active company, whose row also renders while its records load.
   const { accountant } = await seedCompany({ company: { name: 'Alder Labs' } });
   await seedCompany({ company: { name: 'Fern Health' }, accountant });
-  const { company } = await seedCompany({
+  const kelp = await seedCompany({
     company: { name: 'Kelp Bio' },
     accountant,
     records: { messages: [{}] },
   });
-  const [summary] = await queryRecords('companySummaries', { companyId: company.id, userId: accountant.id });
   await launchAs(accountant);
   await pressTab(tabName);
   await screen.findByText('Kelp Bio');
 
   const renderedTexts = await findRenderedTexts(['Fern Health', 'Kelp Bio'], async () => {
-    await updateRecord('companySummaries', summary.id, { unreadMessageCount: 7 });
+    await seedRecords(kelp, { messages: [{}] });
     await screen.findByRole('button', { name: changedRowName });
   });
 
