@@ -118,6 +118,8 @@ export type RowErrorCause =
   | 'repeatedRow'
   | 'differentColumns'
   | 'balanceRow'
+  | 'totalRow'
+  | 'investmentRow'
   | 'pending'
   | 'failed';
 

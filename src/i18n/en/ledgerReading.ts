@@ -153,6 +153,8 @@ export const ledgerReading = {
     repeatedRow: 'It repeats an earlier row with the ID "{{text}}".',
     differentColumns: 'It belongs to a second table, with other columns. Import that table as its own file.',
     balanceRow: '"{{text}}" is a balance, not a transaction.',
+    totalRow: '"{{text}}" is a total of other rows, not a transaction.',
+    investmentRow: '"{{text}}" is a trade or investment income. Import it from a CSV file instead.',
     pending: 'It is still pending. A later file will have it.',
     failed: 'Its status is "{{text}}", so no money moved.',
   } satisfies Record<RowErrorCause, string>,

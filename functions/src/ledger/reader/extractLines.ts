@@ -17,7 +17,7 @@ import { isAmountCell } from './parseAmountCell';
 import { parseDate } from './parseDate';
 import { readTextField } from './readTextField';
 import type { DateReadings, Line, Row, Table } from './types';
-import { getStatusCause, getTotalSubject, isBalanceLabel } from './vocabulary';
+import { getStatusCause, getTotalSubject, isBalanceLabel, isUnambiguousTotalLabel } from './vocabulary';
 
 /** A transaction that was saved with another separator than the rest of the file. */
 const UNSPLIT_ROW_PATTERN = /\d[-/.]\d{1,2}[-/.]\d{1,4}"?[,;\t|]/;
@@ -101,11 +101,24 @@ function isContinuation(row: Row, mapping: ColumnMapping): boolean {
   return getCell(row, mapping.date) === '' && getCell(row, mapping.account) !== '';
 }
 
+/** A row with an account and an amount is a journal's line, even with a memo such as "Balance of invoice 12". */
+function isJournalLine({ row, kind }: ClassifiedRow, mapping: ColumnMapping): boolean {
+  if (kind !== 'summary') {
+    return kind === 'transaction';
+  }
+  const account = getCell(row, mapping.account);
+  const hasTotalAsAccount = getTotalSubject(account) === '' || isUnambiguousTotalLabel(account);
+  return isContinuation(row, mapping) && hasAmount(row, mapping) && !hasTotalAsAccount;
+}
+
 /** A journal dates only the first of an entry's two or more lines. */
 function isJournal(rows: ClassifiedRow[], mapping: ColumnMapping): boolean {
-  const transactionRows = rows.filter(({ kind }) => kind === 'transaction');
-  const continuationCount = transactionRows.filter(({ row }) => isContinuation(row, mapping)).length;
-  return continuationCount >= transactionRows.length / 2;
+  const journalLines = rows.filter(row => isJournalLine(row, mapping));
+  const continuations = journalLines.filter(({ row }) => isContinuation(row, mapping));
+  return (
+    continuations.length >= journalLines.length / 2 &&
+    continuations.some(({ kind }) => kind === 'transaction')
+  );
 }
 
 /** "Cash" and "CASH" are one account, which takes its first spelling. */
@@ -125,7 +138,7 @@ export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLin
   const hasSections = accountHeadings.size > 0;
   const hasEntries = isJournal(rows, mapping);
   const lines: Line[] = [];
-  const rowErrors: RowError[] = [];
+  const rowErrors: RowError[] = [...(table.rowErrors ?? [])];
   let heading = '';
   let isUnderOtherHeader = false;
   let entry: ClassifiedRow | undefined;
@@ -138,7 +151,7 @@ export function extractLines(table: Table, mapping: ColumnMapping): ExtractedLin
       isUnderOtherHeader = toKeywords(row.cells.join(' ')) !== toKeywords(table.header?.join(' ') ?? '');
     } else if (isUnderOtherHeader && kind !== 'summary') {
       rowErrors.push(buildRowError(row, 'differentColumns', ...row.cells));
-    } else if (kind === 'transaction') {
+    } else if (hasEntries ? isJournalLine(classifiedRow, mapping) : kind === 'transaction') {
       entry = entry && hasEntries && isContinuation(row, mapping) ? entry : classifiedRow;
       const isUnderStatusHeading = !hasSections && getStatusCause(heading) !== null;
       lines.push({

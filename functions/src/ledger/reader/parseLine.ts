@@ -39,7 +39,7 @@ function getAmountSign(line: Line, { mapping, signSource }: LineFormat): number 
 }
 
 /** Returns the line's amount in cents, with a credit positive, or the reason why it has none. */
-function readAmount(line: Line, format: LineFormat): number | RowError {
+export function readAmount(line: Line, format: LineFormat): number | RowError {
   const { mapping, columnCount } = format;
   if ([mapping.amount, mapping.debit, mapping.credit].every(index => getCell(line, index) === '')) {
     return buildRowError(line, 'missingAmount', '');

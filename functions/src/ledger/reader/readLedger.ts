@@ -21,6 +21,7 @@ import { mapColumns } from './mapColumns';
 import { parseLine, type LineFormat } from './parseLine';
 import { removeTextMarkers } from './removeTextMarkers';
 import { detectSource, selectAccounts } from './selectAccounts';
+import { separateSummaryRows } from './separateSummaryRows';
 import type { Decision, LedgerRow, Line, Table } from './types';
 
 export interface LedgerReading {
@@ -66,12 +67,13 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
 
   const isSigned = table.format === 'ofx' || isMapped(mapping.externalId);
   const source = isSigned ? 'signed' : detectSource(parsedLines, hasSections);
-  const accounts = selectAccounts(parsedLines, source, options.accounts);
+  const [transactionLines, summaryErrors] = separateSummaryRows(parsedLines, lines, lineFormat, source);
+  const accounts = selectAccounts(transactionLines, source, options.accounts);
   const excludedRowNumbers = new Set(
     lines.filter(line => accounts.excludedAccounts.has(line.account)).map(line => line.rowNumber),
   );
   const isSelected = ({ rowNumber }: { rowNumber: number }): boolean => !excludedRowNumbers.has(rowNumber);
-  const selectedLines = parsedLines.filter(isSelected);
+  const selectedLines = transactionLines.filter(isSelected);
 
   const signContext: SignContext = {
     mapping,
@@ -101,7 +103,13 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
       identified.question,
     ].filter(question => question !== null),
     rows: identified.rows,
-    rowErrors: [layoutErrors, lineErrors.filter(isSelected), fieldErrors, identified.rowErrors]
+    rowErrors: [
+      layoutErrors,
+      lineErrors.filter(isSelected),
+      summaryErrors.filter(isSelected),
+      fieldErrors,
+      identified.rowErrors,
+    ]
       .flat()
       .sort((first, second) => first.rowNumber - second.rowNumber),
   };

@@ -1,12 +1,14 @@
 import { Parser } from 'htmlparser2';
 import { DomainError } from '@footing/domain/errors';
 import { requireLedgerRowCount } from '@footing/domain/ledger/limits';
+import type { RowError } from '@footing/domain/ledger/reading';
+import { buildRowError } from './cells';
 import type { Row, Table } from './types';
 
 const HEADER = ['Date', 'Name', 'Memo', 'Amount', 'Currency', 'Account', 'FITID', 'Status'];
 const STATEMENT_PATTERN = /<(?:CC|INV)?STMTRS>/i;
-const TRANSACTION_PATTERN = /(?=<STMTTRNP?>)/i;
-const TRANSACTION_END_PATTERN = /<\/(?:STMTTRNP?|BANKTRANLISTP?)>/i;
+const TRANSACTION_PATTERN = /(?=<(?:STMTTRNP?|INVTRAN)>)/i;
+const TRANSACTION_END_PATTERN = /<\/(?:STMTTRNP?|INVTRAN|BANKTRANLISTP?)>/i;
 const MAX_AGGREGATE_LENGTH = 16 * 1024;
 
 type Elements = Map<string, string>;
@@ -70,15 +72,16 @@ function buildCells(transaction: Elements, account: string, defaultCurrency: str
 }
 
 export function isOfxText(text: string): boolean {
-  return /^\s*(OFXHEADER|<)/i.test(text) && /<OFX[\s>]/i.test(text);
+  return /^\s*(OFXHEADER|DATA:|<)/i.test(text) && /<OFX[\s>]/i.test(text);
 }
 
 /** Reads OFX 1 (SGML) and OFX 2 (XML). QFX and QBO files are OFX with a few more elements. */
 export function readOfxTable(text: string): Table | null {
   const rows: Row[] = [];
+  const rowErrors: RowError[] = [];
   for (const statementMarkup of text.split(STATEMENT_PATTERN)) {
     const [headerMarkup = '', ...transactionMarkups] = statementMarkup.split(TRANSACTION_PATTERN);
-    requireLedgerRowCount(rows.length + transactionMarkups.length);
+    requireLedgerRowCount(rows.length + rowErrors.length + transactionMarkups.length);
     const lastMarkup = transactionMarkups.at(-1);
     if (lastMarkup === undefined) {
       continue;
@@ -93,9 +96,16 @@ export function readOfxTable(text: string): Table | null {
     const account = getAccountName(statement);
     for (const markup of transactionMarkups) {
       const transaction = readElements(markup.split(TRANSACTION_END_PATTERN, 1)[0] ?? '');
-      const cells = buildCells(transaction, account, getValue(statement, 'CURDEF'));
-      rows.push({ rowNumber: rows.length + 1, cells });
+      const rowNumber = rows.length + rowErrors.length + 1;
+      if (transaction.has('INVTRAN')) {
+        const tradeDate = getValue(transaction, 'DTTRADE').slice(0, 'YYYYMMDD'.length);
+        rowErrors.push(
+          buildRowError({ rowNumber }, 'investmentRow', tradeDate, getValue(transaction, 'MEMO')),
+        );
+      } else {
+        rows.push({ rowNumber, cells: buildCells(transaction, account, getValue(statement, 'CURDEF')) });
+      }
     }
   }
-  return rows.length > 0 ? { format: 'ofx', header: HEADER, rows } : null;
+  return rows.length > 0 ? { format: 'ofx', header: HEADER, rows, rowErrors } : null;
 }

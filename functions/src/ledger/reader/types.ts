@@ -1,4 +1,4 @@
-import type { DateOrder, LedgerQuestion } from '@footing/domain/ledger/reading';
+import type { DateOrder, LedgerQuestion, RowError } from '@footing/domain/ledger/reading';
 import type { CalendarDate } from '@footing/domain/records/types';
 
 /** Trimmed text, or a workbook's numeric value. */
@@ -20,6 +20,8 @@ export interface Table {
   header: string[] | null;
   /** The rows below the header. */
   rows: Row[];
+  /** The file's records that do not fit the table. */
+  rowErrors?: RowError[];
 }
 
 /** The date that a text denotes in each order; null where it denotes none. */

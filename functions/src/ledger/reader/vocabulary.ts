@@ -5,7 +5,8 @@ import type { Cell } from './types';
 const OUTFLOW_TYPE_PATTERN =
   /^(d|dr|db|dbit|s|soll|af|out|check|cheque)$|\b(debit|debito|withdrawal|outflow|outgoing|expense|purchase|fee|cargo|addebito|ausgang|ausgabe|debet|uscita|gasto|saida|depense)\b/;
 const INFLOW_TYPE_PATTERN =
-  /^(c|cr|crdt|h|haben|bij|in)$|\b(credit(?! card)|credito|deposit|inflow|incoming|income|refund|abono|accredito|eingang|einnahme|kredit|entrata|ingreso|entrada|recette)\b/;
+  /^(c|cr|crdt|h|haben|bij|in)$|\b(credit(?! card)|credito|deposit|inflow|incoming|income|refund|rebate|abono|accredito|eingang|einnahme|kredit|entrata|ingreso|entrada|recette)\b/;
+const REVERSAL_TYPE_PATTERN = /\b(return|revers)/;
 const LEDGER_ENTRY_TYPE_PATTERN =
   /^((spend|receive) money|(payable|receivable) payment|(manual|general) journal)$/;
 const OUTFLOW_PAYEE_PATTERN = /\b(fee|purchase|withdrawal|subscription|(transfer|payment) to)\b/;
@@ -15,14 +16,16 @@ const CARD_PAYMENT_PATTERN = /\bpayment\b.*\b(thank you|received)\b|^payments an
 
 const BOOKED_PATTERN = /^(posted|cleared|completed?|settled|booked|(umsatz )?gebucht)$/;
 const PENDING_PATTERN =
-  /^(pending|processing|authori[sz]|on hold|hold\b|scheduled|uncaptured|(umsatz )?vorgemerkt|en attente|pendiente|pendente)/;
+  /^(pending|processing|authori[sz]|on hold|hold\b|scheduled|uncaptured|(umsatz )?vorgemerkt|en attente|pendiente|pendente|autorizzat)/;
 const FAILED_PATTERN =
   /^(failed|declined|denied|rejected|cancel|void|reverted|expired|blocked|storniert|abgelehnt|annul|refus|rechazad)/;
 
 const BALANCE_LABEL_PATTERN =
-  /^((opening|beginning|starting|closing|ending|previous|available|current|final|daily) balance|balance (brought |carried )?forward|balance [bc] ?f|(anfangs|end)saldo|(alter |neuer )?kontostand|saldo( inicial| iniziale| finale?| anterior| do dia)?|s a l d o|(ancien|nouveau) solde|solde (initial|final))( (as of|as at|on|at|am|vom|au|al) .*|[ \d]*)$/;
+  /^((opening|beginning|starting|closing|ending|previous|available|current|final|daily|statement|ledger|end of day) ((ledger|available|book) )?balance( for .*)?|balance(?=$| as )|balance (forward|[bc] ?(f|d|fwd))|(balance )?(brought|carried) forward|(anfangs|end)saldo|(alter |neuer )?kontostand|saldo( inicial| iniziale| finale?| anterior| do dia)?|s a l d o|(ancien|nouveau) solde|solde (initial|final))( (as of|as at|on|at|am|vom|au|al) .*|[ \d]*)$/;
 const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub ?)?totals?|totale|totaal|totaux|sum|summe|summa|gesamt(?:summe|betrag)?|balance|saldo|solde|net (?:movement|change))(?: (?:for )?(.*))?$/;
+const UNAMBIGUOUS_TOTAL_LABEL_PATTERN =
+  /^((grand|sub|daily|monthly|statement|transactions) ?totals?|totals|totals? (for .*|amount|debits|credits|deposits|withdrawals|charges|payments|purchases))$/;
 
 const CARD_ACCOUNT_PATTERN =
   /\b(card|visa|mastercard|amex|american express|discover|kreditkarte|carte|tarjeta)\b/;
@@ -45,14 +48,18 @@ function matchDirection(keywords: string, inflowPattern: RegExp, outflowPattern:
 export function getTypeDirection(transactionType: Cell): Direction {
   const keywords = toKeywords(transactionType);
   // An "incoming wire fee" is a fee, whatever it is charged for.
-  if (keywords.endsWith(' fee') && !/\b(refund|revers)/.test(keywords)) {
+  if (keywords.endsWith(' fee') && !/\b(refund|rebate|revers)/.test(keywords)) {
     return -1;
   }
   // A "purchase return" names the original transaction, whereas a "return credit" names its own direction.
-  if (/\b(return|revers)/.test(keywords) && !/\b(return|reversal) (debit|credit)$/.test(keywords)) {
+  if (REVERSAL_TYPE_PATTERN.test(keywords) && !/\b(return|reversal) (debit|credit)$/.test(keywords)) {
     return 0;
   }
   return matchDirection(keywords, INFLOW_TYPE_PATTERN, OUTFLOW_TYPE_PATTERN);
+}
+
+export function isReversalType(transactionType: Cell): boolean {
+  return REVERSAL_TYPE_PATTERN.test(toKeywords(transactionType));
 }
 
 export function isLedgerEntryType(cell: Cell): boolean {
@@ -101,6 +108,11 @@ export function isBalanceLabel(cell: Cell): boolean {
 export function getTotalSubject(cell: Cell): string | null {
   const match = TOTAL_LABEL_PATTERN.exec(toKeywords(cell));
   return match ? (match[1] ?? '') : null;
+}
+
+/** Whether no payee has this label, unlike `Total` and `Total Wine`. */
+export function isUnambiguousTotalLabel(cell: Cell): boolean {
+  return UNAMBIGUOUS_TOTAL_LABEL_PATTERN.test(toKeywords(cell));
 }
 
 /** An income, expense or other account that only a ledger has. */
