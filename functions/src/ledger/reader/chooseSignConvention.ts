@@ -76,7 +76,7 @@ function inferReportConvention(accounts: string[]): Inference {
   return { convention: accounts.every(isCardAccount) ? 'reversed' : 'reversed-for-cards', isCertain: false };
 }
 
-/** Some card issuers write charges as positive amounts, so a mostly positive file needs evidence. */
+/** Some card issuers write charges as positive amounts, so a file that is not mostly negative needs evidence. */
 function inferStatementConvention(lines: ParsedLine[], { mapping, hasCardColumn }: SignContext): Inference {
   const signTotal = lines.reduce((total, line) => total + Math.sign(line.amountCents), 0);
   const wordScore = scoreWords(lines, mapping);
@@ -88,15 +88,20 @@ function inferStatementConvention(lines: ParsedLine[], { mapping, hasCardColumn 
   if (hasNegativeCardPayment || scoreBalances(lines, mapping) < 0 || (wordScore < 0 && signTotal >= 0)) {
     return { convention: 'reversed', isCertain: false };
   }
-  // Without any negative amount the file may be unsigned, and a few words prove nothing.
-  const minWordScore = lines.some(line => line.amountCents < 0) ? 0 : lines.length / 2;
   const isFromProcessor = isMapped(mapping.fee);
-  if (signTotal < 0 || wordScore > minWordScore || isFromProcessor) {
+  if (isFromProcessor) {
     return { convention: 'standard', isCertain: true };
   }
-  return hasCardColumn
-    ? { convention: 'reversed', isCertain: false }
-    : { convention: 'standard', isCertain: signTotal === 0 };
+  // A charge can be named "Hotel deposit", so a few words do not outweigh many positive amounts.
+  const isStandardLikely = signTotal < 0 || wordScore > signTotal / 2;
+  if (!hasCardColumn) {
+    return { convention: 'standard', isCertain: isStandardLikely };
+  }
+  // Refunds and payments can outnumber a card's charges, though hardly by three to one.
+  return {
+    convention: isStandardLikely ? 'standard' : 'reversed',
+    isCertain: signTotal <= -lines.length / 2,
+  };
 }
 
 function inferConvention(lines: ParsedLine[], accounts: string[], context: SignContext): Inference {

@@ -1,7 +1,7 @@
 import type { ColumnMapping } from '@footing/domain/ledger/reading';
 import { isMajority, isMapped, sampleColumn } from './cells';
 import type { Cell, Table } from './types';
-import { getTypeDirection } from './vocabulary';
+import { getTypeDirection, isReversalType } from './vocabulary';
 
 export interface SampledColumn {
   index: number;
@@ -33,5 +33,6 @@ export function getUnmappedColumns(columns: SampledColumn[], mapping: ColumnMapp
 }
 
 export function isDirectionColumn({ cells }: SampledColumn): boolean {
-  return isMajority(cells, cell => getTypeDirection(cell) !== 0);
+  const hasDirection = (cell: Cell): boolean => getTypeDirection(cell) !== 0;
+  return isMajority(cells, cell => hasDirection(cell) || isReversalType(cell)) && cells.some(hasDirection);
 }

@@ -1,7 +1,9 @@
+import { CURRENCY_CODES } from '@footing/domain/currencies';
 import type { ColumnMapping } from '@footing/domain/ledger/reading';
 import { hasDigit, isMajority, isMapped, toKeywords } from './cells';
 import { getUnmappedColumns, hasAmountColumn, isDirectionColumn, type SampledColumn } from './columns';
-import { isAmountCell } from './parseAmountCell';
+import { getHeaderKey, isCardHeader } from './headerNames';
+import { findCurrency, isAmountCell } from './parseAmountCell';
 import { isDateCell } from './parseDate';
 import { getStatusCause, isBookedStatus } from './vocabulary';
 
@@ -35,6 +37,22 @@ function isStatusColumn({ cells }: SampledColumn): boolean {
   );
 }
 
+/** A client's answer can be "Refund" or "Cancelled", and a customer's card can be of the kind "debit". */
+function canDescribeTransaction({ name }: SampledColumn): boolean {
+  return !isCardHeader(name) && !['question', 'answer'].includes(getHeaderKey(name));
+}
+
+/** Finds a column that repeats one currency code in each of `rowCount` rows. */
+function findCurrencyColumn(candidates: SampledColumn[], rowCount: number): SampledColumn | undefined {
+  return candidates.find(
+    ({ name, cells }) =>
+      !/foreign|original|local/.test(getHeaderKey(name)) &&
+      cells.length >= rowCount &&
+      new Set(cells).size === 1 &&
+      CURRENCY_CODES.has(String(cells[0])),
+  );
+}
+
 /** Maps the fields that no header names to the columns whose cells fit them. */
 export function completeByContent(headerMapping: ColumnMapping, columns: SampledColumn[]): ColumnMapping {
   const mapping = { ...headerMapping };
@@ -43,13 +61,20 @@ export function completeByContent(headerMapping: ColumnMapping, columns: Sampled
   if (!hasAmountColumn(mapping)) {
     mapping.amount = findAmountColumn(getCandidates())?.index ?? null;
   }
-  mapping.status ??= getCandidates().find(isStatusColumn)?.index ?? null;
+  mapping.status ??= getCandidates().filter(canDescribeTransaction).find(isStatusColumn)?.index ?? null;
   if (!isMapped(mapping.payee)) {
     Object.assign(mapping, findPartyColumns(getCandidates()));
   }
   mapping.payee ??= findPayeeColumn(getCandidates())?.index ?? null;
   const hasOnlySingleWords = ({ cells }: SampledColumn): boolean =>
     cells.every(cell => !toKeywords(cell).includes(' '));
-  mapping.direction ??= getCandidates().filter(hasOnlySingleWords).find(isDirectionColumn)?.index ?? null;
+  mapping.direction ??=
+    getCandidates().filter(canDescribeTransaction).filter(hasOnlySingleWords).find(isDirectionColumn)
+      ?.index ?? null;
+  if (!columns.some(({ name }) => findCurrency(name))) {
+    const datedRowCount =
+      columns.find(({ index }) => index === mapping.date)?.cells.filter(hasDigit).length ?? 0;
+    mapping.currency ??= findCurrencyColumn(getCandidates(), datedRowCount)?.index ?? null;
+  }
   return mapping;
 }

@@ -20,7 +20,7 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     date de l operation, date comptable, fecha operacion, fecha de operacion, fecha, data operazione,
     data contabile, data operacji, data transakcji, data, transactiedatum, boekdatum, transaktionsdatum,
     bokforingsdag, konyveles datuma, datum, dato, date started, date op, transaction time,
-    ${POSTED_DATE_NAMES}`,
+    run date, trade date, ${POSTED_DATE_NAMES}`,
   postedDate: POSTED_DATE_NAMES,
   payee: `payee, payee name, merchant, merchant name, vendor, vendor name, supplier, counterparty,
     counterparty name, name, contact, beneficiary, auftraggeber empfanger, beguenstigter zahlungspflichtiger,

@@ -1,14 +1,16 @@
 import { assignColumn } from '@footing/domain/ledger/assignColumn';
 import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@footing/domain/ledger/reading';
-import { buildExample, isMapped } from './cells';
-import { isMappingComplete, type SampledColumn } from './columns';
+import { buildExample, isMajority, isMapped } from './cells';
+import { getUnmappedColumns, isMappingComplete, type SampledColumn } from './columns';
 import { completeByContent } from './completeByContent';
 import { hasDateAndAmount } from './findTable';
 import { getHeaderRank } from './headerNames';
 import { mapByHeader } from './mapByHeader';
 import { matchCurrencyColumn, unmapForeignCurrency } from './matchCurrencyColumn';
+import { isDateCell } from './parseDate';
 import type { Decision, Table } from './types';
 import { unmapOffsetAccounts } from './unmapOffsetAccounts';
+import { isDebitOrCredit } from './vocabulary';
 
 /** True for a file with, say, both `Amount (EUR)` and `Amount (USD)`. */
 function hasConflictingColumn(columns: SampledColumn[], mapping: ColumnMapping, field: ColumnField): boolean {
@@ -19,6 +21,28 @@ function hasConflictingColumn(columns: SampledColumn[], mapping: ColumnMapping, 
       column.cells.length > 0 &&
       getHeaderRank(column.name, field) === getHeaderRank(mappedColumn.name, field) &&
       column.cells.join() !== mappedColumn.cells.join(),
+  );
+}
+
+/** True when the date is a posted date, and a column with an unknown header may hold the transaction date. */
+function hasUnknownDateColumn(columns: SampledColumn[], mapping: ColumnMapping): boolean {
+  const dateColumn = columns.find(column => column.index === mapping.date);
+  if (!dateColumn || getHeaderRank(dateColumn.name, 'postedDate') < 0) {
+    return false;
+  }
+  return getUnmappedColumns(columns, mapping).some(
+    ({ name, cells }) =>
+      getHeaderRank(name, 'date') < 0 &&
+      isMajority(cells, isDateCell) &&
+      cells.join() !== dateColumn.cells.join(),
+  );
+}
+
+/** Under an unknown header, a word such as "IN" or "Fee" can be a country or a tag instead of a direction. */
+function hasUnknownDirectionColumn(columns: SampledColumn[], mapping: ColumnMapping): boolean {
+  return columns.some(
+    ({ index, name, cells }) =>
+      index === mapping.direction && getHeaderRank(name, 'direction') < 0 && !cells.every(isDebitOrCredit),
   );
 }
 
@@ -50,6 +74,8 @@ export function mapColumns(
     isMapped(headerMapping.payee) &&
     detectedMapping.account === headerMapping.account &&
     detectedMapping.currency === headerMapping.currency &&
+    !hasUnknownDateColumn(columns, detectedMapping) &&
+    !hasUnknownDirectionColumn(columns, detectedMapping) &&
     !hasConflictingColumn(columns, headerMapping, 'date') &&
     !hasConflictingColumn(columns, headerMapping, 'amount');
   const mapping = applyOverrides(detectedMapping, overrides ?? {}, columns.length);

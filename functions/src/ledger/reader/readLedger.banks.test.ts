@@ -49,7 +49,7 @@ describe('amount columns', () => {
     const lines = [
       `Date,Payee,${headers}`,
       `2026-03-14,Cafe,${outflowCells}`,
-      `2026-03-15,Acme,${inflowCells}`,
+      `2026-03-15,Deposit,${inflowCells}`,
     ];
 
     expect(await readField('amountCents', ...lines)).toEqual([-450, 900]);

@@ -35,3 +35,18 @@ describe('a purchase in a foreign currency', () => {
     expect(rows).toMatchObject([{ currency: 'CAD' }, { currency: 'CAD' }]);
   });
 });
+
+describe('a column with an unknown header', () => {
+  it('is suggested as the currency when every row holds one currency code', async () => {
+    const reading = await readLedger(buildCsv('Date,Payee,Amount,Unit', '2026-03-14,Cafe,-4.50,CHF'));
+
+    expect(reading.rows).toMatchObject([{ currency: 'CHF' }]);
+    expect(reading.questions[0]).toMatchObject({ kind: 'columnMapping', isOpen: true });
+  });
+
+  it('is not the currency when it holds a name that spells a currency code', async () => {
+    const { rows } = await readLedger(buildCsv('Date,Payee,Amount,Employee', '2026-03-14,Cafe,-4.50,Bob'));
+
+    expect(rows).toMatchObject([{ currency: null }]);
+  });
+});
