@@ -61,6 +61,12 @@ function chooseDecimalSeparator(
   };
 }
 
+/** Some card issuers write `CR` in a column of its own, and leave that column empty for a charge. */
+function hasOnlyCreditMarkers(lines: Line[], columnIndex: ColumnIndex): boolean {
+  const cells = lines.map(line => getCell(line, columnIndex)).filter(cell => cell !== '');
+  return cells.length > 0 && cells.every(cell => getAmountMarker(cell) === 'cr');
+}
+
 function findSignSource(
   { lines, hasSections }: ExtractedLines,
   mapping: ColumnMapping,
@@ -77,6 +83,9 @@ function findSignSource(
   if (!hasDirections) {
     const hasCreditMarker = lines.some(line => getAmountMarker(getCell(line, mapping.amount)) === 'cr');
     return hasCreditMarker && lines.every(isUnsigned) ? 'creditMarker' : 'amount';
+  }
+  if (hasOnlyCreditMarkers(lines, mapping.direction) && lines.every(isUnsigned)) {
+    return 'creditMarker';
   }
   // An occasional negative amount among unsigned debits and credits is a reversal.
   const areBothDirectionsUnsigned = [-1, 1].every(direction =>

@@ -34,7 +34,9 @@ function getAmountSign(line: Line, { mapping, signSource }: LineFormat): number 
     case 'direction':
       return getTypeDirection(getCell(line, mapping.direction));
     case 'creditMarker':
-      return getAmountMarker(getCell(line, mapping.amount)) === 'cr' ? 1 : -1;
+      return [mapping.amount, mapping.direction].some(index => getAmountMarker(getCell(line, index)) === 'cr')
+        ? 1
+        : -1;
   }
 }
 

@@ -43,6 +43,12 @@ describe('a direction column', () => {
     });
   });
 
+  it('makes an unmarked row an outflow when it holds only CR markers', async () => {
+    const { rows } = await readDatedRows('Payee,Amount,', 'Shop,30,', 'Autopay,12,CR');
+
+    expect(rows.map(row => row.amountCents)).toEqual([-3000, 1200]);
+  });
+
   it('makes the rebate of a fee an inflow', async () => {
     const { rows } = await readDatedRows('Payee,Amount,Type', 'Bank,3,ATM Fee', 'Bank,3,ATM Fee Rebate');
 
