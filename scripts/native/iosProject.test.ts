@@ -59,6 +59,10 @@ describe('iOS project', () => {
     expect(appDelegate).toMatch(/\.applicationSupportDirectory[^}]+isExcludedFromBackup = true/);
   });
 
+  it('caches no request or response on disk', () => {
+    expect(appDelegate).toMatch(/URLCache\.shared = URLCache\(.*diskCapacity: 0\b/);
+  });
+
   it('loads the development entry only in debug builds', () => {
     expect(appDelegate).toMatch(/#if DEBUG\n.*"dev\/phone\/index".*\n#else\n.*"jsbundle"/);
   });
