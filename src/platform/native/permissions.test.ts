@@ -46,6 +46,16 @@ describe('camera permission', () => {
 
     expect(await permissions.checkPermission('camera')).toBe('granted');
   });
+
+  it('can be requested again after the user chooses "Ask every time" in the system settings', async () => {
+    request.mockResolvedValue('blocked');
+    await permissions.requestPermission('camera');
+
+    await permissions.openSettings();
+    check.mockResolvedValue('denied');
+
+    expect(await permissions.checkPermission('camera')).toBe('undetermined');
+  });
 });
 
 describe('photos permission', () => {

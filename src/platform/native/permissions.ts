@@ -48,8 +48,14 @@ async function checkPhotos(): Promise<PermissionStatus> {
   return isBlocked ? 'denied' : 'granted';
 }
 
+async function openAppSettings(): Promise<void> {
+  // A check on Android cannot tell "Ask every time" from a refusal, so the next request must decide.
+  await installationStorage.removeItem(CAMERA_STATUS_KEY);
+  await openSettings('application');
+}
+
 export const permissions: Permissions = {
   checkPermission: name => (name === 'camera' ? checkCamera() : checkPhotos()),
   requestPermission: name => (name === 'camera' ? requestCamera() : checkPhotos()),
-  openSettings: () => openSettings('application'),
+  openSettings: openAppSettings,
 };
