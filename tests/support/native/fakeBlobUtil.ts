@@ -38,11 +38,11 @@ function startRequest(options, method, url, headers, body) {
   const request = { method, url, headers, bodyPath: body?.replace('ReactNativeBlobUtil-file://', '') };
   const task = new Promise((resolve, reject) => {
     request.fail = reject;
-    request.respond = (status, responseBody = '') => {
+    request.respond = (status, responseBody = '', responseHeaders = {}) => {
       if (options.path) {
         fs.writeFileSync(options.path, responseBody);
       }
-      resolve({ info: () => ({ status }) });
+      resolve({ info: () => ({ status, headers: responseHeaders }) });
     };
   });
   task.progress = listener => {

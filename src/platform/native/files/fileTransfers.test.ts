@@ -95,7 +95,7 @@ describe('downloadToPath', () => {
   it('stores the body of a successful response', async () => {
     const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/stored.pdf`);
 
-    (await waitForRequest()).respond(200, '%PDF');
+    (await waitForRequest()).respond(200, '%PDF', { 'content-length': '4' });
     await download;
 
     expect(fs.readFileSync(`${downloadDirectory}/stored.pdf`, 'utf8')).toBe('%PDF');
@@ -108,6 +108,15 @@ describe('downloadToPath', () => {
 
     expect(await download).toEqual({ status: 403 });
     expect(fs.existsSync(`${downloadDirectory}/refused.pdf`)).toBe(false);
+  });
+
+  it('stores nothing of a body that the library silently truncates', async () => {
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/truncated.pdf`);
+
+    (await waitForRequest()).respond(200, '%P', { 'Content-Length': '4' });
+
+    await expect(download).rejects.toThrow('sizeBytes=2, expectedBytes=4');
+    expect(fs.existsSync(`${downloadDirectory}/truncated.pdf`)).toBe(false);
   });
 
   it('continues a slow transfer that makes progress', async () => {

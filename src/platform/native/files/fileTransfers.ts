@@ -1,4 +1,8 @@
-import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
+import BlobUtil, {
+  type FetchBlobResponse,
+  type ReactNativeBlobUtilResponseInfo,
+  type StatefulPromise,
+} from 'react-native-blob-util';
 import type { RangeUpload } from '../../files';
 import { moveFile, requireFileSize } from './fileSystem';
 import { toFilePath } from './fileUris';
@@ -7,10 +11,10 @@ import { withTemporaryPath } from './temporaryFiles';
 export const STALL_TIMEOUT_MS = 60_000;
 
 /** blob-util's own `timeout` does not cover a stalled download or request body on Android. */
-async function waitForStatus(
+async function waitForResponse(
   request: StatefulPromise<FetchBlobResponse>,
   onUploadProgress?: (sentBytes: number) => void,
-): Promise<number> {
+): Promise<ReactNativeBlobUtilResponseInfo> {
   let stallTimer = setTimeout(() => request.cancel(), STALL_TIMEOUT_MS);
 
   function restartStallTimer(): void {
@@ -23,7 +27,7 @@ async function waitForStatus(
       restartStallTimer();
       onUploadProgress?.(sentBytes);
     });
-    return response.info().status;
+    return response.info();
   } finally {
     clearTimeout(stallTimer);
   }
@@ -36,7 +40,8 @@ export function uploadRange({ uri, range, url, onProgress }: RangeUpload): Promi
     await requireFileSize(slicePath, range.end - range.start);
     const headers = { 'Content-Type': 'application/octet-stream' };
     const request = BlobUtil.fetch('PUT', url, headers, BlobUtil.wrap(slicePath));
-    return { status: await waitForStatus(request, onProgress) };
+    const { status } = await waitForResponse(request, onProgress);
+    return { status };
   });
 }
 
@@ -46,9 +51,15 @@ export function downloadToPath(url: string, targetPath: string): Promise<{ statu
     // Without `no-store`, iOS keeps a copy in its URL cache, which outlives a sign-out.
     const request = BlobUtil.config({ path: responsePath }).fetch('GET', url, {
       'Cache-Control': 'no-store',
+      // The Content-Length of a compressed response would not be the size of the file.
+      'Accept-Encoding': 'identity',
     });
-    const status = await waitForStatus(request);
+    const { status, headers } = await waitForResponse(request);
     if (status >= 200 && status < 300) {
+      const contentLength = new Headers(headers).get('Content-Length');
+      if (contentLength !== null) {
+        await requireFileSize(responsePath, Number(contentLength));
+      }
       await moveFile(responsePath, targetPath);
     }
     return { status };
