@@ -2,7 +2,11 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { removeContainer, writePickerFile } from '../../../../tests/support/native/fakeBlobUtil';
+import {
+  fakeBlobUtil,
+  removeContainer,
+  writePickerFile,
+} from '../../../../tests/support/native/fakeBlobUtil';
 import { pickers } from './pickers';
 
 jest.mock(
@@ -81,6 +85,30 @@ describe('pickPhotos', () => {
     await pickers.pickPhotos(1);
 
     expect(fs.existsSync(fileURLToPath(uri))).toBe(false);
+  });
+
+  it('removes the copy of the original that the library does not report', async () => {
+    const originalPath = `${fakeBlobUtil.fs.dirs.CacheDir}/rn_image_picker_lib_temp_original.jpg`;
+    await fakeBlobUtil.fs.appendFile(originalPath, 'jpeg with location', 'utf8');
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: writePickerFile('photo.jpg', 'jpeg') }] });
+
+    await pickers.pickPhotos(1);
+
+    expect(fs.existsSync(originalPath)).toBe(false);
+  });
+
+  it('reports a photo that the library did not write and keeps the others', async () => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [
+        { uri: 'file:///missing/cloud.jpg', fileName: 'cloud.jpg' },
+        { uri: writePickerFile('photo.jpg', 'jpeg'), fileName: 'photo.jpg' },
+      ],
+    });
+
+    const [failedPhoto, copiedPhoto] = await pickers.pickPhotos(2);
+
+    expect(failedPhoto).toMatchObject({ fileName: 'cloud.jpg', copyError: expect.any(String) });
+    expect(readText(copiedPhoto)).toBe('jpeg');
   });
 });
 

@@ -9,6 +9,7 @@ import {
 import {
   launchCamera,
   launchImageLibrary,
+  type Asset,
   type CameraOptions,
   type ImageLibraryOptions,
   type ImagePickerResponse,
@@ -16,7 +17,7 @@ import {
 import type { FilePickers, PickedFile } from '../../files';
 import { getFileSize, moveFile } from './fileSystem';
 import { toFilePath, toFileUri } from './fileUris';
-import { createTemporaryPath } from './temporaryFiles';
+import { createTemporaryPath, removeImagePickerFiles } from './temporaryFiles';
 
 const DEFAULT_FILE_NAME = 'file';
 
@@ -45,6 +46,16 @@ async function toPickedFile(pickerUri: string, fileName: string): Promise<Picked
   return { uri: toFileUri(path), fileName, sizeBytes: await getFileSize(path) };
 }
 
+/** Never rejects. On iOS, the library returns a URI also for a photo that it could not load or write. */
+async function importPhoto({ uri = '', fileName }: Asset): Promise<PickedFile> {
+  const photoName = fileName ?? DEFAULT_FILE_NAME;
+  try {
+    return await toPickedFile(uri, photoName);
+  } catch (error) {
+    return { uri, fileName: photoName, sizeBytes: 0, copyError: String(error) };
+  }
+}
+
 async function importPhotos({
   errorCode,
   errorMessage,
@@ -53,14 +64,10 @@ async function importPhotos({
   if (errorCode) {
     throw new Error(`Image picker failed with errorCode=${errorCode}, errorMessage=${errorMessage}`);
   }
-  return Promise.all(
-    assets.map(async ({ uri, fileName }) => {
-      if (!uri) {
-        throw new Error(`Image picker returned no uri for fileName=${fileName}`);
-      }
-      return toPickedFile(uri, fileName ?? DEFAULT_FILE_NAME);
-    }),
-  );
+  const photos = await Promise.all(assets.map(importPhoto));
+  // The next pick or the end of the session retries a failure.
+  await removeImagePickerFiles().catch(() => {});
+  return photos;
 }
 
 async function copyFromProvider(uri: string): Promise<string> {

@@ -8,8 +8,12 @@ jest.mock(
 );
 
 const stalePath = `${fakeBlobUtil.fs.dirs.CacheDir}/temporary/stale.pdf`;
+const photoPath = `${fakeBlobUtil.fs.dirs.CacheDir}/rn_image_picker_lib_temp_photo.jpg`;
 
-beforeAll(() => fakeBlobUtil.fs.appendFile(stalePath, 'bytes', 'utf8'));
+beforeAll(async () => {
+  await fakeBlobUtil.fs.appendFile(stalePath, 'bytes', 'utf8');
+  await fakeBlobUtil.fs.appendFile(photoPath, 'jpeg', 'utf8');
+});
 afterAll(removeContainer);
 
 describe('createTemporaryPath', () => {
@@ -17,6 +21,12 @@ describe('createTemporaryPath', () => {
     await createTemporaryPath('bill.pdf');
 
     expect(fs.existsSync(stalePath)).toBe(false);
+  });
+
+  it('keeps the photo that the image picker has just returned', async () => {
+    await createTemporaryPath('photo.jpg');
+
+    expect(fs.existsSync(photoPath)).toBe(true);
   });
 
   it('keeps the files of this process', async () => {
@@ -37,5 +47,13 @@ describe('removeTemporaryFiles', () => {
     await removeTemporaryFiles();
 
     expect(fs.existsSync(path)).toBe(false);
+  });
+
+  it('removes a photo that the image picker never returned', async () => {
+    fs.writeFileSync(photoPath, 'jpeg');
+
+    await removeTemporaryFiles();
+
+    expect(fs.existsSync(photoPath)).toBe(false);
   });
 });

@@ -3,6 +3,8 @@ import uuid from 'react-native-uuid';
 import { createParentDirectory, removeIfPresent } from './fileSystem';
 import { toSafeFileName } from './toSafeFileName';
 
+const IMAGE_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
 let staleFileRemoval: Promise<void> | undefined;
 
 /** Android's share_download_paths.xml names this directory too. */
@@ -10,13 +12,23 @@ function getTemporaryDirectory(): string {
   return `${BlobUtil.fs.dirs.CacheDir}/temporary`;
 }
 
-export function removeTemporaryFiles(): Promise<void> {
-  return removeIfPresent(getTemporaryDirectory());
+/** On Android, the image picker leaves an unreported copy of each original, with its location metadata. */
+export async function removeImagePickerFiles(): Promise<void> {
+  const cacheDirectory = BlobUtil.fs.dirs.CacheDir;
+  for (const fileName of await BlobUtil.fs.ls(cacheDirectory)) {
+    if (fileName.startsWith(IMAGE_PICKER_FILE_PREFIX)) {
+      await removeIfPresent(`${cacheDirectory}/${fileName}`);
+    }
+  }
+}
+
+export async function removeTemporaryFiles(): Promise<void> {
+  await Promise.all([removeIfPresent(getTemporaryDirectory()), removeImagePickerFiles()]);
 }
 
 async function preparePath(relativePath: string): Promise<string> {
   // The first call of a process removes what earlier processes left. The next process retries a failure.
-  staleFileRemoval ??= removeTemporaryFiles().catch(() => {});
+  staleFileRemoval ??= removeIfPresent(getTemporaryDirectory()).catch(() => {});
   await staleFileRemoval;
 
   const path = `${getTemporaryDirectory()}/${relativePath}`;
