@@ -131,7 +131,7 @@ export class CollectionStorage {
     }
   }
 
-  /** `updateSavedReplica` does not read the history, so it can leave a record in both partitions. */
+  /** `InactiveReplica` does not read the history, so it can leave a record in both partitions. */
   private mergeDuplicateRecords(): void {
     for (const chunk of this.chunks.priority) {
       for (const record of chunk.recordsById.values()) {

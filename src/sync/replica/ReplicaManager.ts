@@ -6,11 +6,13 @@ import { removeCompanyCopies } from '../serverCopies';
 import type { SessionContext } from '../SessionContext';
 import { getReplicasPrefix } from '../storage/storageKeys';
 import { CompanyReplica } from './CompanyReplica';
-import { updateSavedReplica } from './updateSavedReplica';
+import { InactiveReplica } from './InactiveReplica';
 
 /** Holds the replica of the active company. The other companies' replicas stay in storage. */
 export class ReplicaManager {
   private activeReplica: CompanyReplica | null = null;
+  /** Only the last one is kept, which bounds the memory and serves a run of items for one company. */
+  private inactiveReplica: InactiveReplica | null = null;
   private readonly activationQueue = new SerialQueue();
   private latestServerTime: EpochMs | null = null;
   private isStarted = false;
@@ -23,6 +25,7 @@ export class ReplicaManager {
       if (companyId !== (this.activeReplica?.companyId ?? null)) {
         await this.activeReplica?.stopSync();
         this.activeReplica = null;
+        this.inactiveReplica = null;
         const replica = companyId === null ? null : new CompanyReplica(this.context, companyId);
         const updates = (await replica?.restorePriorityRecords()) ?? [];
         this.activeReplica = replica;
@@ -47,16 +50,13 @@ export class ReplicaManager {
 
   /** A company switch waits for this, because a stopped replica would drop `changes`. */
   applyChanges(companyId: string, changes: RecordChange[]): Promise<void> {
-    return this.activationQueue.runTask(() =>
-      this.activeReplica?.companyId === companyId
-        ? this.activeReplica.applyChanges(changes)
-        : updateSavedReplica(this.context, companyId, changes),
-    );
+    return this.activationQueue.runTask(() => this.getReplica(companyId).applyChanges(changes));
   }
 
   /** Deletes the saved replica and the downloaded files of every company that is not in `companyIds`. */
   removeOtherReplicas(companyIds: Set<string>): Promise<void> {
     return this.activationQueue.runTask(async () => {
+      this.inactiveReplica = null;
       for (const companyId of await this.listSavedCompanyIds()) {
         if (!companyIds.has(companyId)) {
           // A file that cannot be removed now is removed at the next launch or with the session.
@@ -70,6 +70,16 @@ export class ReplicaManager {
     this.isStarted = false;
     void this.activeReplica?.stopSync();
     return this.activateCompany(null);
+  }
+
+  private getReplica(companyId: string): CompanyReplica | InactiveReplica {
+    if (this.activeReplica?.companyId === companyId) {
+      return this.activeReplica;
+    }
+    if (this.inactiveReplica?.companyId !== companyId) {
+      this.inactiveReplica = new InactiveReplica(this.context, companyId);
+    }
+    return this.inactiveReplica;
   }
 
   private async listSavedCompanyIds(): Promise<Set<string>> {

@@ -83,7 +83,29 @@ describe('an item that is confirmed while another company is active', () => {
     expect(savedRecords).toMatchObject([{ description: 'Hosting' }]);
   });
 
+  it('does not read the saved records again after an earlier item', async () => {
+    await sendForFirstCompany(buildCommentMutation('todo'));
+    const getMany = jest.spyOn(harness.storage, 'getMany');
+
+    await sendForFirstCompany(buildCommentMutation('todo'));
+
+    expect(getMany).not.toHaveBeenCalled();
+  });
+
+  it('keeps the rows that were saved during a visit since an earlier item', async () => {
+    await sendForFirstCompany(buildCommentMutation('todo', 'Before the visit'));
+    await selectCompany(harness.companyId);
+    await sendForFirstCompany(buildCommentMutation('todo', 'During the visit'));
+    await selectCompany(otherSummary.companyId);
+
+    await sendForFirstCompany(buildCommentMutation('todo', 'After the visit'));
+    await reopenCompanyOffline();
+
+    expect(harness.listRecords('comments')).toHaveLength(3);
+  });
+
   it('saves nothing after the membership has ended', async () => {
+    await sendForFirstCompany(buildCommentMutation('todo'));
     harness.backend.emitSummaries([otherSummary]);
 
     await sendForFirstCompany(buildCommentMutation('todo'));
