@@ -5,6 +5,9 @@ import type { AppDependencies } from '../platform/AppDependencies';
 import { throwDomainError, toDomainError } from './firebaseErrors';
 import { REQUEST_TIMEOUT_MS } from './withTimeout';
 
+/** The callables whose responses become files on the phone. */
+const FILE_CALLABLE_NAMES: CallableName[] = ['getDownloadUrl', 'exportDocuments', 'exportTransactions'];
+
 export type ServerConnection = Pick<AppDependencies, 'getFirebase' | 'connectivity'>;
 
 export interface CallOptions {
@@ -45,11 +48,19 @@ export async function sendCallableRequest<Response>(
 }
 
 /** Calls a callable of the `Callables` contract. Rejects only with a DomainError. */
-export function callFunction<Name extends CallableName>(
+export async function callFunction<Name extends CallableName>(
   connection: ServerConnection,
   name: Name,
   request: CallableRequest<Name>,
   options?: CallOptions,
 ): Promise<CallableResponse<Name>> {
-  return sendCallableRequest(connection, name, request, options);
+  const { auth } = connection.getFirebase();
+  const callerUserId = auth.currentUser?.uid;
+  const response = await sendCallableRequest<CallableResponse<Name>>(connection, name, request, options);
+  const hasCallerSignedOut = callerUserId !== undefined && auth.currentUser?.uid !== callerUserId;
+  // The sign-out has erased the caller's files, and nothing would remove this one.
+  if (hasCallerSignedOut && FILE_CALLABLE_NAMES.includes(name)) {
+    throw new DomainError('session-expired', `userId=${callerUserId} signed out during callable=${name}`);
+  }
+  return response;
 }
