@@ -39,6 +39,17 @@ it('deletes the temporary copies of picked and shared files on sign-out', async 
   expect(harness.localFiles.removeTemporaryFiles).toHaveBeenCalled();
 });
 
+it('removes the credential before sign-out shows Sign-in', async () => {
+  let statusAtRemoval;
+  harness.backend.auth.signOut = async () => {
+    statusAtRemoval ??= harness.state.session.status;
+  };
+
+  await harness.sessions.signOut();
+
+  expect(statusAtRemoval).toBe('signedIn');
+});
+
 it('restores a draft after a restart', async () => {
   harness.session.drafts.setDraft('comment/1', 'Half a sente');
 

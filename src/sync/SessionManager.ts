@@ -136,6 +136,7 @@ export class SessionManager {
     await session.stopSession();
     try {
       await this.eraseUserData(session.userId);
+      await this.dependencies.backend.auth.signOut();
     } finally {
       await removeValues(this.dependencies.storage, [SESSION_KEY]);
       await this.closeSession(session);
