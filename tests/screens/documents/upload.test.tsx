@@ -121,6 +121,26 @@ describe('the Upload form', () => {
     expect(screen.getByLabelText('Tax year')).toHaveDisplayValue('2026');
   });
 
+  it('adds a file that arrives after the form was left and opened again', async () => {
+    const { device } = await launchClient();
+    let finishPick;
+    jest
+      .spyOn(device.pickers, 'pickFiles')
+      .mockReturnValueOnce(new Promise(resolve => (finishPick = resolve)));
+    await pressButton('Upload bill');
+    await pressButton('Files');
+    await pressButton('Cancel');
+    await waitUntil(() => !screen.queryByLabelText('Vendor', { includeHiddenElements: true }));
+    await pressButton('Upload bill');
+    await pickFile(device, 'Power.pdf');
+    await screen.findByText('Power.pdf');
+
+    finishPick([await device.createPickedFile('Rent.pdf', await generatePdf())]);
+
+    expect(await screen.findByText('Rent.pdf')).toBeOnTheScreen();
+    expect(screen.getByText('Power.pdf')).toBeOnTheScreen();
+  });
+
   it('suggests a transaction offline and links it only when the user confirms', async () => {
     const { seeded, device } = await launchClient({
       transactions: [
