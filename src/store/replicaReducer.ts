@@ -17,6 +17,7 @@ export interface CollectionStatus {
 export interface CollectionUpdate {
   collection: CollectionName;
   records?: CompanyRecord[];
+  isFromListener?: boolean;
   status?: Partial<CollectionStatus>;
 }
 
@@ -55,9 +56,9 @@ export const collectionUpdated = createAction<CollectionUpdate & { companyId: st
 
 function applyUpdate(
   state: ReplicaState,
-  { collection, records = [], status }: CollectionUpdate,
+  { collection, records = [], isFromListener, status }: CollectionUpdate,
 ): ReplicaState {
-  const recordSet = mergeRecords(collection, state.recordSets[collection], records);
+  const recordSet = mergeRecords(collection, state.recordSets[collection], records, isFromListener);
   return {
     companyId: state.companyId,
     recordSets:

@@ -114,9 +114,12 @@ describe('saving', () => {
     expect(writtenNames).toEqual(['manifest', 'history-0']);
   });
 
-  it('saves a higher revision that has an earlier updatedAt', async () => {
-    const [transaction] = buildTransactions(1, { revision: 1 });
-    const newVersion = { ...transaction, payee: 'X', updatedAt: transaction.updatedAt - 19, revision: 2 };
+  it.each([
+    ['a higher revision that has an earlier updatedAt', { updatedAt: 981, revision: 2 }],
+    ["the listener's copy of the stored version", { updatedAt: 1000, revision: 1 }],
+  ])('saves %s', async (_description, version) => {
+    const [transaction] = buildTransactions(1, { updatedAt: 1000, revision: 1 });
+    const newVersion = { ...transaction, payee: 'X', ...version };
     harness.backend.records.transactions = [transaction];
     await harness.signIn();
 

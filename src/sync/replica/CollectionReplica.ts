@@ -6,7 +6,7 @@ import { RetryTimer } from '../RetryTimer';
 import { SerialQueue } from '../SerialQueue';
 import type { SessionContext } from '../SessionContext';
 import { getCollectionPrefix } from '../storage/storageKeys';
-import { CollectionStorage, type SyncProgress } from './CollectionStorage';
+import { CollectionStorage, type SaveOptions } from './CollectionStorage';
 import { isPriorityRecord } from './isPriorityRecord';
 import type { SnapshotTimer } from './SnapshotTimer';
 
@@ -71,11 +71,11 @@ export class CollectionReplica {
           if (isFromServer && !isCurrent) {
             isCurrent = true;
             this.snapshotTimer.stopWaiting(this.scope.collection);
-            void this.applyRecords(records, { cursor: nextCursor }).then(() =>
-              this.runBackfill(nextCursor, serverTime),
+            void this.applyRecords(records, { isFromListener: true, progress: { cursor: nextCursor } }).then(
+              () => this.runBackfill(nextCursor, serverTime),
             );
           } else if (records.length > 0) {
-            void this.applyRecords(records);
+            void this.applyRecords(records, { isFromListener: true });
           }
         },
         onError: () => {
@@ -87,16 +87,16 @@ export class CollectionReplica {
   }
 
   /** Shows `records` at once, and resolves when they are saved. */
-  async applyRecords(records: CompanyRecord[], progress?: Partial<SyncProgress>): Promise<void> {
+  async applyRecords(records: CompanyRecord[], options: SaveOptions = {}): Promise<void> {
     if (records.length > 0) {
-      this.dispatchUpdate({ records });
+      this.dispatchUpdate({ records, isFromListener: options.isFromListener });
     }
     await this.restoreHistory();
     if (this.isStopped) {
       return;
     }
-    await this.storageQueue.runTask(() => this.storage.saveChanges(records, progress));
-    if (progress) {
+    await this.storageQueue.runTask(() => this.storage.saveChanges(records, options));
+    if (options.progress) {
       this.dispatchUpdate({ status: this.getStatus(true) });
     }
   }
@@ -133,17 +133,15 @@ export class CollectionReplica {
     const { isPriorityComplete, backfillPosition } = this.storage.progress;
     if (this.scope.collection === 'transactions' && !isPriorityComplete) {
       await this.applyRecords(await replica.fetchOpenFlags(this.scope.companyId), {
-        isPriorityComplete: true,
+        progress: { isPriorityComplete: true },
       });
       return;
     }
     const { records, nextPosition } = await replica.fetchBackfillPage(this.scope, cursor, backfillPosition);
-    await this.applyRecords(
-      records,
-      nextPosition
-        ? { backfillPosition: nextPosition }
-        : { backfillPosition: null, isPriorityComplete: true, isBackfillComplete: true },
-    );
+    const progress = nextPosition
+      ? { backfillPosition: nextPosition }
+      : { backfillPosition: null, isPriorityComplete: true, isBackfillComplete: true };
+    await this.applyRecords(records, { progress });
   }
 
   private scheduleRetry(serverTime: EpochMs): void {

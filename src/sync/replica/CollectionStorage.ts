@@ -1,8 +1,8 @@
-import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import type { CompanyRecord, EpochMs } from '@footing/domain/records/types';
 import type { KeyValueStorage } from '../../platform/device';
 import type { BackfillPosition } from '../../services/Backend';
 import { readValue, readValues, removeValues, writeValues } from '../storage/storedValues';
+import { shouldReplaceRecord } from './shouldReplaceRecord';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a value stays under 500 KB. */
 const MAX_CHUNK_LENGTH = 160_000;
@@ -17,6 +17,11 @@ export interface SyncProgress {
   backfillPosition: BackfillPosition | null;
   isPriorityComplete: boolean;
   isBackfillComplete: boolean;
+}
+
+export interface SaveOptions {
+  progress?: Partial<SyncProgress>;
+  isFromListener?: boolean;
 }
 
 interface Manifest extends SyncProgress {
@@ -109,8 +114,8 @@ export class CollectionStorage {
    * Writes the records and the progress atomically, so the saved cursor never passes an unsaved record.
    * When the storage refuses, the next call writes these chunks too.
    */
-  async saveChanges(records: CompanyRecord[], progress?: Partial<SyncProgress>): Promise<void> {
-    records.forEach(record => this.putRecord(record));
+  async saveChanges(records: CompanyRecord[], { progress, isFromListener }: SaveOptions = {}): Promise<void> {
+    records.forEach(record => this.putRecord(record, isFromListener));
     if (!progress && this.unsavedChunks.size === 0) {
       return;
     }
@@ -149,11 +154,11 @@ export class CollectionStorage {
     this.unsavedChunks.add(chunk);
   }
 
-  private putRecord(record: CompanyRecord): void {
+  private putRecord(record: CompanyRecord, isFromListener = false): void {
     const oldChunk = this.chunksByRecordId.get(record.id);
     const oldRecord = oldChunk?.recordsById.get(record.id);
     if (oldChunk && oldRecord) {
-      if (!isNewerVersion(record, oldRecord)) {
+      if (!shouldReplaceRecord(oldRecord, record, isFromListener)) {
         return;
       }
       this.removeRecord(oldChunk, oldRecord);

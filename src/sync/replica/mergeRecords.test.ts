@@ -57,6 +57,26 @@ describe('mergeRecords', () => {
     expect(mergeRecords('todos', storedSet, [{ id: 'a', createdAt: 1, updatedAt: 10 }])).toBe(storedSet);
   });
 
+  it('keeps the stored copy of a version when another one is not from the listener', () => {
+    const storedSet = mergeBatches([{ id: 'a', updatedAt: 10, title: 'New' }]);
+
+    expect(mergeRecords('todos', storedSet, [{ id: 'a', updatedAt: 10, title: 'Old' }])).toBe(storedSet);
+  });
+
+  it('returns the same set when the listener repeats a record', () => {
+    const storedSet = mergeBatches([{ id: 'a', updatedAt: 10, readBy: ['b'] }]);
+
+    expect(mergeRecords('todos', storedSet, [{ readBy: ['b'], updatedAt: 10, id: 'a' }], true)).toBe(
+      storedSet,
+    );
+  });
+
+  it('keeps the stored version when the listener delivers an older one', () => {
+    const storedSet = mergeBatches([{ id: 'a', updatedAt: 20 }]);
+
+    expect(mergeRecords('todos', storedSet, [{ id: 'a', updatedAt: 10 }], true)).toBe(storedSet);
+  });
+
   it('gives the same records for every arrival order', () => {
     const versionArbitrary = fc.record({
       id: fc.constantFrom('a', 'b', 'c', 'd'),

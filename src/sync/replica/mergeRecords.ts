@@ -1,7 +1,7 @@
 import { isTombstone, type CollectionName } from '@footing/domain/records/collections';
-import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import type { CompanyRecord, Tombstone } from '@footing/domain/records/types';
 import { getRecordComparator, type Comparator } from './recordOrder';
+import { shouldReplaceRecord } from './shouldReplaceRecord';
 
 export interface RecordSet {
   /** Sorted, without tombstones. */
@@ -69,6 +69,7 @@ export function mergeRecords(
   collection: CollectionName,
   stored: RecordSet,
   incomingRecords: CompanyRecord[],
+  isFromListener = false,
 ): RecordSet {
   if (incomingRecords.length === 0) {
     return stored;
@@ -76,14 +77,14 @@ export function mergeRecords(
   const newVersionsById = new Map<string, CompanyRecord>();
   for (const record of incomingRecords) {
     const knownVersion = newVersionsById.get(record.id) ?? stored.tombstonesById[record.id];
-    if (!knownVersion || isNewerVersion(record, knownVersion)) {
+    if (!knownVersion || shouldReplaceRecord(knownVersion, record, isFromListener)) {
       newVersionsById.set(record.id, record);
     }
   }
   // A backfill page can arrive after the listener has delivered a newer version of the record.
   for (const storedRecord of stored.records) {
     const newVersion = newVersionsById.get(storedRecord.id);
-    if (newVersion && !isNewerVersion(newVersion, storedRecord)) {
+    if (newVersion && !shouldReplaceRecord(storedRecord, newVersion, isFromListener)) {
       newVersionsById.delete(storedRecord.id);
     }
   }
