@@ -30,7 +30,7 @@ const LEDGER_FIELDS = {
 
 const LEDGER_FILE = {
   fileBase64: Buffer.from(
-    'Date,Description,Amount\n2024-03-04,Hosting,-129.00\n2024-03-05,Sale,80.00',
+    'Date,Description,Amount\n2024-03-04,Hosting,-129.00\n2024-03-05,Deposit,80.00',
   ).toString('base64'),
   options: { accountName: 'Checking' },
 };
