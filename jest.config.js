@@ -31,7 +31,7 @@ const NATIVE_TEST_DIRECTORIES = [
 ];
 
 const commonConfig = {
-  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpEmulatorRetry.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpEmulators.ts'],
   runner: '<rootDir>/tests/support/jest/EmulatorTestRunner.js',
   modulePathIgnorePatterns: ['<rootDir>/(functions/dist|output|android|ios|\\.cache)/'],
 };
@@ -83,8 +83,8 @@ function buildNativeProject(platform) {
 }
 
 module.exports = {
-  // Tests wait on the emulators for much of their time, so two workers help even on two cores.
-  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Each worker has its own emulators, and waits on them for much of its time.
+  maxWorkers: availableParallelism() < 8 ? 2 : 4,
   workerIdleMemoryLimit: '2GB',
   testTimeout: 180_000,
   projects: [

@@ -65,7 +65,7 @@ describe.each(CALLERS)('the caller %s', caller => {
   });
 
   it('is served by every callable that lists it', async () => {
-    const results = await callEach(allowedCallables, fixture, caller);
+    const results = await callEach(allowedCallables, await seedFixture(), caller);
 
     expect(getOutcomes(results)).toEqual(mapByName(allowedCallables, callable => callable.allowedOutcome));
   });
