@@ -33,6 +33,11 @@ export const FLAGS: Record<keyof LedgerOptions, Flag> = {
     valueSyntax: 'ignore|reverse',
     help: 'Whether the signs in an entirely negative debit or credit column reverse its direction.',
   },
+  possibleTotals: {
+    name: 'possible-totals',
+    valueSyntax: 'transaction|total',
+    help: 'How to read the rows that have a label such as "Total" but match no sum. total leaves them out.',
+  },
   accounts: {
     name: 'account',
     valueSyntax: 'NAME',

@@ -48,6 +48,8 @@ export interface LedgerOptions {
   amountBasis?: 'net' | 'gross';
   /** What the minus signs mean in a debit or credit column that has only negative values. */
   minusSigns?: 'ignore' | 'reverse';
+  /** What the rows are that have a total's label but match no sum. */
+  possibleTotals?: 'transaction' | 'total';
   accounts?: string[];
   signConvention?: SignConvention;
   /** The accounts that `reversed-for-cards` reverses. */
@@ -69,6 +71,7 @@ export const OPTION_BY_QUESTION_KIND = {
   decimalSeparator: 'decimalSeparator',
   grossOrNet: 'amountBasis',
   negativeColumn: 'minusSigns',
+  possibleTotal: 'possibleTotals',
   accountSelection: 'accounts',
   signConvention: 'signConvention',
   cardAccountSelection: 'cardAccounts',

@@ -28,6 +28,7 @@ export const ledgerOptionsSchema: ObjectSchema<LedgerOptions> = object({
   decimalSeparator: string().oneOf(['.', ','] as const),
   amountBasis: string().oneOf(['net', 'gross'] as const),
   minusSigns: string().oneOf(['ignore', 'reverse'] as const),
+  possibleTotals: string().oneOf(['transaction', 'total'] as const),
   accounts: accountsSchema,
   signConvention: string().oneOf(SIGN_CONVENTIONS),
   cardAccounts: accountsSchema,

@@ -100,6 +100,11 @@ export const ledgerReading = {
       title: 'What do the minus signs mean?',
       text: 'Every value in the debit or credit column is negative.',
     },
+    possibleTotal: {
+      label: 'Total rows',
+      title: 'Is this a transaction or a total?',
+      text: "It is named like a total, but the other rows don't add up to it. Your answer applies to every such row.",
+    },
     accountSelection: {
       label: 'Accounts',
       title: 'Which accounts should we import?',
@@ -131,6 +136,8 @@ export const ledgerReading = {
     gross: 'Before fees',
     ignore: 'Nothing: the column decides',
     reverse: 'A refund or reversal',
+    transaction: 'A transaction: import it',
+    total: 'A total: leave it out',
     standard: 'As written',
     reversed: 'Reversed',
     'reversed-for-cards': 'It differs for cards',

@@ -216,6 +216,17 @@ describe('the remembered mapping', () => {
     expect(preview.rows).toMatchObject([{ date: '2026-04-03', amountCents: -700, account: 'Card' }]);
   });
 
+  it("does not decide whether the next file's Total row is a transaction", async () => {
+    const seeded = await seedCompany();
+    await importFile(seeded, [HEADER, '2026-03-14,TOTAL,-60.00'], {
+      options: { accountName: 'Card', possibleTotals: 'transaction' },
+    });
+
+    const preview = await previewFile(seeded, [HEADER, '2026-04-30,Total,-900.00'], {});
+
+    expect(getOpenKinds(preview)).toEqual(['possibleTotal']);
+  });
+
   it('does not apply to another company', async () => {
     await importFile(await seedCompany(), [HEADER, CAFE]);
 

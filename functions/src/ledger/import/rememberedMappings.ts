@@ -68,6 +68,7 @@ export async function saveMapping(
   const optionSet = reading.dateOrder ? { ...options, dateOrder: reading.dateOrder } : { ...options };
   // These answers concern one file only.
   delete optionSet.sheet;
+  delete optionSet.possibleTotals;
   delete optionSet.repeatedRows;
   const otherOptionSets = mapping.optionSets.filter(({ accountName }) => accountName !== options.accountName);
   const knownAccounts = new Set([...listSelectableAccounts(reading), ...mapping.knownAccounts]);

@@ -94,6 +94,13 @@ const AMBIGUOUS_FILES = [
     expectedRows: [{ rowNumber: 2 }],
   },
   {
+    kind: 'possibleTotal',
+    bytes: buildCsv(HEADER, '2026-03-14,Cafe,-4.50', '2026-03-31,Total,-60.00'),
+    exampleText: '2026-03-31 · Total · -60.00',
+    answer: { possibleTotals: 'total' },
+    expectedRows: [{ payee: 'Cafe' }],
+  },
+  {
     kind: 'sheet',
     bytes: buildWorkbook({ Checking: buildSheet('Cafe'), Savings: buildSheet('Bank') }),
     exampleText: undefined,

@@ -1,8 +1,12 @@
-import { buildCsv } from '../../../../dev/fixtures/ledgerFiles';
+import { buildCsv, buildOfx } from '../../../../dev/fixtures/ledgerFiles';
 import { readLedger } from './readLedger';
 
 function readDatedRows(...lines) {
   return readLedger(buildCsv('Date,Payee,Amount,Status,Memo', ...lines.map(line => `2026-03-14,${line}`)));
+}
+
+function findTotalQuestion({ questions }) {
+  return questions.find(question => question.kind === 'possibleTotal');
 }
 
 describe('a dated total row', () => {
@@ -63,6 +67,43 @@ describe('a payee that resembles a total or a balance', () => {
     ['Cafe,-4', 'New Balance,-80'],
   ])('is imported from the rows %p and %p', async (...lines) => {
     expect((await readDatedRows(...lines)).rows).toHaveLength(lines.length);
+  });
+});
+
+describe("a row with a total's label that matches no sum", () => {
+  it.each([
+    ['in the last row', ['Cafe,-4', 'Shop,-6', 'Total,-60'], 4],
+    ['between other rows', ['Cafe,-4', 'Total,-60', 'Shop,-6'], 3],
+    ['with its label in another column', ['Cafe,-4', ',-60,,Total'], 3],
+    ['with a longer label in the last row', ['Cafe,-4', 'Total March,-60'], 3],
+  ])('is asked about %s', async (_name, lines, rowNumber) => {
+    const question = findTotalQuestion(await readDatedRows(...lines));
+
+    expect(question).toMatchObject({ isOpen: true, example: { rowNumber } });
+  });
+
+  it('is the example when it has the largest amount of several', async () => {
+    const reading = await readDatedRows('TOTAL,-60', 'Total,-900', 'TOTAL,-55');
+
+    expect(findTotalQuestion(reading).example.rowNumber).toBe(3);
+  });
+
+  it('is listed as left out when the answer is total', async () => {
+    const bytes = buildCsv('Date,Payee,Amount', '2026-03-14,Cafe,-4', '2026-03-31,Total,-60');
+
+    const { rowErrors } = await readLedger(bytes, { possibleTotals: 'total' });
+
+    expect(rowErrors).toEqual([{ rowNumber: 3, cause: 'totalRow', text: 'Total' }]);
+  });
+
+  it('is not asked about with a longer label between other rows', async () => {
+    expect(findTotalQuestion(await readDatedRows('Cafe,-4', 'Total Wine,-60', 'Shop,-6'))).toBeUndefined();
+  });
+
+  it('is not asked about in an OFX file', async () => {
+    const bytes = Buffer.from(buildOfx({ 1: ['<DTPOSTED>20260314<TRNAMT>-60<NAME>TOTAL'] }));
+
+    expect(findTotalQuestion(await readLedger(bytes))).toBeUndefined();
   });
 });
 

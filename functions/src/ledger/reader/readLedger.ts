@@ -67,13 +67,13 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
 
   const isSigned = table.format === 'ofx' || isMapped(mapping.externalId);
   const source = isSigned ? 'signed' : detectSource(parsedLines, hasSections);
-  const [transactionLines, summaryErrors] = separateSummaryRows(parsedLines, lines, lineFormat, source);
-  const accounts = selectAccounts(transactionLines, source, options.accounts);
+  const separated = separateSummaryRows(parsedLines, lines, lineFormat, source, options.possibleTotals);
+  const accounts = selectAccounts(separated.transactionLines, source, options.accounts);
   const excludedRowNumbers = new Set(
     lines.filter(line => accounts.excludedAccounts.has(line.account)).map(line => line.rowNumber),
   );
   const isSelected = ({ rowNumber }: { rowNumber: number }): boolean => !excludedRowNumbers.has(rowNumber);
-  const selectedLines = transactionLines.filter(isSelected);
+  const selectedLines = separated.transactionLines.filter(isSelected);
 
   const signContext: SignContext = {
     mapping,
@@ -98,6 +98,7 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
     questions: [
       dateOrder.question,
       ...amounts.questions,
+      separated.question,
       accounts.question,
       ...signs.questions,
       identified.question,
@@ -106,7 +107,7 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
     rowErrors: [
       layoutErrors,
       lineErrors.filter(isSelected),
-      summaryErrors.filter(isSelected),
+      separated.rowErrors.filter(isSelected),
       fieldErrors,
       identified.rowErrors,
     ]

@@ -1,7 +1,7 @@
-import type { ColumnMapping, RowError } from '@footing/domain/ledger/reading';
-import { buildRowError, getCell, isMapped } from './cells';
+import type { ColumnMapping, LedgerOptions, LedgerQuestion, RowError } from '@footing/domain/ledger/reading';
+import { buildExample, buildRowError, getCell, isMapped } from './cells';
 import { readAmount, type LineFormat } from './parseLine';
-import type { Cell, FileSource, Line, ParsedLine, Row } from './types';
+import type { Cell, Decision, FileSource, Line, ParsedLine, Row } from './types';
 import { getTotalSubject, isBalanceLabel, isUnambiguousTotalLabel } from './vocabulary';
 
 /** A purchase can equal a sum of fewer rows by chance. */
@@ -12,6 +12,12 @@ interface Entry {
   amountCents: number;
   /** The result of `getTotalSubject` for the row's label. */
   totalSubject: string | null;
+}
+
+interface SeparatedRows {
+  transactionLines: ParsedLine[];
+  rowErrors: RowError[];
+  question: LedgerQuestion | null;
 }
 
 function getLabel(row: Row, { payee, description }: ColumnMapping): Cell {
@@ -77,31 +83,71 @@ function findTotalRowNumbers(parsedLines: ParsedLine[], allLines: Line[], format
   return new Set([allEntries, parsedEntries].flatMap(findTotalsBySum).map(entry => entry.rowNumber));
 }
 
+/** A "Total" that matches no sum is a payee, or the total of a file from which rows were deleted. */
+function choosePossibleTotals(
+  lines: ParsedLine[],
+  mapping: ColumnMapping,
+  option: LedgerOptions['possibleTotals'],
+): Decision<Set<ParsedLine>> {
+  const candidates = lines.filter((line, index) => {
+    const subject = getTotalSubject(getLabel(line, mapping));
+    const isFirstOrLast = index === 0 || index === lines.length - 1;
+    return isFirstOrLast ? subject !== null : subject === '';
+  });
+  const [largestLine] = candidates.sort(
+    (first, second) => Math.abs(second.amountCents) - Math.abs(first.amountCents),
+  );
+  if (!largestLine) {
+    return { value: new Set(), question: null };
+  }
+  return {
+    value: new Set(option === 'total' ? candidates : []),
+    question: {
+      kind: 'possibleTotal',
+      isOpen: !option,
+      choices: ['transaction', 'total'].map(value => ({ value, rowCount: candidates.length })),
+      selectedValues: [option ?? 'transaction'],
+      example: buildExample(largestLine),
+    },
+  };
+}
+
 /** Returns the transactions, and an error for each total or balance that has a date and an amount. */
 export function separateSummaryRows(
   parsedLines: ParsedLine[],
   allLines: Line[],
   format: LineFormat,
   source: FileSource,
-): [ParsedLine[], RowError[]] {
+  option: LedgerOptions['possibleTotals'],
+): SeparatedRows {
+  const { mapping } = format;
   // A row with an `externalId` is a record, and the last line of every journal entry equals a sum.
-  if (isMapped(format.mapping.externalId) || source === 'doubleEntry') {
-    return [parsedLines, []];
+  if (isMapped(mapping.externalId) || source === 'doubleEntry') {
+    return { transactionLines: parsedLines, rowErrors: [], question: null };
   }
   const totalRowNumbers = findTotalRowNumbers(parsedLines, allLines, format);
   // A ledger books an opening balance as an entry.
   const isFromBank = source !== 'ledgerReport';
-  const transactionLines: ParsedLine[] = [];
+  const remainingLines: ParsedLine[] = [];
   const rowErrors: RowError[] = [];
   for (const line of parsedLines) {
-    const label = getLabel(line, format.mapping);
+    const label = getLabel(line, mapping);
     if (isFromBank && isBalanceLabel(label)) {
       rowErrors.push(buildRowError(line, 'balanceRow', label));
     } else if (totalRowNumbers.has(line.rowNumber) || isUnambiguousTotalLabel(label)) {
       rowErrors.push(buildRowError(line, 'totalRow', label));
     } else {
-      transactionLines.push(line);
+      remainingLines.push(line);
     }
   }
-  return [transactionLines, rowErrors];
+  // An OFX file has no total rows.
+  const totals = choosePossibleTotals(source === 'signed' ? [] : remainingLines, mapping, option);
+  for (const line of totals.value) {
+    rowErrors.push(buildRowError(line, 'totalRow', getLabel(line, mapping)));
+  }
+  return {
+    transactionLines: remainingLines.filter(line => !totals.value.has(line)),
+    rowErrors,
+    question: totals.question,
+  };
 }
