@@ -10,7 +10,10 @@ const POSTED_DATE_NAMES = `posting date, posted date, post date, date posted, po
 const NARRATIVE_NAMES = `description, transaction description, memo description, bank description, narrative,
   narration, particulars, transaction details, details, verwendungszweck, beschreibung, libelle,
   libelle operation, concepto, descripcion, descricao, historico, descrizione, causale, omschrijving,
-  beskrivning, tekst, text, opis, tytul, kozlemeny, description 1, description 2, lancamento, detalhes, memo`;
+  beskrivning, tekst, text, opis, tytul, kozlemeny, description 1, description 2, lancamento, detalhes, memo,
+  booking text, omschrijving 1`;
+
+const COUNTERPARTY_NAMES = 'counterparty name, counterparty s name, naam tegenpartij';
 
 /** The headers that denote each field, most specific first, without accents or punctuation. */
 const HEADER_NAMES: Record<ColumnField, string> = {
@@ -23,11 +26,11 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     run date, trade date, ${POSTED_DATE_NAMES}`,
   postedDate: POSTED_DATE_NAMES,
   payee: `payee, payee name, merchant, merchant name, vendor, vendor name, supplier, counterparty,
-    counterparty name, name, contact, beneficiary, auftraggeber empfanger, beguenstigter zahlungspflichtiger,
-    begunstigter zahlungspflichtiger, name zahlungsbeteiligter, zahlungsempfanger, empfanger, beneficiaire,
-    beneficiario, naam omschrijving, naam tegenpartij, naam, mottagare, kontrahent, partner nev,
-    partner name, to from, from to, zahlungsempfanger in, target name, ${NARRATIVE_NAMES}, buchungstext,
-    transaction, label`,
+    ${COUNTERPARTY_NAMES}, name, contact, beneficiary, auftraggeber empfanger,
+    beguenstigter zahlungspflichtiger, begunstigter zahlungspflichtiger, name zahlungsbeteiligter,
+    zahlungsempfanger, empfanger, beneficiaire, beneficiario, naam omschrijving, naam, mottagare, kontrahent,
+    partner nev, partner name, to from, from to, zahlungsempfanger in, target name, ${NARRATIVE_NAMES},
+    buchungstext, transaction, label`,
   payer: 'payer name, source name, zahlungspflichtiger',
   amount: `amount, billing amount, transaction amount, amount cents, amount in cents, amt, gross,
     gross amount, net amount, net, value, total, sum, betrag, umsatz, montant, importe, monto, valor, importo,
@@ -57,9 +60,11 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     transaktions id, tranzakcioazonosito`,
 };
 
-const HEADER_KEYS = new Map(
-  COLUMN_FIELDS.map(field => [field, HEADER_NAMES[field].replace(/\s/g, '').split(',')]),
-);
+function toHeaderKeys(names: string): string[] {
+  return names.replace(/\s/g, '').split(',');
+}
+
+const HEADER_KEYS = new Map(COLUMN_FIELDS.map(field => [field, toHeaderKeys(HEADER_NAMES[field])]));
 
 /** A debit and a credit header that are clear only together: "Payment" is money out only beside "Deposit". */
 export const DEBIT_CREDIT_KEY_PAIRS = [
@@ -91,6 +96,10 @@ export function getHeaderKey(header: Cell): string {
 
 export function isCardHeader(header: Cell): boolean {
   return getHeaderKey(header).startsWith('card');
+}
+
+export function isCounterpartyHeader(header: Cell): boolean {
+  return toHeaderKeys(COUNTERPARTY_NAMES).includes(getHeaderKey(header));
 }
 
 /** Lower is more specific; -1 when `header` does not denote `field`. */

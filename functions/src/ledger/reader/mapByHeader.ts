@@ -1,7 +1,13 @@
 import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@footing/domain/ledger/reading';
 import { hasDigit, isMajority, isMapped, toKeywords, type ColumnIndex } from './cells';
 import { getUnmappedColumns, isDirectionColumn, type SampledColumn } from './columns';
-import { DEBIT_CREDIT_KEY_PAIRS, getHeaderKey, getHeaderRank, JOURNAL_ACCOUNT_KEYS } from './headerNames';
+import {
+  DEBIT_CREDIT_KEY_PAIRS,
+  getHeaderKey,
+  getHeaderRank,
+  isCounterpartyHeader,
+  JOURNAL_ACCOUNT_KEYS,
+} from './headerNames';
 import type { Cell } from './types';
 import { isDebitOrCredit } from './vocabulary';
 
@@ -28,6 +34,9 @@ function canHoldField(column: SampledColumn, field: ColumnField): boolean {
       return (
         column.cells.length > 0 && !isMajority(column.cells, cell => /^\d{1,2}:\d{2}/.test(String(cell)))
       );
+    case 'payee':
+      // Fees and card payments have no counterparty, and a plain "Name" beside that column is the account holder.
+      return column.cells.length > 0 || isCounterpartyHeader(column.name);
     case 'description':
       // Chase's "Details" column holds only DEBIT or CREDIT.
       return column.cells.length > 0 && !isMajority(column.cells, isDebitOrCredit);

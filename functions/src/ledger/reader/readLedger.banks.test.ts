@@ -164,6 +164,27 @@ describe('text columns', () => {
     expect(await readField('payee', ...lines)).toEqual(['Cafe', 'Acme']);
   });
 
+  it.each([
+    'Naam;Datum;Omschrijving;Bedrag;Naam tegenpartij',
+    'Name;Date;Description;Amount;Counterparty name',
+    "Name;Date;Description;Amount;Counterparty's name",
+  ])('does not name the account holder when no row under %p has a counterparty', async header => {
+    expect(await readField('payee', header, 'Us;14/03/2026;Account fee;-3,40;')).toEqual(['Account fee']);
+  });
+
+  it("names the counterparty in a file that also has the account holder's name", async () => {
+    const lines = ["Name;Date;Description;Amount;Counterparty's name", 'Us;14/03/2026;Transfer;-9,00;Acme'];
+
+    expect(await readField('payee', ...lines)).toEqual(['Acme']);
+  });
+
+  it.each(['Naam tegenpartij,Omschrijving-1', 'Details,Booking text'])(
+    'takes the payee from the second of the columns %p where the first is empty',
+    async headers => {
+      expect(await readField('payee', `Date,Amount,${headers}`, '2026-03-14,-5,,Cafe')).toEqual(['Cafe']);
+    },
+  );
+
   it('takes no payee from From and To columns that hold a period', async () => {
     const lines = ['Date,From,To,Item,Amount', '2026-03-14,2026-03-01,2026-03-31,Rent,-900'];
 
