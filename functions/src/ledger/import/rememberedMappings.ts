@@ -24,12 +24,12 @@ export interface RememberedMapping {
 
 function describeLayout(table: Table): unknown {
   const columns = sampleColumns(table);
-  const { date, amount, account } = mapColumns(table, columns, undefined).value;
+  const { date, amount, debit, credit, account } = mapColumns(table, columns, undefined).value;
   if (table.format === 'ofx') {
     // All OFX files have the same columns, so their accounts tell them apart.
     return [...new Set(table.rows.map(row => getText(row, account)))];
   }
-  return table.header?.map(toKeywords) ?? [columns.length, date, amount];
+  return table.header?.map(toKeywords) ?? [columns.length, date, amount ?? [debit, credit]];
 }
 
 export async function readRememberedMapping(companyId: string, table: Table): Promise<RememberedMapping> {

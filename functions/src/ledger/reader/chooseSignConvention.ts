@@ -17,6 +17,8 @@ export interface SignContext {
   source: FileSource;
   /** Whether the file says debit or credit, in columns or words, instead of signing its amounts. */
   namesDebits: boolean;
+  /** Whether a column is read as debits although no header says so. */
+  hasUnnamedDebits: boolean;
   /** Whether a header names a card or its holder. */
   hasCardColumn: boolean;
   /** Whether the file's words suggest that its debits are those of a ledger. */
@@ -58,14 +60,15 @@ function scoreWords(lines: ParsedLine[], mapping: ColumnMapping): number {
 /** A bank calls an outflow a debit. The company's own ledger calls an inflow a debit. */
 function inferDebitConvention(
   lines: ParsedLine[],
-  { mapping, source, hasLedgerDebits }: SignContext,
+  { mapping, source, hasLedgerDebits, hasUnnamedDebits }: SignContext,
 ): Inference {
   const doDebitsRaiseBalance = scoreBalances(lines, mapping) < 0;
   if ((source === 'statement' && !hasLedgerDebits) || source === 'signed') {
     // Debits also raise the amount owed on a card, so the balance alone does not prove a ledger.
-    return { convention: 'standard', isCertain: !doDebitsRaiseBalance };
+    return { convention: 'standard', isCertain: !doDebitsRaiseBalance && !hasUnnamedDebits };
   }
-  return { convention: 'reversed', isCertain: source === 'doubleEntry' || doDebitsRaiseBalance };
+  const isLedgerProven = source === 'doubleEntry' || doDebitsRaiseBalance;
+  return { convention: 'reversed', isCertain: isLedgerProven && !hasUnnamedDebits };
 }
 
 /** A ledger report's amount is the change of the account's balance, and a card's balance is a debt. */

@@ -107,6 +107,13 @@ export function getHeaderRank(header: Cell, field: ColumnField): number {
   return HEADER_KEYS.get(field)?.indexOf(getHeaderKey(header)) ?? -1;
 }
 
+export function isDebitHeader(header: Cell): boolean {
+  return (
+    getHeaderRank(header, 'debit') >= 0 ||
+    DEBIT_CREDIT_KEY_PAIRS.some(([key]) => key === getHeaderKey(header))
+  );
+}
+
 export function isKnownHeaderRow(row: Row): boolean {
   const hasField = (field: ColumnField): boolean => row.cells.some(cell => getHeaderRank(cell, field) >= 0);
   return hasField('date') && (hasField('amount') || hasField('debit') || hasField('credit'));

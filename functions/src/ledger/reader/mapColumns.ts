@@ -67,7 +67,7 @@ export function mapColumns(
   overrides: ColumnMapping | undefined,
 ): Decision<ColumnMapping> {
   const headerMapping = matchCurrencyColumn(mapByHeader(columns), columns);
-  const contentMapping = unmapOffsetAccounts(table, completeByContent(headerMapping, columns));
+  const contentMapping = unmapOffsetAccounts(table, completeByContent(headerMapping, columns, table.rows));
   const detectedMapping = unmapForeignCurrency(contentMapping, columns);
   const isCertain =
     isMappingComplete(headerMapping) &&

@@ -31,6 +31,11 @@ export function parseAmountCell(cell: Cell, decimalSeparator?: DecimalSeparator)
     : result;
 }
 
+/** The accounting number format shows zero as a dash. */
+export function isDash(cell: Cell): boolean {
+  return /^\p{Sc}?\s*\p{Pd}+\s*\p{Sc}?$/u.test(String(cell));
+}
+
 export function isAmountCell(cell: Cell): boolean {
   const result = parseAmountCell(cell);
   return result.isValid || result.cause === 'ambiguousSeparator';

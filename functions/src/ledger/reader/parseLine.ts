@@ -1,8 +1,8 @@
 import type { ColumnMapping, DateOrder, RowError } from '@footing/domain/ledger/reading';
-import { buildRowError, getCell, hasDigit, isMapped } from './cells';
+import { buildRowError, getCell, isMapped } from './cells';
 import type { AmountFormat } from './chooseAmountFormat';
-import { getAmountMarker, parseAmountCell } from './parseAmountCell';
-import type { Cell, Line, ParsedLine } from './types';
+import { getAmountMarker, isDash, parseAmountCell } from './parseAmountCell';
+import type { Line, ParsedLine } from './types';
 import { getStatusCause, getTypeDirection, isBalanceLabel, isMemoType } from './vocabulary';
 
 const AMOUNT_FIELDS = ['amount', 'debit', 'credit', 'fee'] as const;
@@ -11,11 +11,6 @@ export interface LineFormat extends AmountFormat {
   mapping: ColumnMapping;
   dateOrder: DateOrder;
   columnCount: number;
-}
-
-/** The accounting number format shows zero as a dash. */
-function isDash(cell: Cell): boolean {
-  return !hasDigit(cell) && /^\p{Sc}?\s*\p{Pd}+\s*\p{Sc}?$/u.test(String(cell));
 }
 
 /** An unquoted `1,234.56` in a comma-separated file becomes two cells and lengthens its row. */

@@ -15,7 +15,7 @@ import { chooseSignConvention, type SignContext } from './chooseSignConvention';
 import { isMappingComplete, sampleColumns } from './columns';
 import { extractLines } from './extractLines';
 import { hasLedgerDebits } from './hasLedgerDebits';
-import { isCardHeader } from './headerNames';
+import { isCardHeader, isDebitHeader } from './headerNames';
 import { loadTable } from './loadTable';
 import { mapColumns } from './mapColumns';
 import { parseLine, type LineFormat } from './parseLine';
@@ -79,6 +79,7 @@ function readRows(table: Table, mapping: ColumnMapping, options: LedgerOptions):
     mapping,
     source,
     namesDebits: !isMapped(mapping.amount) || lineFormat.signSource !== 'amount',
+    hasUnnamedDebits: isMapped(mapping.debit) && !isDebitHeader(table.header?.[mapping.debit] ?? ''),
     hasCardColumn: table.header?.some(isCardHeader) ?? false,
     hasLedgerDebits: hasLedgerDebits(table, mapping),
   };
