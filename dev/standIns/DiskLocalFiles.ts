@@ -4,6 +4,7 @@ import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { DiskFullError } from '../../src/platform/DiskFullError';
 import type { ByteRange, LocalFiles, RangeUpload } from '../../src/platform/files';
 
 /** LocalFiles for Node, on a real directory and with real HTTP. */
@@ -104,7 +105,7 @@ export class DiskLocalFiles implements LocalFiles {
 
   private async prepareWrite(relativePath: string): Promise<string> {
     if (this.isFull) {
-      throw new Error(`ENOSPC: no space left on device for relativePath=${relativePath}`);
+      throw new DiskFullError(`No space is left for relativePath=${relativePath}`);
     }
     const filePath = this.resolvePath(relativePath);
     await fs.mkdir(path.dirname(filePath), { recursive: true });

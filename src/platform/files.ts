@@ -4,12 +4,12 @@ export interface PickedFile {
   fileName: string;
   sizeBytes: number;
   /** The picker could not copy the file from its provider, so `uri` cannot be read. */
-  copyError?: string;
+  copyError?: unknown;
 }
 
 /** Each method resolves an empty array when the user cancels, and rejects when the picker fails. */
 export interface FilePickers {
-  /** Returns one upright JPEG, scaled to about 1 MB. */
+  /** Returns one upright JPEG, scaled to about 1 MB. On a full disk, rejects with a DiskFullError. */
   capturePhoto(): Promise<PickedFile[]>;
   pickPhotos(selectionLimit: number): Promise<PickedFile[]>;
   /** Returns the files unchanged. Every type is selectable, since providers misreport types. */
@@ -43,7 +43,8 @@ export interface RangeUpload {
 
 /**
  * The app's private file storage. Persist a `relativePath`, never a URI: an app update can move the root.
- * Methods that write create missing parent directories.
+ * Methods that write create missing parent directories. A method that fails on a full disk rejects with a
+ * DiskFullError; `readBytes` and `uploadRange` need space too, for a temporary copy of the range.
  */
 export interface LocalFiles {
   getUri(relativePath: string): string;

@@ -1,3 +1,4 @@
+import { DiskFullError } from '../platform/DiskFullError';
 import { callFunction } from './callFunction';
 import { createFileStore } from './createFileStore';
 
@@ -60,6 +61,12 @@ describe('the production FileStore', () => {
       code: 'server-unavailable',
       message: expect.not.stringContaining('secret'),
     });
+  });
+
+  it('reports a full disk', async () => {
+    uploadRange.mockRejectedValue(new DiskFullError('No space is left for the slice'));
+
+    await expect(uploadFile()).rejects.toMatchObject({ code: 'storage-full' });
   });
 
   it('resumes an interrupted upload by its key', async () => {

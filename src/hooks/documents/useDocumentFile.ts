@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isStored } from '@footing/domain/documents/permissions';
 import type { Document } from '@footing/domain/documents/types';
 import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
+import { DiskFullError } from '../../platform/DiskFullError';
 import { loadDocumentFile } from '../../sync/uploads/localCopies';
 import { recordRecentFile } from '../../sync/uploads/recentFiles';
 import { useAppSelector } from '../useAppSelector';
@@ -22,7 +23,7 @@ export interface LoadedFile {
 /** Loads the document's file, and tries again when the phone reconnects or the upload finishes. */
 export function useDocumentFile(document: Document): LoadedFile {
   const { id, companyId, mimeType, fileName, sizeBytes } = document;
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'errors']);
   const { localFiles, fileStore, sharing, storage } = useDependencies();
   const session = useUserSession();
   const { userId } = session;
@@ -54,9 +55,13 @@ export function useDocumentFile(document: Document): LoadedFile {
     }
   }, [uri, id, companyId, sizeBytes, storage, userId, session]);
 
+  function showShareError(shareError: unknown): void {
+    showError(t(shareError instanceof DiskFullError ? 'errors:storage-full_disk' : 'viewer.shareFailed'));
+  }
+
   const shareFile = useExclusiveAction(async () => {
     if (uri !== null) {
-      await sharing.shareFile({ uri, fileName, mimeType }).catch(() => showError(t('viewer.shareFailed')));
+      await sharing.shareFile({ uri, fileName, mimeType }).catch(showShareError);
     }
   });
 

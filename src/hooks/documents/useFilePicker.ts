@@ -2,6 +2,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '@footing/domain/dates';
+import { getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
+import { DiskFullError } from '../../platform/DiskFullError';
 import type { PermissionName, PickedFile } from '../../platform/files';
 import {
   FILE_COUNT_ERROR,
@@ -34,6 +36,12 @@ export interface FilePicker {
 
 export function isSourceBlocked(source: FileSource, statuses: PermissionStatuses): boolean {
   return source !== 'files' && (statuses[source] === 'denied' || statuses[source] === 'unavailable');
+}
+
+function getPickerError(error: unknown, source: FileSource): ErrorDetails {
+  return error instanceof DiskFullError
+    ? getErrorDetails(error)
+    : { code: 'picker-failed', params: { context: source } };
 }
 
 export function useFilePicker(): FilePicker {
@@ -90,8 +98,8 @@ export function useFilePicker(): FilePicker {
         haptics.playError();
       }
       return result.files;
-    } catch {
-      setRefusals([{ file: null, error: { code: 'picker-failed', params: { context: source } } }]);
+    } catch (error) {
+      setRefusals([{ file: null, error: getPickerError(error, source) }]);
       return [];
     } finally {
       isPickingRef.current = false;

@@ -33,6 +33,7 @@ const commonErrors = {
   'record-not-found_transactions': 'This transaction was deleted.',
   'record-not-found_users': 'This account no longer exists.',
   'storage-full': "We couldn't save this on your phone. Free up some space and try again.",
+  'storage-full_disk': "Your phone's storage is full. Free up some space and try again.",
 } satisfies ErrorMessages<CommonErrorCode>;
 
 export const errors = {

@@ -31,6 +31,13 @@ describe('camera permission', () => {
     expect(request).toHaveBeenCalledWith(`${Platform.OS}.permission.CAMERA`);
   });
 
+  it('is granted although the status cannot be saved', async () => {
+    request.mockResolvedValue('granted');
+    jest.spyOn(installationStorage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
+
+    expect(await permissions.requestPermission('camera')).toBe('granted');
+  });
+
   it('stays denied on a later check', async () => {
     request.mockResolvedValue('blocked');
     await permissions.requestPermission('camera');

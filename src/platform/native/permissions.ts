@@ -38,7 +38,8 @@ async function checkCamera(): Promise<PermissionStatus> {
 
 async function requestCamera(): Promise<PermissionStatus> {
   const systemStatus = await request(getCameraPermission());
-  await installationStorage.setItem(CAMERA_STATUS_KEY, systemStatus);
+  // A full disk must not fail the request. Without the saved status, the next scan asks again.
+  await installationStorage.setItem(CAMERA_STATUS_KEY, systemStatus).catch(() => {});
   return STATUS_BY_SYSTEM_STATUS[systemStatus];
 }
 

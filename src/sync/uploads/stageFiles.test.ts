@@ -9,6 +9,7 @@ import { generateId } from '../../../dev/fixtures/builders';
 import { generatePdfBytes } from '../../../dev/fixtures/fileContents';
 import { DiskLocalFiles } from '../../../dev/standIns/DiskLocalFiles';
 import { findFirstScanImage } from '../../../functions/src/documents/findFirstScanImage';
+import { DiskFullError } from '../../platform/DiskFullError';
 import { getLocalFilePath } from './localPaths';
 import { stageFiles, stageScanPdf } from './stageFiles';
 
@@ -128,6 +129,19 @@ describe('stageFiles', () => {
     expect(summarizeResult(await stageFiles(userFiles, [await createPickedFile('a.pdf')], 1))).toEqual([
       'a.pdf: storage-full',
     ]);
+  });
+
+  it("reports a phone that was too full for the picker's copy", async () => {
+    const pickedFile = { fileName: 'a.pdf', sizeBytes: 4, copyError: new DiskFullError('No space is left') };
+
+    expect(summarizeResult(await stageFiles(userFiles, [pickedFile], 1))).toEqual(['a.pdf: storage-full']);
+  });
+
+  it('reports a phone that is too full to read the file signature', async () => {
+    const pickedFile = await createPickedFile('a.pdf');
+    jest.spyOn(localFiles, 'readBytes').mockRejectedValueOnce(new DiskFullError('No space is left'));
+
+    expect(summarizeResult(await stageFiles(userFiles, [pickedFile], 1))).toEqual(['a.pdf: storage-full']);
   });
 });
 

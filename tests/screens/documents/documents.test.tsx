@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { generateId } from '../../../dev/fixtures/builders';
+import { DiskFullError } from '../../../src/platform/DiskFullError';
 import {
   launchAs,
   pressButton,
@@ -99,6 +100,27 @@ describe('a document', () => {
     const [sharedFile] = device.sharing.sharedFiles;
     expect(sharedFile.fileName).toBe('Lease.pdf');
     expect((await device.localFiles.readContent(sharedFile.uri)).equals(content)).toBe(true);
+  });
+
+  it('says that a full phone cannot share it', async () => {
+    const { device } = await openStoredDocument({});
+    await screen.findByTestId('pdf-view');
+    jest.spyOn(device.sharing, 'shareFile').mockRejectedValue(new DiskFullError('No space is left'));
+
+    await pressButton('Share');
+
+    expect(await screen.findByText(/^Your phone's storage is full/)).toBeOnTheScreen();
+  });
+
+  it('says that a full phone cannot download it', async () => {
+    const seeded = await seedCompany();
+    await seedStoredDocument(seeded, await generatePdf(), { fileName: 'Lease.pdf' });
+    const device = await openDocuments(seeded.client);
+    device.localFiles.isFull = true;
+
+    await pressText('Lease.pdf');
+
+    expect(await screen.findByText(/^Your phone's storage is full/)).toBeOnTheScreen();
   });
 
   it('opens offline after a restart if it was opened before', async () => {

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { screen } from '@testing-library/react-native';
 import { generatePdfBytes } from '../../../dev/fixtures/fileContents';
 import { FakeFileStore } from '../../../dev/standIns/FakeFileStore';
+import { DiskFullError } from '../../../src/platform/DiskFullError';
 import {
   closeApp,
   createTestDevice,
@@ -104,6 +105,15 @@ describe('the Upload form', () => {
 
     const documents = await waitForDocuments(seeded, { status: 'uploaded', hasThumbnail: true }, 2);
     expect(documents).toMatchObject([{ mimeType: 'image/jpeg' }, { mimeType: 'image/jpeg' }]);
+  });
+
+  it('says that a full phone cannot scan', async () => {
+    const { device } = await launchClient();
+    device.pickers.queueResult('camera', new DiskFullError('No space is left'));
+
+    await pressButton('Upload receipt');
+
+    expect(await screen.findByText(/^Your phone's storage is full/)).toBeOnTheScreen();
   });
 
   it('keeps a picked file and typed details over a restart', async () => {
@@ -223,6 +233,19 @@ describe('an unsent file', () => {
 
     await waitForDocuments(seeded, { status: 'uploaded' });
     expect(partIndexes).toEqual([0, 1, 1, 2]);
+  });
+
+  it('fails with the reason on a full phone, and arrives on Retry', async () => {
+    const { seeded, device } = await launchClient();
+    const content = await generatePdf();
+    jest.spyOn(device.localFiles, 'uploadRange').mockRejectedValueOnce(new DiskFullError('No space is left'));
+    await uploadBill(device, 'Rent.pdf', content);
+    await screen.findByText(/^Your phone's storage is full/);
+
+    await pressButton('Retry');
+
+    const [{ fileKey }] = await waitForDocuments(seeded, { status: 'uploaded' });
+    expect((await readStoredFile(fileKey)).equals(content)).toBe(true);
   });
 
   it('arrives unlinked when its to-do was deleted meanwhile', async () => {

@@ -214,7 +214,7 @@ describe('exporting', () => {
     expect(await screen.findByText('Nothing to export')).toBeOnTheScreen();
   });
 
-  it("shares last tax year's documents as a ZIP file", async () => {
+  async function chooseLastTaxYear() {
     const seeded = await seedCompany();
     await seedStoredDocument(seeded, Buffer.from('W-2'), {
       fileName: 'w2.pdf',
@@ -225,6 +225,21 @@ describe('exporting', () => {
 
     await pressTab('Documents');
     await pressByRole('radio', /^One tax year/);
+    return device;
+  }
+
+  it('says that a full phone cannot download the ZIP file', async () => {
+    const device = await chooseLastTaxYear();
+    device.localFiles.isFull = true;
+
+    await pressButton('Download ZIP');
+
+    expect(await screen.findByText(/^Your phone's storage is full/)).toBeOnTheScreen();
+  });
+
+  it("shares last tax year's documents as a ZIP file", async () => {
+    const device = await chooseLastTaxYear();
+
     await pressButton('Download ZIP');
 
     expect(await readSharedFile(device)).toMatchObject({

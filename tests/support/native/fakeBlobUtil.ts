@@ -25,6 +25,30 @@ function requireAbsent(targetPath) {
   }
 }
 
+let capacityBytes = Infinity;
+
+function countUsedBytes() {
+  return fs
+    .readdirSync(containerDirectory, { recursive: true })
+    .map(entryPath => fs.statSync(path.join(containerDirectory, entryPath)))
+    .reduce((byteCount, entry) => byteCount + (entry.isFile() ? entry.size : 0), 0);
+}
+
+/** Limits the disk to its present content plus `freeBytes`. */
+export function setFreeBytes(freeBytes) {
+  capacityBytes = countUsedBytes() + freeBytes;
+}
+
+/** Appends the bytes that fit. A write through a stream reports no error on iOS. */
+function appendBytes(targetPath, content, { isStream = false } = {}) {
+  const bytes = Buffer.from(content);
+  const freeBytes = capacityBytes - countUsedBytes();
+  fs.appendFileSync(targetPath, bytes.subarray(0, freeBytes));
+  if (bytes.length > freeBytes && !(isIos && isStream)) {
+    throw new Error(`File '${targetPath}' could not be written`);
+  }
+}
+
 let onRequest;
 
 /** Resolves with the next request, which stays pending until the test calls `respond` or `fail`. */
@@ -39,10 +63,15 @@ function startRequest(options, method, url, headers, body) {
   const task = new Promise((resolve, reject) => {
     request.fail = reject;
     request.respond = (status, responseBody = '', responseHeaders = {}) => {
-      if (options.path) {
-        fs.writeFileSync(options.path, responseBody);
+      try {
+        if (options.path) {
+          fs.mkdirSync(path.dirname(options.path), { recursive: true });
+          appendBytes(options.path, responseBody, { isStream: true });
+        }
+        resolve({ info: () => ({ status, headers: responseHeaders }) });
+      } catch {
+        reject(new Error('Download interrupted.'));
       }
-      resolve({ info: () => ({ status, headers: responseHeaders }) });
     };
   });
   task.progress = listener => {
@@ -77,8 +106,14 @@ export const fakeBlobUtil = {
     hash: async (filePath, algorithm) =>
       createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
     unlink: async filePath => fs.rmSync(filePath, { recursive: true, force: isIos }),
-    cp: async (sourcePath, targetPath) =>
-      fs.copyFileSync(sourcePath, targetPath, isIos ? fs.constants.COPYFILE_EXCL : 0),
+    async writeFile(targetPath, text, encoding) {
+      fs.rmSync(targetPath, { force: true });
+      await fakeBlobUtil.fs.appendFile(targetPath, text, encoding);
+    },
+    async cp(sourcePath, targetPath) {
+      requireAbsent(targetPath);
+      appendBytes(targetPath, fs.readFileSync(sourcePath));
+    },
     async mv(sourcePath, targetPath) {
       if (isIos) {
         requireAbsent(targetPath);
@@ -90,11 +125,11 @@ export const fakeBlobUtil = {
       fs.mkdirSync(directory, { recursive: true });
     },
     async slice(sourcePath, targetPath, start, end) {
-      fs.writeFileSync(targetPath, fs.readFileSync(sourcePath).subarray(start, end));
+      appendBytes(targetPath, fs.readFileSync(sourcePath).subarray(start, end), { isStream: true });
     },
     async appendFile(targetPath, data, encoding) {
       fs.mkdirSync(path.dirname(targetPath), { recursive: true });
-      fs.appendFileSync(targetPath, encoding === 'uri' ? fs.readFileSync(data) : data);
+      appendBytes(targetPath, encoding === 'uri' ? fs.readFileSync(data) : data);
     },
   },
 };

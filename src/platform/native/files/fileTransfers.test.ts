@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {
   fakeBlobUtil,
   removeContainer,
+  setFreeBytes,
   waitForRequest,
   writePickerFile,
 } from '../../../../tests/support/native/fakeBlobUtil';
@@ -21,6 +22,7 @@ function uploadDigits(onProgress = () => {}) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
+afterEach(() => setFreeBytes(Infinity));
 afterAll(removeContainer);
 
 describe('uploadRange', () => {
@@ -80,6 +82,15 @@ describe('uploadRange', () => {
     expect(await upload).toEqual({ status: 200 });
   });
 
+  it('reports a disk that has no space for the slice', async () => {
+    const uri = writePickerFile('bill.pdf', '0123456789');
+    setFreeBytes(3);
+
+    const upload = uploadRange({ uri, range: { start: 0, end: 4 }, url: SIGNED_URL });
+
+    await expect(upload).rejects.toMatchObject({ code: 'storage-full' });
+  });
+
   it('rejects a slice that the library silently truncates', async () => {
     jest
       .spyOn(fakeBlobUtil.fs, 'slice')
@@ -108,6 +119,23 @@ describe('downloadToPath', () => {
 
     expect(await download).toEqual({ status: 403 });
     expect(fs.existsSync(`${downloadDirectory}/refused.pdf`)).toBe(false);
+  });
+
+  it('reports a disk that the partial body has filled', async () => {
+    setFreeBytes(2_000_000);
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/large.pdf`);
+
+    (await waitForRequest()).respond(200, Buffer.alloc(3_000_000), { 'Content-Length': '3000000' });
+
+    await expect(download).rejects.toMatchObject({ code: 'storage-full' });
+  });
+
+  it('does not report a lost connection as a full disk', async () => {
+    const download = downloadToPath(SIGNED_URL, `${downloadDirectory}/interrupted.pdf`);
+
+    (await waitForRequest()).fail(new Error('Download interrupted.'));
+
+    await expect(download).rejects.toThrow('Download interrupted.');
   });
 
   it('stores nothing of a body that the library silently truncates', async () => {

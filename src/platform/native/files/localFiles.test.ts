@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import {
   fakeBlobUtil,
   removeContainer,
+  setFreeBytes,
   writePickerFile,
 } from '../../../../tests/support/native/fakeBlobUtil';
 import { localFiles } from './localFiles';
@@ -16,6 +17,7 @@ jest.mock(
 const readText = relativePath => fs.readFileSync(fileURLToPath(localFiles.getUri(relativePath)), 'utf8');
 
 afterEach(() => jest.restoreAllMocks());
+afterEach(() => setFreeBytes(Infinity));
 afterAll(removeContainer);
 
 describe('localFiles', () => {
@@ -69,6 +71,18 @@ describe('localFiles', () => {
     await expect(
       localFiles.appendFile(writePickerFile('page.jpg', 'image'), 'truncated.pdf'),
     ).rejects.toThrow('sizeBytes=5, expectedBytes=10');
+  });
+
+  it.each([
+    ['copyFile', uri => localFiles.copyFile(uri, 'full/copy.pdf')],
+    ['appendFile', uri => localFiles.appendFile(uri, 'full/scan.pdf')],
+    ['appendText', () => localFiles.appendText('text', 'full/export.csv')],
+    ['readBytes', uri => localFiles.readBytes(uri, { start: 0, end: 4 })],
+  ])('reports a full disk in %s', async (_methodName, callMethod) => {
+    const uri = writePickerFile('bill.pdf', '%PDF');
+    setFreeBytes(0);
+
+    await expect(callMethod(uri)).rejects.toMatchObject({ code: 'storage-full' });
   });
 
   it('reads no bytes into JavaScript to copy, append or hash', async () => {

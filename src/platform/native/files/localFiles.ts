@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { ByteRange, LocalFiles } from '../../files';
-import { getFileSize, moveFile, removeIfPresent, requireFileSize } from './fileSystem';
+import { copyToPath } from './copyToPath';
+import { throwFileError } from './diskSpace';
+import { getFileSize, removeIfPresent, requireFileSize } from './fileSystem';
 import { downloadToPath, uploadRange } from './fileTransfers';
 import { toFilePath, toFileUri } from './fileUris';
 import { removeTemporaryFiles, withTemporaryPath } from './temporaryFiles';
@@ -18,14 +20,6 @@ async function listDirectory(relativePath: string): Promise<string[]> {
   return (await BlobUtil.fs.isDir(path)) ? BlobUtil.fs.ls(path) : [];
 }
 
-/** Copies through a temporary file, so that a failure leaves no partial file at `relativePath`. */
-function copyFile(sourceUri: string, relativePath: string): Promise<void> {
-  return withTemporaryPath(async temporaryPath => {
-    await BlobUtil.fs.cp(toFilePath(sourceUri), temporaryPath);
-    await moveFile(temporaryPath, getAbsolutePath(relativePath));
-  });
-}
-
 async function appendFile(sourceUri: string, relativePath: string): Promise<void> {
   const sourcePath = toFilePath(sourceUri);
   const targetPath = getAbsolutePath(relativePath);
@@ -37,7 +31,10 @@ async function appendFile(sourceUri: string, relativePath: string): Promise<void
 
 function readBytes(uri: string, range: ByteRange): Promise<Uint8Array> {
   return withTemporaryPath(async slicePath => {
-    await BlobUtil.fs.slice(toFilePath(uri), slicePath, range.start, range.end);
+    const sourcePath = toFilePath(uri);
+    const end = Math.min(range.end, await getFileSize(sourcePath));
+    await BlobUtil.fs.slice(sourcePath, slicePath, range.start, range.end);
+    await requireFileSize(slicePath, Math.max(end - range.start, 0));
     const binaryString = BlobUtil.base64.decode(await BlobUtil.fs.readFile(slicePath, 'base64'));
     return Uint8Array.from(binaryString, character => character.charCodeAt(0));
   });
@@ -49,10 +46,10 @@ export const localFiles: LocalFiles = {
   listDirectory,
   removePath: relativePath => removeIfPresent(getAbsolutePath(relativePath)),
   removeTemporaryFiles,
-  copyFile,
-  appendFile,
+  copyFile: (sourceUri, relativePath) => copyToPath(sourceUri, getAbsolutePath(relativePath)),
+  appendFile: (sourceUri, relativePath) => appendFile(sourceUri, relativePath).catch(throwFileError),
   async appendText(text, relativePath) {
-    await BlobUtil.fs.appendFile(getAbsolutePath(relativePath), text, 'utf8');
+    await BlobUtil.fs.appendFile(getAbsolutePath(relativePath), text, 'utf8').catch(throwFileError);
   },
   downloadFile: (url, relativePath) => downloadToPath(url, getAbsolutePath(relativePath)),
   getSizeBytes: async uri => getFileSize(toFilePath(uri)),

@@ -15,6 +15,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { FilePickers, PickedFile } from '../../files';
+import { requireDiskSpace, throwFileError } from './diskSpace';
 import { getFileSize, moveFile } from './fileSystem';
 import { toFilePath, toFileUri } from './fileUris';
 import { createTemporaryPath, removeImagePickerFiles } from './temporaryFiles';
@@ -50,9 +51,9 @@ async function toPickedFile(pickerUri: string, fileName: string): Promise<Picked
 async function importPhoto({ uri = '', fileName }: Asset): Promise<PickedFile> {
   const photoName = fileName ?? DEFAULT_FILE_NAME;
   try {
-    return await toPickedFile(uri, photoName);
+    return await toPickedFile(uri, photoName).catch(throwFileError);
   } catch (error) {
-    return { uri, fileName: photoName, sizeBytes: 0, copyError: String(error) };
+    return { uri, fileName: photoName, sizeBytes: 0, copyError: error };
   }
 }
 
@@ -68,6 +69,12 @@ async function importPhotos({
   // The next pick or the end of the session retries a failure.
   await removeImagePickerFiles().catch(() => {});
   return photos;
+}
+
+async function capturePhoto(): Promise<PickedFile[]> {
+  // The user would otherwise take a photo that cannot be saved.
+  await requireDiskSpace();
+  return importPhotos(await launchCamera(CAMERA_OPTIONS));
 }
 
 async function copyFromProvider(uri: string): Promise<string> {
@@ -90,10 +97,10 @@ async function importDocument({ uri, name, size }: DocumentPickerResponse): Prom
   }
 
   try {
-    return await toPickedFile(await copyFromProvider(uri), fileName);
+    return await toPickedFile(await copyFromProvider(uri).catch(throwFileError), fileName);
   } catch (error) {
     // On Android, copying an empty file is an error. The caller refuses that file by its size.
-    return { uri, fileName, sizeBytes: size ?? 0, copyError: size === 0 ? undefined : String(error) };
+    return { uri, fileName, sizeBytes: size ?? 0, copyError: size === 0 ? undefined : error };
   }
 }
 
@@ -110,7 +117,7 @@ async function pickFiles({ allowMultiple }: { allowMultiple: boolean }): Promise
 }
 
 export const pickers: FilePickers = {
-  capturePhoto: async () => importPhotos(await launchCamera(CAMERA_OPTIONS)),
+  capturePhoto,
   pickPhotos: async selectionLimit =>
     importPhotos(await launchImageLibrary({ ...PHOTO_LIBRARY_OPTIONS, selectionLimit })),
   pickFiles,

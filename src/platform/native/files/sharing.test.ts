@@ -4,6 +4,7 @@ import Share from 'react-native-share';
 import {
   fakeBlobUtil,
   removeContainer,
+  setFreeBytes,
   writePickerFile,
 } from '../../../../tests/support/native/fakeBlobUtil';
 import { sharing } from './sharing';
@@ -23,6 +24,7 @@ async function sharePdf(fileName) {
   return Share.open.mock.lastCall[0];
 }
 
+afterEach(() => setFreeBytes(Infinity));
 afterAll(removeContainer);
 
 describe('sharing', () => {
@@ -37,6 +39,15 @@ describe('sharing', () => {
     const { url } = await sharePdf('bill.pdf');
 
     expect(fileURLToPath(url)).toContain(`${fakeBlobUtil.fs.dirs.CacheDir}/temporary/`);
+  });
+
+  it('reports a disk that has no space for the copy', async () => {
+    const uri = writePickerFile('document-id', '%PDF');
+    setFreeBytes(0);
+
+    const share = sharing.shareFile({ uri, fileName: 'bill.pdf', mimeType: 'application/pdf' });
+
+    await expect(share).rejects.toMatchObject({ code: 'storage-full' });
   });
 
   it('does not treat a cancellation as a failure', async () => {

@@ -1,5 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
+import { throwFileError } from './diskSpace';
 import { createParentDirectory, removeIfPresent } from './fileSystem';
 import { toSafeFileName } from './toSafeFileName';
 
@@ -32,7 +33,7 @@ async function preparePath(relativePath: string): Promise<string> {
   await staleFileRemoval;
 
   const path = `${getTemporaryDirectory()}/${relativePath}`;
-  await createParentDirectory(path);
+  await createParentDirectory(path).catch(throwFileError);
   return path;
 }
 
@@ -47,7 +48,8 @@ export async function withTemporaryPath<Result>(
 ): Promise<Result> {
   const path = await preparePath(uuid.v4());
   try {
-    return await operation(path);
+    // The cause is determined first, because removing a partial file frees its space.
+    return await operation(path).catch(throwFileError);
   } finally {
     await removeIfPresent(path);
   }
