@@ -11,6 +11,7 @@ import type { ByteRange, LocalFiles, RangeUpload } from '../../src/platform/file
 export class DiskLocalFiles implements LocalFiles {
   /** While true, every write is rejected. */
   isFull = false;
+  private downloadController = new AbortController();
 
   constructor(
     private rootDirectory: string,
@@ -58,12 +59,17 @@ export class DiskLocalFiles implements LocalFiles {
   }
 
   async downloadFile(url: string, relativePath: string): Promise<{ status: number }> {
-    const response = await this.sendRequest(url);
+    const response = await this.sendRequest(url, { signal: this.downloadController.signal });
     const content = new Uint8Array(await response.arrayBuffer());
     if (response.ok) {
       await fs.writeFile(await this.prepareWrite(relativePath), content);
     }
     return { status: response.status };
+  }
+
+  async cancelDownloads(): Promise<void> {
+    this.downloadController.abort();
+    this.downloadController = new AbortController();
   }
 
   async getSizeBytes(uri: string): Promise<number> {

@@ -62,6 +62,8 @@ export interface LocalFiles {
   appendText(text: string, relativePath: string): Promise<void>;
   /** Resolves the HTTP status and stores the body only for a 2xx. Rejects when the host is unreachable. */
   downloadFile(url: string, relativePath: string): Promise<{ status: number }>;
+  /** Rejects the running downloads, and resolves once none of them can still store a file. */
+  cancelDownloads(): Promise<void>;
   getSizeBytes(uri: string): Promise<number>;
   /** For headers and signatures: the bytes enter the JavaScript heap. Stops at the end of the file. */
   readBytes(uri: string, range: ByteRange): Promise<Uint8Array>;

@@ -79,6 +79,17 @@ it.each([
   expect(filePaths).toEqual([unsentPath]);
 });
 
+it('deletes a download that finishes while sign-out cancels it', async () => {
+  const cancelDownloads = jest.spyOn(harness.localFiles, 'cancelDownloads').mockImplementation(async () => {
+    filePaths.push(getLocalFilePath(harness.user.id, document));
+  });
+
+  await harness.sessions.signOut();
+
+  expect(cancelDownloads).toHaveBeenCalled();
+  expect(filePaths).toEqual([]);
+});
+
 it('keeps a file that is being picked while a membership ends', async () => {
   const pickedPath = getLocalFilePath(harness.user.id, buildDocument());
   filePaths = [pickedPath];

@@ -28,6 +28,8 @@ export async function removeCompanyCopies(userStorage: UserStorage, companyId: s
 /** Deletes the profile, and the copies of every company. The user's session must have stopped. */
 export async function removeUserCopies(userStorage: UserStorage): Promise<void> {
   const { userId, storage, localFiles } = userStorage;
+  // A download that finished later would store its file again.
+  await localFiles.cancelDownloads();
   const prefixes = [getAccountPrefix(userId), getReplicasPrefix(userId)];
   await removeMatchingValues(storage, key => prefixes.some(prefix => key.startsWith(prefix)));
   await removeUnusedFiles(userStorage, storage);

@@ -27,6 +27,7 @@ export class SyncHarness {
   localFiles = {
     removePath: jest.fn(async () => {}),
     removeTemporaryFiles: jest.fn(async () => {}),
+    cancelDownloads: async () => {},
     listDirectory: async () => [],
   };
   user = buildUser();

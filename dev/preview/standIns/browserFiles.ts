@@ -7,6 +7,7 @@ const URI_PREFIX = 'file:///app/';
 const store = createStore(getDatabaseNames().files, 'files');
 /** Picked files. Like a phone's temporary files, they do not outlast the process. */
 const temporaryFiles = new Map<string, Blob>();
+let downloadController = new AbortController();
 
 export function isLocalUri(uri: string): boolean {
   return uri.startsWith('file:');
@@ -68,11 +69,15 @@ export const browserLocalFiles: LocalFiles = {
   appendFile: async (sourceUri, relativePath) => appendToFile(await copyBlob(sourceUri), relativePath),
   appendText: appendToFile,
   async downloadFile(url, relativePath) {
-    const response = await fetch(url);
+    const response = await fetch(url, { signal: downloadController.signal });
     if (response.ok) {
       await set(relativePath, await response.blob(), store);
     }
     return { status: response.status };
+  },
+  async cancelDownloads() {
+    downloadController.abort();
+    downloadController = new AbortController();
   },
   getSizeBytes: async uri => (await readBlob(uri)).size,
   async readBytes(uri, range) {

@@ -6,7 +6,7 @@ import {
   waitForRequest,
   writePickerFile,
 } from '../../../../tests/support/native/fakeBlobUtil';
-import { STALL_TIMEOUT_MS, downloadToPath, uploadRange } from './fileTransfers';
+import { STALL_TIMEOUT_MS, cancelDownloads, downloadToPath, uploadRange } from './fileTransfers';
 
 jest.mock(
   'react-native-blob-util',
@@ -157,5 +157,39 @@ describe('downloadToPath', () => {
     request.respond(200, '%PDF');
 
     expect(await download).toEqual({ status: 200 });
+  });
+});
+
+describe('cancelDownloads', () => {
+  const targetPath = `${fakeBlobUtil.fs.dirs.DocumentDir}/canceled/bill.pdf`;
+
+  afterEach(() => fs.rmSync(targetPath, { force: true }));
+
+  it('stores nothing of a response that arrives afterwards', async () => {
+    const download = downloadToPath(SIGNED_URL, targetPath).catch(() => {});
+    const request = await waitForRequest();
+
+    await cancelDownloads();
+    request.respond(200, '%PDF');
+    await download;
+
+    expect(fs.existsSync(targetPath)).toBe(false);
+  });
+
+  it('rejects a download that has not sent its request yet', async () => {
+    const download = downloadToPath(SIGNED_URL, targetPath);
+
+    cancelDownloads();
+
+    await expect(download).rejects.toThrow('was canceled');
+  });
+
+  it('waits for a download that is storing its file', async () => {
+    downloadToPath(SIGNED_URL, targetPath);
+    (await waitForRequest()).respond(200, '%PDF');
+
+    await cancelDownloads();
+
+    expect(fs.existsSync(targetPath)).toBe(true);
   });
 });

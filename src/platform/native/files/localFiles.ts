@@ -4,7 +4,7 @@ import type { ByteRange, LocalFiles } from '../../files';
 import { copyToPath } from './copyToPath';
 import { throwFileError } from './diskSpace';
 import { getFileSize, removeIfPresent, requireFileSize } from './fileSystem';
-import { downloadToPath, uploadRange } from './fileTransfers';
+import { cancelDownloads, downloadToPath, uploadRange } from './fileTransfers';
 import { toFilePath, toFileUri } from './fileUris';
 import { removeTemporaryFiles, withTemporaryPath } from './temporaryFiles';
 
@@ -52,6 +52,7 @@ export const localFiles: LocalFiles = {
     await BlobUtil.fs.appendFile(getAbsolutePath(relativePath), text, 'utf8').catch(throwFileError);
   },
   downloadFile: (url, relativePath) => downloadToPath(url, getAbsolutePath(relativePath)),
+  cancelDownloads,
   getSizeBytes: async uri => getFileSize(toFilePath(uri)),
   readBytes,
   readBase64: async uri => BlobUtil.fs.readFile(toFilePath(uri), 'base64'),
