@@ -15,6 +15,7 @@ import { useDependencies } from '../useDependencies';
 import { useFormatters } from '../useFormatters';
 import { useUserSession } from '../useUserSession';
 import { useFilePermissions, type PermissionStatuses } from './useFilePermissions';
+import { usePhotoCapture } from './useInterruptedScan';
 
 /** The image picker names a photo after a UUID when the system gives it no name. */
 const GENERATED_NAME_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}/i;
@@ -50,6 +51,7 @@ export function useFilePicker(): FilePicker {
   const { userId } = useUserSession();
   const { formatDate } = useFormatters();
   const { statuses, requestPermission } = useFilePermissions();
+  const capturePhoto = usePhotoCapture();
   const [lastSource, setLastSource] = useState<FileSource | null>(null);
   const [refusals, setRefusals] = useState<FileRefusal[]>([]);
   const [isCopying, setIsCopying] = useState(false);
@@ -74,7 +76,7 @@ export function useFilePicker(): FilePicker {
     if ((await requestPermission(source)) !== 'granted') {
       return [];
     }
-    const photos = await (source === 'camera' ? pickers.capturePhoto() : pickers.pickPhotos(maxCount));
+    const photos = await (source === 'camera' ? capturePhoto() : pickers.pickPhotos(maxCount));
     return photos.map((photo, index) => renamePhoto(photo, index, source));
   }
 

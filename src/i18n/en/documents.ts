@@ -33,6 +33,7 @@ export const documents = {
   removeFile: 'Remove {{fileName}}',
   notAdded: 'Not added: {{fileNames}}',
   notAddedWithMore: 'Not added: {{fileNames}} and {{moreCount}} more',
+  scanInterrupted: 'Footing was closed while the camera was open. Take that photo again.',
   dismiss: 'Dismiss',
   markProcessed: 'Mark as processed',
   markUnprocessed: 'Mark as not processed',

@@ -54,9 +54,11 @@ function UploadFlow({
   useEffect(() => {
     if (shouldOpenCameraRef.current) {
       shouldOpenCameraRef.current = false;
+      // Restoring this route after an interrupted scan must not open the camera again.
+      navigation.setParams({ source: undefined });
       void addFiles('camera');
     }
-  }, [addFiles]);
+  }, [addFiles, navigation]);
 
   function handleSubmission(documentIds: string[]): void {
     picker.dismissNotices();

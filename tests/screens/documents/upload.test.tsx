@@ -10,6 +10,7 @@ import {
   launchAs,
   pressButton,
   pressByRole,
+  pressTab,
   pressText,
   renderApp,
   restartApp,
@@ -194,6 +195,61 @@ describe('the Upload form', () => {
 
     expect(await screen.findByRole('button', { name: 'Photo library', disabled: false })).toBeOnTheScreen();
     expect(device.permissions.openSettingsCount).toBe(1);
+  });
+});
+
+describe('a process that ends while the camera is open', () => {
+  async function interruptScan(device, buttonName) {
+    const capturePhoto = jest.spyOn(device.pickers, 'capturePhoto').mockReturnValue(new Promise(() => {}));
+    await pressButton(buttonName);
+    await waitUntil(() => capturePhoto.mock.calls.length > 0);
+    await restartApp(device);
+    await screen.findByText(/Take that photo again/);
+  }
+
+  it('returns to the form with its earlier pages and details', async () => {
+    const { device } = await launchClient();
+    await queueFile(device, 'camera', '1.jpg', await generateJpeg());
+    await pressButton('Upload receipt');
+    await typeText('Vendor', 'Basil Kitchen');
+    await queueFile(device, 'camera', '2.jpg', await generateJpeg());
+    await pressButton('Add page');
+    await screen.findByText(/2 pages$/);
+
+    await interruptScan(device, 'Add page');
+
+    expect(await screen.findByText(/2 pages$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Vendor')).toHaveDisplayValue('Basil Kitchen');
+  });
+
+  it('does not open the camera again by itself', async () => {
+    const { device } = await launchClient();
+
+    await interruptScan(device, 'Upload receipt');
+    await typeText('Vendor', 'Basil Kitchen');
+
+    expect(device.pickers.capturePhoto).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns to a message with its text', async () => {
+    const { device } = await launchClient();
+    await pressTab(/^Messages/);
+    await typeText('Message your team', 'Here is the notice');
+    await pressButton('Add attachment');
+
+    await interruptScan(device, 'Camera scan');
+
+    expect(await screen.findByLabelText('Message your team')).toHaveDisplayValue('Here is the notice');
+  });
+
+  it('starts on Home the next time', async () => {
+    const { device } = await launchClient();
+    await interruptScan(device, 'Upload receipt');
+
+    await restartApp(device);
+    await pressButton('All documents');
+
+    expect(screen.queryByText(/Take that photo again/)).toBeNull();
   });
 });
 
