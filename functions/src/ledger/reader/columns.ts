@@ -23,6 +23,11 @@ export function hasAmountColumn({ amount, debit, credit }: ColumnMapping): boole
   return [amount, debit, credit].some(isMapped);
 }
 
+/** Whether exactly one of the two is mapped. */
+export function lacksDebitOrCredit({ debit, credit }: ColumnMapping): boolean {
+  return isMapped(debit) !== isMapped(credit);
+}
+
 export function isMappingComplete(mapping: ColumnMapping): boolean {
   return isMapped(mapping.date) && hasAmountColumn(mapping);
 }

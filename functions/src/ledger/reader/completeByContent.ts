@@ -1,53 +1,13 @@
 import { CURRENCY_CODES } from '@footing/domain/currencies';
 import type { ColumnMapping } from '@footing/domain/ledger/reading';
-import { getCell, hasDigit, isMajority, isMapped, toKeywords } from './cells';
-import { getUnmappedColumns, hasAmountColumn, isDirectionColumn, type SampledColumn } from './columns';
-import { hasDateAndAmount } from './findTable';
+import { hasDigit, isMajority, isMapped, toKeywords } from './cells';
+import { getUnmappedColumns, isDirectionColumn, type SampledColumn } from './columns';
+import { findAmountColumns } from './findAmountColumns';
 import { getHeaderKey, isCardHeader } from './headerNames';
-import { findCurrency, isAmountCell, isDash } from './parseAmountCell';
+import { findCurrency } from './parseAmountCell';
 import { isDateCell } from './parseDate';
 import type { Row } from './types';
 import { getStatusCause, isBookedStatus } from './vocabulary';
-
-const SAMPLE_ROW_COUNT = 1000;
-
-function hasMatch({ cells }: SampledColumn, pattern: RegExp): boolean {
-  return cells.some(cell => pattern.test(String(cell)));
-}
-
-/** Whether both columns have values other than zero, but never in the same row. */
-function areMutuallyExclusive(rows: Row[], first: SampledColumn, second: SampledColumn): boolean {
-  const hasValue = (row: Row, { index }: SampledColumn): boolean => /[1-9]/.test(String(getCell(row, index)));
-  return (
-    rows.some(row => hasValue(row, first)) &&
-    rows.some(row => hasValue(row, second)) &&
-    !rows.some(row => hasValue(row, first) && hasValue(row, second))
-  );
-}
-
-/** Finds a debit column followed by a credit column, or else one amount column. */
-function findAmountColumns(columns: SampledColumn[], rows: Row[]): ColumnMapping {
-  const numericColumns = columns.filter(({ cells }) =>
-    isMajority(
-      cells.filter(cell => !isDash(cell)),
-      isAmountCell,
-    ),
-  );
-  // Check and account numbers have no decimals.
-  const decimalColumns = numericColumns.filter(column => hasMatch(column, /[.,]\d{1,2}(?!\d)/));
-  const candidates = decimalColumns.length > 0 ? decimalColumns : numericColumns;
-  const datedRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(hasDateAndAmount);
-  for (const debit of numericColumns) {
-    const credit = numericColumns.find(({ index }) => index === debit.index + 1);
-    const hasCandidate = candidates.some(column => column === debit || column === credit);
-    if (credit && hasCandidate && areMutuallyExclusive(datedRows, debit, credit)) {
-      return { debit: debit.index, credit: credit.index };
-    }
-  }
-  // A balance is rarely negative.
-  const amount = candidates.find(column => hasMatch(column, /[-(]/)) ?? candidates[0];
-  return { amount: amount?.index ?? null };
-}
 
 /** The payee is the column with the most distinct text. */
 function findPayeeColumn(columns: SampledColumn[]): SampledColumn | undefined {
@@ -94,9 +54,7 @@ export function completeByContent(
   const mapping = { ...headerMapping };
   const getCandidates = (): SampledColumn[] => getUnmappedColumns(columns, mapping);
   mapping.date ??= getCandidates().find(({ cells }) => isMajority(cells, isDateCell))?.index ?? null;
-  if (!hasAmountColumn(mapping)) {
-    Object.assign(mapping, findAmountColumns(getCandidates(), rows));
-  }
+  Object.assign(mapping, findAmountColumns(mapping, getCandidates(), rows));
   mapping.status ??= getCandidates().filter(canDescribeTransaction).find(isStatusColumn)?.index ?? null;
   if (!isMapped(mapping.payee)) {
     Object.assign(mapping, findPartyColumns(getCandidates()));

@@ -78,6 +78,14 @@ function findDebitCreditPair(columns: SampledColumn[]): ColumnMapping {
   return pair ? { debit: keys.indexOf(pair[0]), credit: keys.indexOf(pair[1]) } : {};
 }
 
+/** A processor charges its fee in the currency that it converts the payment to. */
+function findConvertedColumns(columns: SampledColumn[]): ColumnMapping {
+  const [amount, currency] = ['convertedamount', 'convertedcurrency'].map(key =>
+    columns.find(({ name, cells }) => getHeaderKey(name) === key && cells.length > 0),
+  );
+  return amount && currency ? { amount: amount.index, currency: currency.index } : {};
+}
+
 export function mapByHeader(columns: SampledColumn[]): ColumnMapping {
   const mapping: ColumnMapping = {};
   for (const field of COLUMN_FIELDS) {
@@ -95,5 +103,6 @@ export function mapByHeader(columns: SampledColumn[]): ColumnMapping {
       columns.find(({ name }) => JOURNAL_ACCOUNT_KEYS.includes(getHeaderKey(name)))?.index ?? null;
   }
   const pair = isMapped(mapping.amount) ? {} : findDebitCreditPair(columns);
-  return removeRedundantAmounts({ ...mapping, ...pair }, columns);
+  const convertedColumns = isMapped(mapping.fee) ? findConvertedColumns(columns) : {};
+  return removeRedundantAmounts({ ...mapping, ...pair, ...convertedColumns }, columns);
 }

@@ -1,10 +1,10 @@
 import { assignColumn } from '@footing/domain/ledger/assignColumn';
 import { COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@footing/domain/ledger/reading';
 import { buildExample, isMajority, isMapped } from './cells';
-import { getUnmappedColumns, isMappingComplete, type SampledColumn } from './columns';
+import { getUnmappedColumns, isMappingComplete, lacksDebitOrCredit, type SampledColumn } from './columns';
 import { completeByContent } from './completeByContent';
 import { hasDateAndAmount } from './findTable';
-import { getHeaderRank } from './headerNames';
+import { getHeaderKey, getHeaderRank } from './headerNames';
 import { mapByHeader } from './mapByHeader';
 import { matchCurrencyColumn, unmapForeignCurrency } from './matchCurrencyColumn';
 import { isDateCell } from './parseDate';
@@ -19,7 +19,7 @@ function hasConflictingColumn(columns: SampledColumn[], mapping: ColumnMapping, 
     column =>
       mappedColumn &&
       column.cells.length > 0 &&
-      getHeaderRank(column.name, field) === getHeaderRank(mappedColumn.name, field) &&
+      getHeaderKey(column.name) === getHeaderKey(mappedColumn.name) &&
       column.cells.join() !== mappedColumn.cells.join(),
   );
 }
@@ -71,6 +71,7 @@ export function mapColumns(
   const detectedMapping = unmapForeignCurrency(contentMapping, columns);
   const isCertain =
     isMappingComplete(headerMapping) &&
+    !lacksDebitOrCredit(headerMapping) &&
     isMapped(headerMapping.payee) &&
     detectedMapping.account === headerMapping.account &&
     detectedMapping.currency === headerMapping.currency &&

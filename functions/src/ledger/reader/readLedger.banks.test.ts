@@ -45,6 +45,7 @@ describe('amount columns', () => {
     ['Betrag in EUR', '-4.50', '9.00'],
     ['Amount,Money Out,Money In', '-4.50,-4.50,', '9.00,,9.00'],
     ['Amount (EUR),Amount (Foreign Currency)', '-4.50,-5.00', '9.00,'],
+    ['Amount,Converted Amount,Converted Currency,Fee', '-4.00,-4.50,usd,0', '8.00,9.00,usd,0'],
   ])('reads %p without a question', async (headers, outflowCells, inflowCells) => {
     const lines = [
       `Date,Payee,${headers}`,
@@ -77,6 +78,43 @@ describe('amount columns', () => {
     );
 
     expect((await readLedger(bytes)).rowErrors).toMatchObject([{ rowNumber: 2, cause: 'invalidAmount' }]);
+  });
+
+  it.each(['Withdrawals,Lodgements', 'Debet,Credit'])(
+    'asks about %p, of which only one header is known',
+    async headers => {
+      const lines = [`Date,Payee,${headers}`, '2026-03-14,Cafe,4.50,0.00', '2026-03-15,Acme,0.00,9.00'];
+
+      expect((await readOpenQuestions(...lines))[0]).toMatchObject({ kind: 'columnMapping' });
+    },
+  );
+
+  it.each([
+    ['Withdrawals,Lodgements', '0.00,9.00', 900],
+    ['Debet,Credit', '4.50,0.00', -450],
+  ])('suggests the unknown one of the columns %p', async (headers, cells, amountCents) => {
+    const lines = [`Date,Payee,${headers},Balance`, `2026-03-14,Acme,${cells},100.00`];
+
+    expect(await readField('amountCents', ...lines)).toEqual([amountCents]);
+  });
+
+  it('suggests an unknown credit column that holds only zeros, since the mapping is remembered', async () => {
+    const { mapping } = await readLedger(
+      buildCsv('Date,Payee,Withdrawals,Lodgements', '2026-03-14,Cafe,4.50,0.00'),
+    );
+
+    expect(mapping).toMatchObject({ debit: 2, credit: 3 });
+  });
+
+  it('subtracts a fee from the converted amount, whose currency it has', async () => {
+    const { rows } = await readLedger(
+      buildCsv(
+        'Date,Name,Amount,Currency,Converted Amount,Fee,Converted Currency',
+        '2026-03-14,Ada,3000,jpy,20.00,0.90,usd',
+      ),
+    );
+
+    expect(rows).toMatchObject([{ amountCents: 1910, currency: 'USD' }]);
   });
 
   it('suggests that the only credit is an inflow, despite its minus sign', async () => {
