@@ -29,6 +29,13 @@ const JOURNAL_LINES = [
   ]),
 ];
 
+const UNMATCHED_TOTAL_LINES = [
+  'Date,Description,Amount,Account',
+  '2020-11-05,Rideshare,-23.90,Company card',
+  '2020-11-09,Basil Kitchen,-14.80,Company card',
+  '2020-11-30,Total,-61.20,Company card',
+];
+
 const CARD_LINES = [
   '11/02/2020,Northwind Laboratories and Applied Research Partners International annual conference,"12,345,678.90"',
   '11/05/2020,Rideshare,23.90',
@@ -115,6 +122,10 @@ export const scenes: Scene[] = [
       await pickFile(device, 'journal.csv', JOURNAL_LINES);
       await device.waitForText('Which accounts should we import?');
       await capture('accounts');
+      await device.pressControl('Cancel');
+      await pickFile(device, 'fuel.csv', UNMATCHED_TOTAL_LINES);
+      await device.waitForText('Is this a transaction or a total?');
+      await capture('total');
       await device.pressControl('Cancel');
       await pickFile(
         device,
