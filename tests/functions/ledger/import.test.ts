@@ -227,6 +227,18 @@ describe('the remembered mapping', () => {
     expect(getOpenKinds(preview)).toEqual(['possibleTotal']);
   });
 
+  it('does not hide a credit column that was empty in the previous file', async () => {
+    const seeded = await seedCompany();
+    const header = 'Date,Payee,Withdrawals,Lodgements';
+    await importFile(seeded, [header, '2026-03-14,Cafe,4.50,'], {
+      options: { accountName: 'Checking', columns: { date: 0, payee: 1, debit: 2, credit: null } },
+    });
+
+    const preview = await previewFile(seeded, [header, '2026-04-15,Acme,,9.00'], {});
+
+    expect(getOpenKinds(preview)).toEqual(['columnMapping']);
+  });
+
   it('does not apply to another company', async () => {
     await importFile(await seedCompany(), [HEADER, CAFE]);
 

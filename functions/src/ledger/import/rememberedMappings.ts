@@ -4,7 +4,7 @@ import type { LedgerOptions } from '@footing/domain/ledger/reading';
 import { encodeRecord } from '../../core/encodeRecord';
 import { getReference, readDocument } from '../../core/records';
 import { getText, toKeywords } from '../reader/cells';
-import { sampleColumns } from '../reader/columns';
+import { lacksDebitOrCredit, sampleColumns } from '../reader/columns';
 import { mapColumns } from '../reader/mapColumns';
 import type { LedgerReading } from '../reader/readLedger';
 import type { Table } from '../reader/types';
@@ -70,6 +70,10 @@ export async function saveMapping(
   delete optionSet.sheet;
   delete optionSet.possibleTotals;
   delete optionSet.repeatedRows;
+  // The missing column is empty in this file, and can be filled in the next.
+  if (optionSet.columns && lacksDebitOrCredit(optionSet.columns)) {
+    delete optionSet.columns;
+  }
   const otherOptionSets = mapping.optionSets.filter(({ accountName }) => accountName !== options.accountName);
   const knownAccounts = new Set([...listSelectableAccounts(reading), ...mapping.knownAccounts]);
   const record: RememberedMapping = {

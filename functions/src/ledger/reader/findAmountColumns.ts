@@ -44,16 +44,17 @@ export function findAmountColumns(
     return {};
   }
   const numericColumns = unmappedColumns.filter(isNumericColumn);
-  const datedRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(row => parseDate(getCell(row, mapping.date)));
-  if (lacksDebitOrCredit(mapping)) {
-    const missingIndex = findComplementIndex(mapping.debit ?? mapping.credit, numericColumns, datedRows);
-    return { debit: mapping.debit ?? missingIndex, credit: mapping.credit ?? missingIndex };
-  }
   // Check and account numbers have no decimals.
   const decimalColumns = numericColumns.filter(column => hasMatch(column, /[.,]\d{1,2}(?!\d)/));
+  const rankedColumns = [...new Set([...decimalColumns, ...numericColumns])];
+  const datedRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(row => parseDate(getCell(row, mapping.date)));
+  if (lacksDebitOrCredit(mapping)) {
+    const missingIndex = findComplementIndex(mapping.debit ?? mapping.credit, rankedColumns, datedRows);
+    return { debit: mapping.debit ?? missingIndex, credit: mapping.credit ?? missingIndex };
+  }
   const candidates = decimalColumns.length > 0 ? decimalColumns : numericColumns;
   for (const { index } of candidates) {
-    const complementIndex = findComplementIndex(index, numericColumns, datedRows);
+    const complementIndex = findComplementIndex(index, rankedColumns, datedRows);
     if (isMapped(complementIndex) && hasValues(datedRows, index) && hasValues(datedRows, complementIndex)) {
       // Most banks put the debit first.
       return { debit: Math.min(index, complementIndex), credit: Math.max(index, complementIndex) };

@@ -34,9 +34,6 @@ function canHoldField(column: SampledColumn, field: ColumnField): boolean {
       return (
         column.cells.length > 0 && !isMajority(column.cells, cell => /^\d{1,2}:\d{2}/.test(String(cell)))
       );
-    case 'payee':
-      // Fees and card payments have no counterparty, and a plain "Name" beside that column is the account holder.
-      return column.cells.length > 0 || isCounterpartyHeader(column.name);
     case 'description':
       // Chase's "Details" column holds only DEBIT or CREDIT.
       return column.cells.length > 0 && !isMajority(column.cells, isDebitOrCredit);
@@ -86,10 +83,17 @@ function findConvertedColumns(columns: SampledColumn[]): ColumnMapping {
   return amount && currency ? { amount: amount.index, currency: currency.index } : {};
 }
 
+/** A plain "Name" beside a counterparty's name is the account holder. */
+function omitHolderColumn(columns: SampledColumn[]): SampledColumn[] {
+  return columns.some(({ name }) => isCounterpartyHeader(name))
+    ? columns.filter(({ name }) => !['name', 'naam'].includes(getHeaderKey(name)))
+    : columns;
+}
+
 export function mapByHeader(columns: SampledColumn[]): ColumnMapping {
   const mapping: ColumnMapping = {};
   for (const field of COLUMN_FIELDS) {
-    const candidates = getUnmappedColumns(columns, mapping)
+    const candidates = getUnmappedColumns(omitHolderColumn(columns), mapping)
       .filter(column => getHeaderRank(column.name, field) >= 0)
       .sort((first, second) => getHeaderRank(first.name, field) - getHeaderRank(second.name, field));
     const column =

@@ -216,7 +216,7 @@ describe('text columns', () => {
     expect(await readField('payee', ...lines)).toEqual(['Acme']);
   });
 
-  it.each(['Naam tegenpartij,Omschrijving-1', 'Details,Booking text'])(
+  it.each(['Naam tegenpartij,Omschrijving-1', 'Details,Booking text', 'Counterparty Name,Label'])(
     'takes the payee from the second of the columns %p where the first is empty',
     async headers => {
       expect(await readField('payee', `Date,Amount,${headers}`, '2026-03-14,-5,,Cafe')).toEqual(['Cafe']);

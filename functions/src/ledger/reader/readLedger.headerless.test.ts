@@ -13,6 +13,7 @@ describe('the suggested columns of a file without a header', () => {
     ['whole credits', ['Cafe,4.5,', 'Acme,,9']],
     ['a balance', ['Cafe,4.50,,-4.50', 'Acme,,9.00,4.50']],
     ['check numbers', ['Cafe,122,4.50,', 'Acme,,,9.00']],
+    ['deposit numbers', ['Cafe,,4.50,', 'Acme,77,,9.00']],
   ])('are a debit and a credit column with %s', async (_name, lines) => {
     const { rows } = await readHeaderlessRows(lines);
 

@@ -100,6 +100,18 @@ describe("a row with a total's label that matches no sum", () => {
     expect(findTotalQuestion(await readDatedRows('Cafe,-4', 'Total Wine,-60', 'Shop,-6'))).toBeUndefined();
   });
 
+  it('is not asked about with a longer label and a smaller amount than another row', async () => {
+    expect(findTotalQuestion(await readDatedRows('Rent,-900', 'Total Wine,-60'))).toBeUndefined();
+  });
+
+  it('is kept with a longer label when a bare Total is left out', async () => {
+    const bytes = buildCsv('Date,Payee,Amount', '2026-03-14,Total Wine,-40', '2026-03-31,Total,-60');
+
+    const { rows } = await readLedger(bytes, { possibleTotals: 'total' });
+
+    expect(rows).toMatchObject([{ payee: 'Total Wine' }]);
+  });
+
   it('is not asked about in an OFX file', async () => {
     const bytes = Buffer.from(buildOfx({ 1: ['<DTPOSTED>20260314<TRNAMT>-60<NAME>TOTAL'] }));
 

@@ -83,20 +83,29 @@ function findTotalRowNumbers(parsedLines: ParsedLine[], allLines: Line[], format
   return new Set([allEntries, parsedEntries].flatMap(findTotalsBySum).map(entry => entry.rowNumber));
 }
 
+/** Returns the rows labelled "Total", largest first, or else a longer label that could sum up the file. */
+function findPossibleTotals(lines: ParsedLine[], mapping: ColumnMapping): ParsedLine[] {
+  const readSubject = (line: ParsedLine): string | null => getTotalSubject(getLabel(line, mapping));
+  const bareTotals = lines.filter(line => readSubject(line) === '');
+  if (bareTotals.length > 0) {
+    return bareTotals.sort((first, second) => Math.abs(second.amountCents) - Math.abs(first.amountCents));
+  }
+  return lines.filter(
+    line =>
+      (line === lines[0] || line === lines.at(-1)) &&
+      readSubject(line) !== null &&
+      lines.every(otherLine => Math.abs(otherLine.amountCents) <= Math.abs(line.amountCents)),
+  );
+}
+
 /** A "Total" that matches no sum is a payee, or the total of a file from which rows were deleted. */
 function choosePossibleTotals(
   lines: ParsedLine[],
   mapping: ColumnMapping,
   option: LedgerOptions['possibleTotals'],
 ): Decision<Set<ParsedLine>> {
-  const candidates = lines.filter((line, index) => {
-    const subject = getTotalSubject(getLabel(line, mapping));
-    const isFirstOrLast = index === 0 || index === lines.length - 1;
-    return isFirstOrLast ? subject !== null : subject === '';
-  });
-  const [largestLine] = candidates.sort(
-    (first, second) => Math.abs(second.amountCents) - Math.abs(first.amountCents),
-  );
+  const candidates = findPossibleTotals(lines, mapping);
+  const [largestLine] = candidates;
   if (!largestLine) {
     return { value: new Set(), question: null };
   }
@@ -106,7 +115,7 @@ function choosePossibleTotals(
       kind: 'possibleTotal',
       isOpen: !option,
       choices: ['transaction', 'total'].map(value => ({ value, rowCount: candidates.length })),
-      selectedValues: [option ?? 'transaction'],
+      selectedValues: option ? [option] : [],
       example: buildExample(largestLine),
     },
   };
