@@ -1,7 +1,7 @@
 import type { UploadTarget } from '@footing/domain/documents/contracts';
 import { DomainError, getErrorDetails } from '@footing/domain/errors';
 import type { AppDependencies } from '../platform/AppDependencies';
-import { DiskFullError } from '../platform/DiskFullError';
+import { toFileError } from '../platform/DiskFullError';
 import type { FileStore, LocalFiles, RangeUpload, UploadProgressListener } from '../platform/files';
 import { callFunction } from './callFunction';
 
@@ -23,9 +23,7 @@ async function sendPart(localFiles: LocalFiles, part: RangeUpload): Promise<void
   const description = `Part upload at start=${part.range.start}`;
   // The transport's error is dropped because its message can hold the signed URL.
   const { status } = await localFiles.uploadRange(part).catch(error => {
-    throw error instanceof DiskFullError
-      ? error
-      : new DomainError('server-unavailable', `${description} did not reach the object store`);
+    throw toFileError(error, 'server-unavailable', `${description} did not reach the object store`);
   });
   if (status < 200 || status >= 300) {
     const isRefusal = status >= 400 && status < 500 && status !== 408 && status !== 429;

@@ -1,12 +1,12 @@
 import type { NavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../navigation/links/useRootNavigation';
 import type { PickedFile } from '../../platform/files';
 import { selectActiveCompanyId } from '../../store/selectors/accountSelectors';
+import { warningRaised } from '../../store/warningsSlice';
 import { useAppSelector } from '../useAppSelector';
 import { useDependencies } from '../useDependencies';
-import { useFeedback } from '../useFeedback';
+import { useRuntime } from '../useRuntime';
 import { useUserSession } from '../useUserSession';
 
 // Android can end the process while the camera app is open. The image picker then drops the photo.
@@ -35,9 +35,8 @@ export function usePhotoCapture(): () => Promise<PickedFile[]> {
 
 /** Returns to the screen of a scan that the previous process did not finish. Call it once in a session. */
 export function useInterruptedScan(): void {
-  const { t } = useTranslation('documents');
+  const { store } = useRuntime();
   const { drafts } = useUserSession();
-  const { showError } = useFeedback();
   const navigation = useRootNavigation();
   const companyId = useAppSelector(selectActiveCompanyId);
 
@@ -50,7 +49,7 @@ export function useInterruptedScan(): void {
     if (origin.companyId === companyId) {
       navigation.resetRoot(origin.navigationState);
     }
-    showError(t('scanInterrupted'));
+    store.dispatch(warningRaised({ code: 'picker-failed', params: { context: 'interrupted' } }));
   });
 
   useEffect(() => restoreOrigin(), []);

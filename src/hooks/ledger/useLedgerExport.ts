@@ -9,7 +9,7 @@ import type {
 import type { CallableResponse } from '@footing/domain/contracts';
 import type { EpochMs } from '@footing/domain/records/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { DiskFullError } from '../../platform/DiskFullError';
+import { toFileError } from '../../platform/DiskFullError';
 import { createId } from '../../sync/createId';
 import { getExportsDirectory } from '../../sync/storage/ledgerPaths';
 import { useCallable } from '../useCallable';
@@ -85,9 +85,7 @@ export function useLedgerExport(companyId: string): LedgerExport {
       ARCHIVE_CALL_OPTIONS,
     );
     const { status } = await localFiles.downloadFile(url, relativePath).catch(error => {
-      throw error instanceof DiskFullError
-        ? error
-        : new DomainError('offline', 'The object store is unreachable');
+      throw toFileError(error, 'offline', 'The object store is unreachable');
     });
     if (status !== 200) {
       throw new DomainError('server-unavailable', `The archive download returned status=${status}`);

@@ -16,9 +16,12 @@ interface ReviewRun {
 }
 
 /** Steps through the flags that wait on the user. A handled flag stays a step, so that "3 of 25" does not shift. */
-export function useReviewRun(): ReviewRun {
+export function useReviewRun(initialTransactionId = ''): ReviewRun {
   const waitingIds = new Set(useAppSelector(selectActionableFlags).map(transaction => transaction.id));
-  const [run, setRun] = useState({ transactionIds: [...waitingIds], stepIndex: 0 });
+  const [run, setRun] = useState({
+    transactionIds: [...waitingIds],
+    stepIndex: Math.max(0, [...waitingIds].indexOf(initialTransactionId)),
+  });
   const { transactionIds, stepIndex } = run;
 
   function restartRun(): void {

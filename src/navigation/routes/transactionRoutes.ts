@@ -5,7 +5,7 @@ import type { RouteTable } from './RouteTable';
 
 export type TransactionRouteParams = {
   TransactionDetail: { transactionId: string };
-  TransactionReview: undefined;
+  TransactionReview: { transactionId?: string } | undefined;
   TransactionForm: { transactionId?: string };
 };
 

@@ -2,7 +2,7 @@ import { getFileKey, getThumbnailKey } from '@footing/domain/documents/fileKeys'
 import { isImageMimeType } from '@footing/domain/documents/fileTypes';
 import type { Document } from '@footing/domain/documents/types';
 import { DomainError } from '@footing/domain/errors';
-import { DiskFullError } from '../../platform/DiskFullError';
+import { toFileError } from '../../platform/DiskFullError';
 import type { FileStore } from '../../platform/files';
 import { getLocalFilePath, getLocalThumbnailPath } from './localPaths';
 import type { UserFiles } from './stageFiles';
@@ -23,9 +23,7 @@ async function downloadIfMissing(
   }
   const url = await fileStore.getUrl(key);
   const { status } = await localFiles.downloadFile(url, path).catch(error => {
-    throw error instanceof DiskFullError
-      ? error
-      : new DomainError('server-unavailable', `Download of key=${key} did not finish`);
+    throw toFileError(error, 'server-unavailable', `Download of key=${key} did not finish`);
   });
   if (status !== 200) {
     throw new DomainError('server-unavailable', `Download of key=${key} returned status=${status}`);

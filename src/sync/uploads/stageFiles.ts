@@ -7,7 +7,7 @@ import {
 } from '@footing/domain/documents/fileTypes';
 import { DomainError, getErrorDetails, type ErrorDetails } from '@footing/domain/errors';
 import { MAX_FILES_PER_UPLOAD } from '@footing/domain/limits';
-import { DiskFullError } from '../../platform/DiskFullError';
+import { toFileError } from '../../platform/DiskFullError';
 import type { LocalFiles, PickedFile } from '../../platform/files';
 import { createId } from '../createId';
 import { getLocalFilePath } from './localPaths';
@@ -65,9 +65,7 @@ async function stageFile(userFiles: UserFiles, pickedFile: PickedFile): Promise<
   const leadingBytes = await localFiles
     .readBytes(uri, { start: 0, end: SIGNATURE_LENGTH_BYTES })
     .catch(error => {
-      throw error instanceof DiskFullError
-        ? error
-        : new DomainError('file-unreadable', `Reading fileName=${fileName} failed: ${error}`);
+      throw toFileError(error, 'file-unreadable', `Reading fileName=${fileName} failed: ${error}`);
     });
   const mimeType = detectMimeType(leadingBytes, fileName);
   if (mimeType === null) {

@@ -16,6 +16,7 @@ import {
   restartApp,
   typeText,
 } from '../../support/app';
+import { enableAppLock, unlockApp } from '../../support/appLockSteps';
 import {
   pickFile,
   queueFile,
@@ -199,11 +200,15 @@ describe('the Upload form', () => {
 });
 
 describe('a process that ends while the camera is open', () => {
-  async function interruptScan(device, buttonName) {
+  async function restartDuringScan(device, buttonName) {
     const capturePhoto = jest.spyOn(device.pickers, 'capturePhoto').mockReturnValue(new Promise(() => {}));
     await pressButton(buttonName);
     await waitUntil(() => capturePhoto.mock.calls.length > 0);
     await restartApp(device);
+  }
+
+  async function interruptScan(device, buttonName) {
+    await restartDuringScan(device, buttonName);
     await screen.findByText(/Take that photo again/);
   }
 
@@ -240,6 +245,34 @@ describe('a process that ends while the camera is open', () => {
     await interruptScan(device, 'Camera scan');
 
     expect(await screen.findByLabelText('Message your team')).toHaveDisplayValue('Here is the notice');
+  });
+
+  it('returns to the same step of a review', async () => {
+    const flaggedFields = { flagState: 'flagged', flagVersion: 1, flagQuestion: 'What is this for?' };
+    const { device } = await launchClient({ transactions: [flaggedFields, flaggedFields] });
+    await pressTab(/^Transactions/);
+    await pressButton('Review all');
+    await pressButton('Skip');
+    await screen.findByText('2 of 2');
+    await pressButton('Attach receipt');
+
+    await interruptScan(device, 'Camera scan');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('asks for the photo only once the app is unlocked', async () => {
+    const { device } = await launchClient();
+    await pressButton('Settings');
+    await enableAppLock(device);
+    await pressButton('Back');
+    await restartDuringScan(device, 'Upload receipt');
+    await screen.findByLabelText('Vendor', { includeHiddenElements: true });
+    expect(screen.queryByText(/Take that photo again/, { includeHiddenElements: true })).toBeNull();
+
+    await unlockApp(device);
+
+    expect(await screen.findByText(/Take that photo again/)).toBeOnTheScreen();
   });
 
   it('starts on Home the next time', async () => {
