@@ -14,7 +14,7 @@ it(
     const { stdout } = await promisify(execFile)(
       process.execPath,
       ['--import', 'tsx', require.resolve('../simulation/runShortSimulation')],
-      { timeout: TIMEOUT_MS },
+      { env: process.env, timeout: TIMEOUT_MS },
     );
 
     process.stdout.write(stdout);
