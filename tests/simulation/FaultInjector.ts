@@ -1,6 +1,7 @@
 import { DAY_MS } from '@footing/domain/dates';
 import type { User } from '@footing/domain/users/types';
 import type { SeededRandom } from '../../dev/seed/SeededRandom';
+import { waitUntil } from '../../dev/services/waitUntil';
 import { callAdmin } from '../support/admin/callAdmin';
 import { runCallable } from '../support/runCallable';
 import type { FaultName } from './device/faultNames';
@@ -74,11 +75,23 @@ async function expireSession({ device }: FaultContext): Promise<EndFault> {
   };
 }
 
+/** The emulator can fail a commit while a phone's listener closes. An admin would then try again. */
+async function runAdminCallable(name: string, admin: User, request: object): Promise<void> {
+  await waitUntil(
+    () =>
+      runCallable(name, admin.id, request).then(
+        () => true,
+        error => (error.details.code === 'server-unavailable' ? false : Promise.reject(error)),
+      ),
+    { description: `a successful call of name=${name}` },
+  );
+}
+
 async function removeMember({ device: { user, faults }, companyId, admin }: FaultContext): Promise<EndFault> {
-  await runCallable('removeMember', admin.id, { companyId, userId: user.id });
+  await runAdminCallable('removeMember', admin, { companyId, userId: user.id });
   faults.countEvent('memberRemoval');
   return async () => {
-    await runCallable('inviteMember', admin.id, { companyId, email: user.email, role: user.role });
+    await runAdminCallable('inviteMember', admin, { companyId, email: user.email, role: user.role });
     faults.countEvent('reinvitation');
   };
 }

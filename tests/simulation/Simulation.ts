@@ -94,7 +94,7 @@ export class Simulation {
       Operations: this.operations,
       Faults: this.faults,
       'Accepted actions': this.outcomes,
-      'Reopened emulator streams': this.streamRecovery.causes,
+      'Recoveries from emulator faults': this.streamRecovery.causes,
     };
     return Object.entries(counters)
       .flatMap(([title, { counts, totalCount }]) => [
