@@ -1,9 +1,11 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Company } from '@footing/domain/companies/types';
 import type { AdminSubscription } from '../../hooks/admin/useAdminSubscription';
 import { EmptyState } from '../common/EmptyState';
+import { FadeIn } from '../common/FadeIn';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SearchablePage } from '../common/SearchablePage';
 import { SearchablePageSkeleton } from '../common/SearchablePageSkeleton';
@@ -24,11 +26,13 @@ export function CompaniesPage({ companies, onCreate }: CompaniesPageProps): Reac
 
   if (options?.length) {
     return (
-      <SearchablePage
-        options={options}
-        searchPlaceholder={t('companies.search')}
-        renderOption={({ company }) => <CompanyRow company={company} />}
-      />
+      <FadeIn style={styles.page}>
+        <SearchablePage
+          options={options}
+          searchPlaceholder={t('companies.search')}
+          renderOption={({ company }) => <CompanyRow company={company} />}
+        />
+      </FadeIn>
     );
   }
   return (
@@ -46,3 +50,7 @@ export function CompaniesPage({ companies, onCreate }: CompaniesPageProps): Reac
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

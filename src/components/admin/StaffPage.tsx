@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStaff, type StaffMember } from '../../hooks/admin/useStaff';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectUserId } from '../../store/selectors/accountSelectors';
 import { joinDetails } from '../../utils/joinDetails';
 import { Avatar } from '../common/Avatar';
+import { FadeIn } from '../common/FadeIn';
 import { ListRow } from '../common/ListRow';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SearchablePage } from '../common/SearchablePage';
@@ -18,16 +20,18 @@ export function StaffPage(): ReactElement {
   const staff = useStaff();
 
   return staff.value ? (
-    <SearchablePage
-      options={staff.value.map(member => ({
-        value: member.id,
-        label: member.name,
-        description: member.email,
-        member,
-      }))}
-      searchPlaceholder={t('staff.search')}
-      renderOption={({ member }) => <StaffRow member={member} />}
-    />
+    <FadeIn style={styles.page}>
+      <SearchablePage
+        options={staff.value.map(member => ({
+          value: member.id,
+          label: member.name,
+          description: member.email,
+          member,
+        }))}
+        searchPlaceholder={t('staff.search')}
+        renderOption={({ member }) => <StaffRow member={member} />}
+      />
+    </FadeIn>
   ) : (
     <ScreenScrollView>
       <AdminPlaceholder subscription={staff} skeleton={<SearchablePageSkeleton />} />
@@ -54,3 +58,7 @@ function StaffRow({ member }: { member: StaffMember }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});
