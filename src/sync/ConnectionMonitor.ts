@@ -5,6 +5,8 @@ import { connectionStatusChanged, type ConnectionStatus } from '../store/connect
 import { RetryTimer } from './RetryTimer';
 import type { SessionContext } from './SessionContext';
 
+const INITIAL_RESTART_INTERVAL_MS = 45_000;
+
 export interface ServerTimeSample {
   serverTime: EpochMs;
   /** The server's clock minus the phone's. */
@@ -27,6 +29,9 @@ export class ConnectionMonitor {
   /** Identifies the only probe whose result counts. */
   private currentProbe: symbol | null = null;
   private wasInBackground = false;
+  /** While it runs, a timeout does not restart the streams. */
+  private restartTimer: ReturnType<typeof setTimeout> | undefined;
+  private restartIntervalMs = INITIAL_RESTART_INTERVAL_MS;
 
   constructor(
     private readonly context: SessionContext,
@@ -46,11 +51,11 @@ export class ConnectionMonitor {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.subscriptions = [];
     this.currentProbe = null;
-    this.retryTimer.resetBackoff();
+    this.resetTimers();
   }
 
   async reconnectNow(): Promise<void> {
-    this.retryTimer.resetBackoff();
+    this.resetTimers();
     await this.probeServer(true);
   }
 
@@ -66,6 +71,24 @@ export class ConnectionMonitor {
     if (this.status === 'online') {
       void this.probeServer(true);
     }
+  }
+
+  /** Restarts the streams, at doubling intervals so that a large response on a slow network still arrives. */
+  reportTimeout(): void {
+    if (this.restartTimer !== undefined) {
+      this.reportFailure();
+    } else if (this.status === 'online') {
+      this.restartTimer = setTimeout(() => (this.restartTimer = undefined), this.restartIntervalMs);
+      this.restartIntervalMs *= 2;
+      this.reportStalledStream();
+    }
+  }
+
+  private resetTimers(): void {
+    this.retryTimer.resetBackoff();
+    clearTimeout(this.restartTimer);
+    this.restartTimer = undefined;
+    this.restartIntervalMs = INITIAL_RESTART_INTERVAL_MS;
   }
 
   private handleLifecycleChange(state: LifecycleState): void {

@@ -60,6 +60,7 @@ export class UserSession {
         }
       },
       onUnreachable: () => this.connection.reportFailure(),
+      onTimeout: () => this.connection.reportTimeout(),
     });
     this.connection = new ConnectionMonitor(this.context, {
       onConnected: ({ serverTime, offsetMs }) => {

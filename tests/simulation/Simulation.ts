@@ -28,8 +28,13 @@ async function drainOutboxes(devices: SimulatedDevice[], maxItemCount: number): 
       return;
     }
     if (Date.now() > deadline) {
+      const states = onlineDevices.map(({ state: { session, connection, outbox } }) => ({
+        session,
+        connection,
+        outbox,
+      }));
       throw new Error(
-        `Items are still queued after timeoutMs=${RECOVERY_TIMEOUT_MS}: ${JSON.stringify(items)}`,
+        `Items are still queued after timeoutMs=${RECOVERY_TIMEOUT_MS}: ${JSON.stringify(states)}`,
       );
     }
     await delay(POLL_INTERVAL_MS);

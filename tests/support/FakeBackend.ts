@@ -68,6 +68,10 @@ export class FakeBackend {
   terminateFirestore = jest.fn();
   resetFirestore = jest.fn();
 
+  countStreamRestarts() {
+    return this.setNetworkEnabled.mock.calls.filter(([isEnabled]) => !isEnabled).length;
+  }
+
   setSignedInUser(userId) {
     this.signedInUserId = userId;
     this.authListeners.forEach(listener => listener(userId));

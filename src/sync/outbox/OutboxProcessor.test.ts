@@ -1,6 +1,7 @@
 import { DomainError } from '@footing/domain/errors';
 import { buildComment, buildTodo } from '../../../dev/fixtures/builders';
 import { advanceTime, buildCommentMutation, SyncHarness } from '../../../tests/support/SyncHarness';
+import { REQUEST_TIMEOUT_MS, TimeoutError } from '../../services/withTimeout';
 import { selectBlockingItem } from '../../store/selectors/outboxSelectors';
 
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -133,6 +134,18 @@ describe('an item that hangs', () => {
     expect(createRecord).toHaveBeenCalledTimes(1);
   });
 
+  it('restarts the streams after its timeout', async () => {
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(harness.backend.countStreamRestarts()).toBe(1);
+  });
+
+  it('restarts the streams only 4 times in 20 timeouts', async () => {
+    await advanceTime(20 * REQUEST_TIMEOUT_MS);
+
+    expect(harness.backend.countStreamRestarts()).toBe(4);
+  });
+
   it('cannot be discarded', async () => {
     expect(await harness.session.discardItem(harness.outboxItems[0].id)).toBe(false);
   });
@@ -147,6 +160,17 @@ describe('a transient error', () => {
 
     expect(createRecord.mock.calls.length).toBeGreaterThanOrEqual(50);
     expect(harness.outboxItems).toMatchObject([{ status: 'pending' }]);
+  });
+
+  it.each([
+    ['restarts the streams if it is a timeout', new TimeoutError(REQUEST_TIMEOUT_MS), 1],
+    ['keeps the streams if it is a server fault', new DomainError('server-unavailable', 'status=503'), 0],
+  ])('%s', async (_title, error, expectedCount) => {
+    createRecord.mockRejectedValueOnce(error);
+
+    await harness.enqueueMutations(buildCommentMutation(todo.id));
+
+    expect(harness.backend.countStreamRestarts()).toBe(expectedCount);
   });
 
   it('is retried at once on return to the foreground', async () => {

@@ -1,6 +1,6 @@
 import { getErrorDetails, isTransientErrorCode, type ErrorDetails } from '@footing/domain/errors';
 import type { MutationResponse } from '@footing/domain/mutations';
-import { REQUEST_TIMEOUT_MS } from '../../services/withTimeout';
+import { REQUEST_TIMEOUT_MS, TimeoutError } from '../../services/withTimeout';
 import { requestProgressed, requestSettled } from '../../store/outboxSlice';
 import { selectViewBeforeItem } from '../../store/selectors/recordSelectors';
 import { getDefinition } from '../mutations/mutationDefinitions';
@@ -18,6 +18,7 @@ export interface OutboxListener {
   /** The item leaves the outbox only after this resolves, so its row is never missing. */
   onConfirmed: (item: OutboxItem, response: MutationResponse) => Promise<void>;
   onUnreachable: () => void;
+  onTimeout: () => void;
 }
 
 /** Sends outbox items until the server confirms or refuses each. An item has at most one unsettled request. */
@@ -26,7 +27,7 @@ export class OutboxProcessor {
   private readonly lockedItemIds = new Set<string>();
   private readonly itemIdsByLane: Record<Lane, Set<string>> = { record: new Set(), upload: new Set() };
   private readonly retryTimers = new Map<string, RetryTimer>();
-  private readonly timeoutTimers = new Set<ReturnType<typeof setTimeout>>();
+  private readonly timeoutTimers = new Set<ReturnType<typeof setInterval>>();
   private status: 'paused' | 'running' | 'stopped' = 'paused';
 
   constructor(
@@ -47,7 +48,7 @@ export class OutboxProcessor {
 
   stopSending(): void {
     this.setStatus('stopped');
-    this.timeoutTimers.forEach(clearTimeout);
+    this.timeoutTimers.forEach(clearInterval);
   }
 
   sendReadyItems(): void {
@@ -119,6 +120,9 @@ export class OutboxProcessor {
     try {
       await this.sendItem(item);
     } catch (error) {
+      if (error instanceof TimeoutError) {
+        this.listener.onTimeout();
+      }
       await this.handleFailure(item, getErrorDetails(error));
     }
     cancelTimeout?.();
@@ -128,16 +132,16 @@ export class OutboxProcessor {
     this.sendReadyItems();
   }
 
-  /** A timeout cannot cancel an SDK write, so it only frees the item's slot. Uploads time out in FileStore. */
+  /** A timeout cannot cancel an SDK write, so it frees the item's slot and repeats. Uploads time out in FileStore. */
   private startTimeout(item: OutboxItem): () => void {
-    const timer = setTimeout(() => {
+    const timer = setInterval(() => {
       this.itemIdsByLane.record.delete(item.id);
-      this.listener.onUnreachable();
+      this.listener.onTimeout();
       this.sendReadyItems();
     }, REQUEST_TIMEOUT_MS);
     this.timeoutTimers.add(timer);
     return () => {
-      clearTimeout(timer);
+      clearInterval(timer);
       this.timeoutTimers.delete(timer);
     };
   }

@@ -251,10 +251,6 @@ describe('synchronizing', () => {
 });
 
 describe('a listen stream that stalls while callables succeed', () => {
-  function countStreamRestarts() {
-    return harness.backend.setNetworkEnabled.mock.calls.filter(([isEnabled]) => !isEnabled).length;
-  }
-
   function delayFirstSnapshots(getDelayMs) {
     harness.backend.replica.subscribeToChanges.mockImplementation((_scope, _cursor, observer) => {
       const timer = setTimeout(() => observer.onNext({ records: [], isFromServer: true }), getDelayMs());
@@ -263,7 +259,7 @@ describe('a listen stream that stalls while callables succeed', () => {
   }
 
   it('is reopened, so that the company loads', async () => {
-    delayFirstSnapshots(() => (countStreamRestarts() === 0 ? 3_600_000 : 0));
+    delayFirstSnapshots(() => (harness.backend.countStreamRestarts() === 0 ? 3_600_000 : 0));
     await harness.signIn();
 
     await advanceTime(31_000);
@@ -285,6 +281,6 @@ describe('a listen stream that stalls while callables succeed', () => {
 
     await advanceTime(3_600_000);
 
-    expect(countStreamRestarts()).toBe(0);
+    expect(harness.backend.countStreamRestarts()).toBe(0);
   });
 });
