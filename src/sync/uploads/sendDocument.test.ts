@@ -1,3 +1,4 @@
+import { DomainError } from '@footing/domain/errors';
 import { buildDocument } from '../../../dev/fixtures/builders';
 import { MemoryStorage } from '../../../dev/standIns/MemoryStorage';
 import { FakeBackend } from '../../../tests/support/FakeBackend';
@@ -5,8 +6,7 @@ import { sendDocumentFile } from './sendDocument';
 
 const LINKS = { transactionId: 'transaction-1', todoId: null };
 
-async function sendReceipt(storedDocument) {
-  const backend = new FakeBackend();
+async function sendReceipt(storedDocument, backend = new FakeBackend()) {
   backend.ownerWrites.updateRecord.mockResolvedValue(storedDocument);
   await sendDocumentFile(
     { documentId: storedDocument.id, file: storedDocument, links: LINKS },
@@ -30,6 +30,18 @@ describe('sendDocumentFile', () => {
     expect(backend.callMutation).toHaveBeenCalledWith(
       'linkDocument',
       expect.objectContaining({ links: LINKS, mutationId: document.id }),
+    );
+  });
+
+  it('sends the link when the status write was denied just before a new invitation', async () => {
+    const backend = new FakeBackend();
+    backend.ownerWrites.updateRecord.mockRejectedValueOnce(new DomainError('permission-denied', 'Denied'));
+
+    await sendReceipt(buildDocument({ transactionId: null }), backend);
+
+    expect(backend.callMutation).toHaveBeenCalledWith(
+      'linkDocument',
+      expect.objectContaining({ links: LINKS }),
     );
   });
 

@@ -63,14 +63,12 @@ async function prepareRecord(payload: NewDocument, context: SendContext): Promis
     }
   } catch (error) {
     const { code } = getErrorDetails(error);
-    if (code === 'record-not-found') {
-      // The `createDocument` item was refused, and the user retried after the cause was resolved.
-      return sendNewDocument(payload, context);
-    }
-    // The rules deny the write after a completion whose response was lost. FileStore then sends nothing.
-    if (code !== 'permission-denied') {
+    if (code !== 'record-not-found' && code !== 'permission-denied') {
       throw error;
     }
+    // Either the `createDocument` item was refused for a cause that has ended since, or the response to the
+    // completion was lost. In the second case this replay changes nothing.
+    return sendNewDocument(payload, context);
   }
   return { changes: [], warning: null };
 }

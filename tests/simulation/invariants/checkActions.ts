@@ -64,8 +64,10 @@ export function checkActions(
     const isCountAllowed = effectCount === null || allowedEffectCounts.includes(effectCount);
     const isErrorAllowed = !errorCode || [...ACCESS_ERROR_CODES, ...CONFLICT_ERROR_CODES].includes(errorCode);
     if (!isCountAllowed || !isErrorAllowed) {
+      const { payload } = action.item.mutation;
+      const storedDocument = 'documentId' in payload && server.findRecord('documents', payload.documentId);
       violations.push(
-        `outcome=${outcome} errorCode=${errorCode} has effectCount=${effectCount}: ${JSON.stringify(action)}`,
+        `outcome=${outcome} errorCode=${errorCode} has effectCount=${effectCount}: ${JSON.stringify({ ...action, storedDocument })}`,
       );
     }
   }
