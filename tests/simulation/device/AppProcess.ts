@@ -142,7 +142,11 @@ export class AppProcess {
       replica: {
         ...replica,
         fetchBackfillPage: (...parameters) =>
-          this.sendRequest(() => replica.fetchBackfillPage(...parameters)),
+          this.sendRequest(async () => {
+            const page = await replica.fetchBackfillPage(...parameters);
+            // The emulator can answer a query with no records while it commits a write to that collection.
+            return page.records.length > 0 ? page : replica.fetchBackfillPage(...parameters);
+          }),
       },
       callMutation: (name, request) =>
         this.runWhileAlive(() => backend.callMutation(name, request)).catch(error => {
