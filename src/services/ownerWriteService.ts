@@ -40,6 +40,18 @@ async function requireCurrentMember(firestore: Firestore, { companyId, userId }:
   }
 }
 
+/** The membership can end between `write` and this read, which the rules then deny. */
+async function fetchWrittenRecord(firestore: Firestore, write: OwnerWrite): Promise<CompanyRecord | null> {
+  try {
+    return await fetchRecord<CompanyRecord>(firestore, write.collection, write.id);
+  } catch (error) {
+    if (toDomainError(error).code === 'permission-denied') {
+      await requireCurrentMember(firestore, write);
+    }
+    throw error;
+  }
+}
+
 /** Throws the business rule that a member's denied write broke, or `permission-denied` if there is none. */
 async function throwDenialCause(
   firestore: Firestore,
@@ -84,7 +96,7 @@ export function createOwnerWriteService(database: FirestoreConnection): OwnerWri
       }
       await requireCurrentMember(firestore, write);
       // The rules deny a replayed creation as they deny any other update.
-      if (!(await fetchRecord(firestore, collection, id))) {
+      if (!(await fetchWrittenRecord(firestore, write))) {
         await throwDenialCause(firestore, companyId, references);
       }
     },
@@ -98,11 +110,11 @@ export function createOwnerWriteService(database: FirestoreConnection): OwnerWri
           database.writeTracker.trackWrite(updateDoc(doc(firestore, collection, id), data)),
         )
       ) {
-        return requireFound(await fetchRecord<CompanyRecord>(firestore, collection, id), collection, id);
+        return requireFound(await fetchWrittenRecord(firestore, write), collection, id);
       }
       await requireCurrentMember(firestore, write);
       // The rules deny a replay if the record became read-only after the first attempt.
-      const record = await fetchRecord<CompanyRecord>(firestore, collection, id);
+      const record = await fetchWrittenRecord(firestore, write);
       return record && hasFieldValues(record, fields)
         ? record
         : throwDenialCause(firestore, companyId, [{ collection, id }, ...references]);
