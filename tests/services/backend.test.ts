@@ -5,6 +5,7 @@ import { getMembershipId } from '@footing/domain/companies/membership';
 import { isNewerVersion } from '@footing/domain/records/isNewerVersion';
 import { createEmulatorFirebase } from '../../dev/firebase/createEmulatorFirebase';
 import { createBackend } from '../../src/services/createBackend';
+import { WriteTracker } from '../../src/services/WriteTracker';
 import {
   callAdmin,
   getTestAddresses,
@@ -44,6 +45,17 @@ describe('updateRecord', () => {
     await updateRecord('documents', seeded.documents[0].id, earlierVersion);
 
     expect(isNewerVersion(await writeNote('Lunch'), earlierVersion)).toBe(true);
+  });
+
+  it('rejects with not-a-member when the membership ends just after the write', async () => {
+    const { seeded, writeNote } = await connectAsUploader();
+    const membershipId = getMembershipId(seeded.company.id, seeded.client.id);
+    jest.spyOn(WriteTracker.prototype, 'trackWrite').mockImplementationOnce(async write => {
+      await write;
+      await updateRecord('memberships', membershipId, { removedAt: Date.now() });
+    });
+
+    await expect(writeNote('Lunch')).rejects.toMatchObject({ code: 'not-a-member' });
   });
 });
 
